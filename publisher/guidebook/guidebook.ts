@@ -1,0 +1,24 @@
+import type { Landmark } from '@core/content/landmark';
+import type { Notice } from '@core/content/notice';
+import type { Region } from '@core/content/region';
+import type { Leg } from '@core/content/terrain';
+import type { Parking, Tour } from '@core/content/tour';
+import type { TerrainSource } from '../terrain/ground';
+
+type Derived = 'sketch' | 'revision' | 'forecastPoint' | 'photo' | 'profile' | 'steepGround';
+
+/** A tour as the guide's files give it. */
+export interface SourceTour extends Omit<Tour, Derived> {
+  photo: { path: string; credit: string | null } | null;
+  /** The track's own heights, smoothed, one for each vertex of the lines. */
+  trackAltitudesM: Record<Leg, number[]> | null;
+}
+
+export interface Guidebook {
+  region: Region;
+  tours: SourceTour[];
+  parkings: Parking[];
+  notices: Notice[];
+  landmarks: Landmark[];
+  terrain: TerrainSource | null;
+}

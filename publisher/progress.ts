@@ -1,0 +1,3 @@
+import type { Words } from './problem';
+
+export type ReportProgress = (step: Words, done: number, total: number) => void;

@@ -1,0 +1,43 @@
+import * as z from 'zod/mini';
+import { zipSpanSchema } from './archive';
+import { noticeSchema } from './notice';
+import { regionSchema } from './region';
+import { contentIdSchema } from './tour';
+
+/** The version of the published content's format. An app installs nothing newer than it knows. */
+export const CONTENT_SCHEMA = 1;
+
+/** Relative to the server's address, so a manifest cannot send the receipt anywhere else. */
+const archivePathSchema = z.string().check(z.regex(/^(\/\w[\w.-]*)+$/));
+
+const archiveSealSchema = z.object({
+  /** The size of the zip file, and of its entries once unpacked. */
+  bytes: z.int().check(z.positive()),
+  unpackedBytes: z.int().check(z.gte(0)),
+  /** The index holds every entry's hash, so its own hash identifies the archive. */
+  index: zipSpanSchema,
+});
+export type ArchiveSeal = z.infer<typeof archiveSealSchema>;
+
+export const manifestSchema = z.object({
+  schema: z.literal(CONTENT_SCHEMA),
+  version: z.int().check(z.positive()),
+  publishedAt: z.iso.datetime(),
+  tourIds: z.array(contentIdSchema).check(z.minLength(1)),
+  /**
+   * When each tour last changed, by its position in `tourIds`. Dates stay out of the archives so
+   * that the same guidebook always gives the same bytes.
+   */
+  tourUpdates: z.array(z.object({ updatedAt: z.iso.datetime(), positions: z.array(z.int()) })),
+  freeContentUrl: archivePathSchema,
+  proContentUrl: archivePathSchema,
+  mapContentUrl: z.nullable(archivePathSchema),
+  archives: z.object({
+    free: archiveSealSchema,
+    pro: archiveSealSchema,
+    map: z.nullable(archiveSealSchema),
+  }),
+  region: regionSchema,
+  notices: z.array(noticeSchema),
+});
+export type CatalogueManifest = z.infer<typeof manifestSchema>;

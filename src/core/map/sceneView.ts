@@ -1,0 +1,2 @@
+/** What either map view is given. */
+export type SceneViewProps = object;

@@ -22,3 +22,25 @@ export class GuideError extends Error {
     super(words.en);
   }
 }
+
+export const isError = ({ level }: Problem): boolean => level === 'error';
+
+export const LEVEL_NAMES: Record<Problem['level'], Words> = {
+  error: { de: 'Fehler', en: 'Error' },
+  warning: { de: 'Warnung', en: 'Warning' },
+};
+
+/** Such as "tours.csv, row 4, column aspect". */
+export function problemPlace({ file, row, column }: Problem, language: Language): string {
+  const parts = [file];
+  if (row !== undefined) parts.push({ de: `Zeile ${row}`, en: `row ${row}` }[language]);
+  if (column) parts.push({ de: `Spalte ${column}`, en: `column ${column}` }[language]);
+  return parts.join(', ');
+}
+
+/** A message may quote a cell, whose line breaks and control codes must not reach the terminal. */
+export function problemLine(problem: Problem, language: Language): string {
+  const { level, message } = problem;
+  const line = `${LEVEL_NAMES[level][language]}: ${problemPlace(problem, language)}: ${message[language]}`;
+  return line.replace(/\p{Cc}+/gu, ' ');
+}

@@ -1,0 +1,23 @@
+import { parseArgs } from 'node:util';
+import { runGuide } from './program';
+import { openTerminal } from './terminal';
+
+const args = process.argv.slice(2);
+
+// Help and complaints about the command line are translated too, so the language is read first.
+const { values } = parseArgs({ args, options: { lang: { type: 'string' } }, strict: false });
+const locale = String(values.lang ?? new Intl.DateTimeFormat().resolvedOptions().locale);
+
+const terminal = openTerminal({
+  language: locale.startsWith('de') ? 'de' : 'en',
+  // npm runs scripts in the project's root, and notes where the user really stood.
+  folder: process.env.INIT_CWD ?? process.cwd(),
+  stdout: process.stdout,
+  stderr: process.stderr,
+});
+
+const commands: never[] = [];
+
+void runGuide(commands, args, terminal).then(() => {
+  process.exitCode = terminal.exitCode;
+});

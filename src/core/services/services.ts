@@ -30,6 +30,8 @@ export interface Services {
   /** False only where the system knows that there is no network. True promises nothing. */
   online: Signal<boolean>;
   foreground: Signal<boolean>;
+  /** The system's text size: 1 is normal. */
+  textScale: Signal<number>;
   clock: Clock;
   /** The user's languages as two-letter codes, the preferred one first. */
   deviceLanguages(): string[];

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { column } from './column';
+import { Isolines } from './Isolines';
+import { themedStyles } from './look';
+import { Text } from './Text';
+import { gap, touch } from './tokens';
+
+interface Props {
+  title: string;
+  /** Left of the title: the way back. */
+  leading?: ReactNode;
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** The ground of a screen, with its large title over faint contours. */
+export function Screen({ title, leading, actions, children }: Props) {
+  const styles = useStyles();
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      <Isolines at="header" />
+      <View style={[column, styles.header, !leading && styles.gutter]}>
+        {leading}
+        <Text kind={leading ? 'headline' : 'title'} role="heading" style={styles.title}>
+          {title}
+        </Text>
+        {actions}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  screen: { flex: 1, backgroundColor: colours.ground },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: touch.main,
+    marginTop: gap.s,
+    paddingHorizontal: gap.xs,
+  },
+  gutter: { paddingLeft: gap.l },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,35 @@
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Text } from './Text';
+import { touch, type ColourRole } from './tokens';
+import { Touchable } from './Touchable';
+
+interface Props {
+  label: string;
+  onPress(): void;
+  /** A link leaves the app. */
+  role?: 'button' | 'link';
+  colour?: ColourRole;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Underlined words with a target of full size. */
+export function TextAction({ label, onPress, role, colour, style }: Props) {
+  return (
+    <Touchable role={role} onPress={() => onPress()} style={[styles.target, style]}>
+      <Text kind="smallBold" colour={colour} style={styles.words}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minHeight: touch.least,
+    minWidth: touch.least,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    alignSelf: 'flex-start',
+  },
+  words: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,37 @@
+import { createContext, use } from 'react';
+import { StyleSheet, type TextStyle } from 'react-native';
+import { textStyles, themeColours, type Colours, type TextKind } from './tokens';
+import { faceOf } from './typeface';
+
+export interface Look {
+  dark: boolean;
+  /** The system's text size: 1 is normal. */
+  textScale: number;
+}
+
+export const LookContext = createContext<Look>({ dark: false, textScale: 1 });
+
+export const useDark = (): boolean => use(LookContext).dark;
+
+export const useColours = (): Colours => themeColours[useDark() ? 'dark' : 'light'];
+
+/** True where text is so large that things side by side should stack. */
+export const useLargeText = (): boolean => use(LookContext).textScale >= 1.4;
+
+/** The result is already scaled, so whatever draws it must turn `allowFontScaling` off. */
+export function useTextStyle(kind: TextKind): TextStyle {
+  const { size, line, weight, growth } = textStyles[kind];
+  const scale = Math.max(1, Math.min(use(LookContext).textScale, growth));
+  return { fontFamily: faceOf(weight), fontSize: size * scale, lineHeight: line * scale };
+}
+
+/** Declares styles that depend on the theme. Returns the hook that gives the current ones. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (colours: Colours) => Styles,
+): () => Styles {
+  const light = StyleSheet.create(build(themeColours.light));
+  const dark = StyleSheet.create(build(themeColours.dark));
+  return function useStyles() {
+    return useDark() ? dark : light;
+  };
+}

@@ -15,9 +15,9 @@ export const common = bilingual(
     retry: 'Try again',
     emergency: 'Emergency card',
     sampleEdition: 'Sample edition – not for navigation',
-    saveFailed: 'Couldn’t save that. Free some storage and try again.',
+    saveFailed: "Couldn't save that. Free some storage and try again.",
     linkFailed: 'No app on this phone could open that.',
-    shareFailed: 'Couldn’t share that. Try again.',
+    shareFailed: "Couldn't share that. Try again.",
     difficulty: {
       easy: 'Easy',
       moderate: 'Moderate',

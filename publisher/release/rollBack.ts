@@ -1,0 +1,66 @@
+import type { CatalogueManifest } from '@core/content/manifest';
+import type { Notice } from '@core/content/notice';
+import { GuideError } from '../problem';
+import { addVersion, type ReleaseOptions } from './addVersion';
+import { withFolderLock } from './folderLock';
+import { readPublished } from './history';
+import { loadArchives } from './storedArchives';
+
+interface RollbackOptions extends ReleaseOptions {
+  /** By default the version before the current one. */
+  to?: number;
+}
+
+/** Serves an earlier version's content again under a higher number, as phones only move forward. */
+export async function rollBack(options: RollbackOptions) {
+  const { out, to } = options;
+  await readPublished(out);
+  return withFolderLock(options, async () => {
+    const { history, current, earlier } = await readPublished(out);
+    const target = earlier.find(({ version }) => to === undefined || version === to);
+    if (!target) throw noSuchVersion(to, earlier);
+
+    const { free, pro, map } = await loadArchives(out, target);
+    if (!free || !pro || (target.mapContentUrl && !map)) {
+      throw new GuideError({
+        de: `Ein Archiv von Version ${target.version} fehlt oder ist beschädigt.`,
+        en: `An archive of version ${target.version} is missing or damaged.`,
+      });
+    }
+    const { tourIds, region } = target;
+    const draft = {
+      tourIds,
+      region,
+      notices: noticesAfter(current, target),
+      archives: { free, pro, map },
+    };
+    const base = { history, stored: await loadArchives(out, current) };
+    return { ...(await addVersion(draft, base, options)), restoredVersion: target.version };
+  });
+}
+
+/** A closed road stays closed. A tour that comes back brings the notices that it had. */
+function noticesAfter(current: CatalogueManifest, target: CatalogueManifest): Notice[] {
+  const currentIds = new Set(current.tourIds);
+  const returning = target.tourIds.filter((id) => !currentIds.has(id));
+  return [...concerning(target.tourIds, current.notices), ...concerning(returning, target.notices)];
+}
+
+function concerning(tourIds: string[], notices: Notice[]): Notice[] {
+  const wanted = new Set(tourIds);
+  return notices
+    .map((notice) => ({ ...notice, tourIds: notice.tourIds.filter((id) => wanted.has(id)) }))
+    .filter((notice) => notice.tourIds.length > 0);
+}
+
+function noSuchVersion(wanted: number | undefined, earlier: CatalogueManifest[]): GuideError {
+  const choices = earlier.map(({ version }) => version).join(', ');
+  return new GuideError(
+    choices
+      ? {
+          de: `${wanted} ist keine der früheren Versionen. Vorhanden sind: ${choices}.`,
+          en: `${wanted} is not one of the earlier versions. These are kept: ${choices}.`,
+        }
+      : { de: 'Es gibt keine frühere Version.', en: 'There is no earlier version.' },
+  );
+}

@@ -1,0 +1,44 @@
+import { entryNames } from '@core/content/archive';
+import { checkCoverage } from '@core/content/coverage';
+import type { CatalogueManifest } from '@core/content/manifest';
+import { parseCard, parseLandmarks, parseManifest, parseTour } from '@core/content/readers';
+import { mapInfoSchema } from '@core/map/mapInfo';
+import { GuideError } from '../problem';
+import { readEntry, type ArchiveSet, type ZipArchive } from './zipArchive';
+
+/** Runs the app's own readers, and words their refusal for the guide. */
+export async function asTheAppReads<Result>(read: () => Promise<Result>): Promise<Result> {
+  try {
+    return await read();
+  } catch (error) {
+    const { message } = error as Error;
+    throw new GuideError({
+      de: `Nichts veröffentlicht, denn die App könnte diese Version nicht lesen: ${message}`,
+      en: `Nothing was published, since the app could not read this version: ${message}`,
+    });
+  }
+}
+
+export const verifiedManifest = (draft: CatalogueManifest, { free, pro }: ArchiveSet) =>
+  asTheAppReads(async () => {
+    const manifest = parseManifest(JSON.stringify(draft));
+    checkCoverage(manifest, [...free.entries.values()], [...pro.entries.values()]);
+    return manifest;
+  });
+
+export const verifyArchive = (archive: ZipArchive) =>
+  asTheAppReads(async () => {
+    for (const entry of archive.entries.values()) {
+      await parseEntry(archive, entry.name, await readEntry(archive.zip, entry));
+    }
+  });
+
+async function parseEntry({ entries }: ZipArchive, name: string, bytes: Buffer): Promise<void> {
+  if (name === entryNames.places) await parseLandmarks(bytes.toString());
+  if (name === entryNames.mapInfo) mapInfoSchema.parse(JSON.parse(bytes.toString()));
+  if (name.startsWith('cards/')) parseCard(name, bytes.toString());
+  if (name.startsWith('tours/')) {
+    const { photo } = parseTour(name, bytes.toString());
+    if (photo && !entries.has(photo.entry)) throw new Error(`${photo.entry} is missing`);
+  }
+}

@@ -1,0 +1,40 @@
+import { averaged, type Raster } from './raster';
+
+/** Over this distance from its edge, a model gives way to the coarser one below it. */
+const BLEND_M = 200;
+const BLOCK_M = 30;
+
+/** How much a model counts, from 0 at its edges and gaps to 1 further in. */
+export interface BlendWeights extends Raster {
+  blocksPerCell: number;
+}
+
+export function blendWeights(heights: Raster, cellM: number): BlendWeights {
+  const factor = Math.max(1, Math.round(BLOCK_M / cellM));
+  const blockM = factor * cellM;
+  const blocks = averaged(heights, factor);
+  measureDistanceToGaps(blocks);
+  const { values } = blocks;
+  for (let at = 0; at < values.length; at++) {
+    const inward = Math.min(1, (values[at]! * blockM) / BLEND_M);
+    values[at] = inward * inward * (3 - 2 * inward);
+  }
+  return { ...blocks, blocksPerCell: 1 / factor };
+}
+
+/** Replaces each value by its distance in cells to the rim or a gap, in two chamfer passes. */
+function measureDistanceToGaps({ width, values }: Raster): void {
+  for (let at = 0; at < values.length; at++) {
+    const onRim = at < width || at >= values.length - width || (at + 1) % width < 2;
+    values[at] = onRim || Number.isNaN(values[at]) ? 0 : Infinity;
+  }
+  for (const step of [1, -1]) {
+    for (let at = step > 0 ? 0 : values.length - 1; at >= 0 && at < values.length; at += step) {
+      if (values[at] === 0) continue;
+      const behind = at - step * width;
+      const straight = Math.min(values[at - step]!, values[behind]!) + 1;
+      const diagonal = Math.min(values[behind - 1]!, values[behind + 1]!) + Math.SQRT2;
+      values[at] = Math.min(values[at]!, straight, diagonal);
+    }
+  }
+}

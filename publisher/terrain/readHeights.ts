@@ -1,0 +1,89 @@
+import { fromFile, type GeoTIFFImage } from 'geotiff';
+import { stat } from 'node:fs/promises';
+import { GuideError } from '../problem';
+import { cellSizeM, coarserLattice, type Lattice } from './lattice';
+import { placeImage } from './placeImage';
+import { averaged, sharedRaster, type Raster } from './raster';
+import { MODEL_LIMIT_CELLS, terrainErrors } from './terrainErrors';
+
+/** Finer cells are merged up to this size: below it a slope angle describes boulders. */
+const MERGE_UP_TO_M = 5.1;
+const BAND_CELLS = 16_000_000;
+
+/** Beyond these a value is a no-data mark that the file did not declare. */
+const LOWEST_M = -450;
+const HIGHEST_M = 8900;
+
+interface Heights {
+  raster: Raster;
+  lattice: Lattice;
+}
+
+/** One command opens the same files for checks, profiles, pictures and the map. */
+const decoded = new Map<string, { stamp: string; heights: Heights }>();
+
+/** The heights of a GeoTIFF and where they lie. Throws a GuideError. */
+export async function readHeights(file: string): Promise<Heights> {
+  try {
+    const { size, ctimeNs, mtimeNs } = await stat(file, { bigint: true });
+    const stamp = `${size} ${ctimeNs} ${mtimeNs}`;
+    const known = decoded.get(file);
+    if (known?.stamp === stamp) return known.heights;
+    const heights = await decode(file);
+    decoded.set(file, { stamp, heights });
+    return heights;
+  } catch (error) {
+    throw error instanceof GuideError ? error : terrainErrors.unreadableModel(file, error);
+  }
+}
+
+async function decode(file: string): Promise<Heights> {
+  const tiff = await fromFile(file);
+  try {
+    const image = await tiff.getImage();
+    if (image.getBitsPerSample() < 16 || image.getSamplesPerPixel() > 2) {
+      throw terrainErrors.picture(file);
+    }
+    const lattice = await placeImage(image, file);
+    const factor = Math.max(1, Math.floor(MERGE_UP_TO_M / cellSizeM(lattice)));
+    if ((image.getWidth() * image.getHeight()) / factor ** 2 > MODEL_LIMIT_CELLS) {
+      throw terrainErrors.modelTooLarge(file);
+    }
+    const raster = await readInBands(image, factor);
+    if (raster.values.every(Number.isNaN)) throw terrainErrors.noHeights(file);
+    return { raster, lattice: coarserLattice(lattice, factor) };
+  } finally {
+    await tiff.close();
+  }
+}
+
+/** A band of rows at a time, so that a half-metre model never lies in memory whole. */
+async function readInBands(image: GeoTIFFImage, factor: number): Promise<Raster> {
+  const width = image.getWidth();
+  const result = sharedRaster(Math.floor(width / factor), Math.floor(image.getHeight() / factor));
+  const bandRows = Math.ceil(BAND_CELLS / width / factor);
+  for (let row = 0; row < result.height; row += bandRows) {
+    const rows = Math.min(bandRows, result.height - row);
+    const band = await readRows(image, row * factor, rows * factor);
+    result.values.set((factor > 1 ? averaged(band, factor) : band).values, row * result.width);
+  }
+  return result;
+}
+
+async function readRows(image: GeoTIFFImage, top: number, height: number): Promise<Raster> {
+  const width = image.getWidth();
+  const window = [0, top, width, top + height];
+  const stored = await image.readRasters({ window, samples: [0], interleave: true });
+  const noData = Math.fround(image.getGDALNoData() ?? NaN);
+  const units = await image.getGDALMetadata(0);
+  const scale = Number(units?.SCALE ?? 1);
+  const offsetM = Number(units?.OFFSET ?? 0);
+
+  const values = new Float32Array(stored);
+  for (let at = 0; at < values.length; at++) {
+    const heightM = values[at]! * scale + offsetM;
+    const isHeight = values[at] !== noData && heightM > LOWEST_M && heightM < HIGHEST_M;
+    values[at] = isHeight ? heightM : NaN;
+  }
+  return { width, height, values };
+}

@@ -1,0 +1,30 @@
+import { SLOPE_FROM_ZOOM } from './zooms';
+
+// What the publisher writes into a map archive and the style reads from it.
+
+export const MAP_TILE_PIXELS = 512;
+
+export const TILE_SETS = {
+  /** Only ground with a fine model has the last zoom. Elsewhere MapLibre enlarges the one before. */
+  relief: { path: 'relief/{z}-{x}-{y}.webp', minzoom: 7, maxzoom: 13 },
+  vector: { path: 'vector/{z}-{x}-{y}.pbf', minzoom: 7, maxzoom: 12 },
+  /** Drawn at half size, so each zoom of these serves the map's zoom before it. */
+  slope: { path: 'slope/{z}-{x}-{y}.webp', minzoom: SLOPE_FROM_ZOOM + 1, maxzoom: 13 },
+} as const;
+export type TileSet = keyof typeof TILE_SETS;
+
+export type VectorLayer =
+  'contours' | 'forest' | 'water' | 'roads' | 'paths' | 'coverLimit' | 'names';
+
+/**
+ * Slope tiles are Terrarium height tiles whose "height" is the angle in degrees. The map then
+ * interpolates angles instead of colours, which keeps the classes' edges sharp at any zoom.
+ * Angles are clamped to a range just wider than the classes, which packs far smaller.
+ */
+export const SLOPE_VALUES = { gentlestDeg: 24, steepestDeg: 50, unknown: 255 } as const;
+
+export const GLYPHS_PATH = 'glyphs/{fontstack}-{range}.pbf';
+export type MapFont = 'regular' | 'bold' | 'italic';
+
+/** Signs that the publisher draws into the regular font, so that they take the theme's colours. */
+export const MAP_SIGNS = { summit: '▲', pass: '◇', hut: '■' } as const;

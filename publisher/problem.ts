@@ -38,9 +38,10 @@ export function problemPlace({ file, row, column }: Problem, language: Language)
   return parts.join(', ');
 }
 
-/** A message may quote a cell, whose line breaks and control codes must not reach the terminal. */
+/** The guide's text may hold line breaks and control codes, which must not reach the terminal. */
+export const oneLine = (text: string): string => text.replace(/\p{Cc}+/gu, ' ');
+
 export function problemLine(problem: Problem, language: Language): string {
-  const { level, message } = problem;
-  const line = `${LEVEL_NAMES[level][language]}: ${problemPlace(problem, language)}: ${message[language]}`;
-  return line.replace(/\p{Cc}+/gu, ' ');
+  const level = LEVEL_NAMES[problem.level][language];
+  return oneLine(`${level}: ${problemPlace(problem, language)}: ${problem.message[language]}`);
 }

@@ -1,0 +1,58 @@
+import { SKETCH_SIDE, type Sketch } from '@core/content/tour';
+import { pointOf } from '@core/geo/coordinates';
+import { retracesAscent } from '@core/geo/retrace';
+import type { Ground } from '../terrain/ground';
+import { dotIn, frameAround, type Frame } from './frame';
+import { contourLines, heightFieldOf, heightIn, softened } from './heightField';
+import type { TourShape } from './profile';
+import { curvedPath, straightPath } from './svgPaths';
+
+const MARGIN = 18;
+const CELL = 4;
+const SUMMIT_ACROSS_M = 1100;
+
+/** Every card is in the list's database, so a sketch may not grow with the ruggedness of the land. */
+const CONTOUR_BYTES = 520;
+const LEVEL_COUNTS = [7, 6, 5, 4, 3, 2];
+
+/** A line through fewer cells than this is a speck. */
+const LEAST_DOTS = 7;
+
+/** A tour's lines over faint contours. */
+export function routeSketch(tour: TourShape, ground: Ground): Sketch {
+  const lines = retracesAscent(tour) ? [tour.ascentLine] : [tour.ascentLine, tour.descentLine];
+  const frame = frameAround(lines.flat(), SKETCH_SIDE, SKETCH_SIDE, MARGIN);
+  const paths = lines.map((line) =>
+    straightPath(
+      line.map((vertex) => dotIn(frame, vertex)),
+      1,
+    ),
+  );
+  return { contours: contoursIn(frame, ground), route: paths.join('') };
+}
+
+/** The mountain alone, at a fixed scale, so that nothing in it tells of the way up. */
+export function summitRingsOf({ ascentLine }: TourShape, ground: Ground): string {
+  const centre = pointOf(ascentLine.at(-1)!);
+  const metresPerUnit = SUMMIT_ACROSS_M / SKETCH_SIDE;
+  return contoursIn({ centre, metresPerUnit, width: SKETCH_SIDE, height: SKETCH_SIDE }, ground);
+}
+
+function contoursIn(frame: Frame, ground: Ground): string {
+  const field = softened(softened(heightFieldOf(frame, CELL, ground)));
+  const known = field.heightsM.filter((heightM) => !Number.isNaN(heightM));
+  const reliefM = Math.max(...known) - Math.min(...known);
+  if (reliefM < 1) return '';
+  const middle = SKETCH_SIDE / CELL / 2;
+  const centreM = heightIn(field, middle, middle) || 0;
+  for (const levelCount of LEVEL_COUNTS) {
+    const intervalM = reliefM / levelCount;
+    // A level just below the centre gives a summit its innermost ring.
+    const path = contourLines(field, intervalM, centreM - intervalM / 2)
+      .filter(({ dots }) => dots.length >= LEAST_DOTS)
+      .map(({ dots }) => curvedPath(dots, 1))
+      .join('');
+    if (path.length <= CONTOUR_BYTES) return path;
+  }
+  return '';
+}

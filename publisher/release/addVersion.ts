@@ -1,5 +1,5 @@
 import { ARCHIVE_KINDS } from '@core/content/archive';
-import { CONTENT_SCHEMA, type CatalogueManifest } from '@core/content/manifest';
+import { CONTENT_SCHEMA, updateDatesIn, type CatalogueManifest } from '@core/content/manifest';
 import { GuideError } from '../problem';
 import type { ReportProgress } from '../progress';
 import {
@@ -75,7 +75,8 @@ async function currentContents({ history, stored }: Base, draft: Draft): Promise
   const archives = { ...stored };
   for (const kind of ARCHIVE_KINDS) {
     const remade = draft.archives[kind];
-    if (manifest && remade?.address === addressesIn(manifest)[kind]) archives[kind] = remade;
+    if (manifest && remade && addressesIn(manifest).includes(remade.address))
+      archives[kind] = remade;
   }
   return { manifest, archives, tours: await tourLabels(manifest?.tourIds ?? [], archives.free) };
 }
@@ -104,14 +105,11 @@ function manifestOf(
 
 /** A tour keeps its date for as long as it keeps its revision. */
 function tourUpdates(tours: TourLabel[], before: VersionContents, publishedAt: string) {
-  const earlierDates = new Map<string | undefined, string>();
-  for (const { updatedAt, positions } of before.manifest?.tourUpdates ?? []) {
-    for (const at of positions) earlierDates.set(before.manifest?.tourIds[at], updatedAt);
-  }
+  const earlierDates = before.manifest && updateDatesIn(before.manifest);
   const positionsByDate = new Map<string, number[]>();
   tours.forEach(({ id, revision }, at) => {
     const isUnchanged = before.tours.get(id)?.revision === revision;
-    const date = (isUnchanged && earlierDates.get(id)) || publishedAt;
+    const date = (isUnchanged && earlierDates?.get(id)) || publishedAt;
     const positions = positionsByDate.get(date) ?? [];
     positionsByDate.set(date, positions);
     positions.push(at);

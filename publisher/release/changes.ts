@@ -1,10 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
-import { ARCHIVE_KINDS, entryNames, type ArchiveKind } from '@core/content/archive';
-import type { CatalogueManifest } from '@core/content/manifest';
+import { ARCHIVE_KINDS, entryNames, tourPartOf, type ArchiveKind } from '@core/content/archive';
+import { archiveIn, type CatalogueManifest } from '@core/content/manifest';
 import type { Notice } from '@core/content/notice';
 import { parseCard } from '@core/content/readers';
 import type { TourCard } from '@core/content/tour';
-import { addressesIn, type StoredArchives } from './storedArchives';
+import type { StoredArchives } from './storedArchives';
 import { readEntry, type ZipArchive } from './zipArchive';
 
 export type TourLabel = Pick<TourCard, 'id' | 'name' | 'revision'>;
@@ -44,9 +44,7 @@ export function changesBetween(before: VersionContents, after: VersionContents):
   const newNames = ARCHIVE_KINDS.flatMap((kind) => newEntries(before, after, kind)).map(
     ({ name }) => name,
   );
-  const touchedIds = new Set(
-    newNames.map((name) => /^(?:cards|tours|photos)\/([^.]+)/.exec(name)?.[1]),
-  );
+  const touchedIds = new Set(newNames.map((name) => tourPartOf(name)?.tourId));
   const tours = [...after.tours.values()];
   const kept = tours.filter(({ id }) => before.tours.has(id));
   const isRevised = ({ id, revision }: TourLabel) => before.tours.get(id)?.revision !== revision;
@@ -72,7 +70,7 @@ export function changesBetween(before: VersionContents, after: VersionContents):
 }
 
 const addressOf = ({ manifest }: VersionContents, kind: ArchiveKind) =>
-  manifest ? addressesIn(manifest)[kind] : null;
+  manifest && archiveIn(manifest, kind)?.path;
 
 function newEntries(before: VersionContents, after: VersionContents, kind: ArchiveKind) {
   const held = before.archives[kind]?.entries;

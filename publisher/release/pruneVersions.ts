@@ -47,7 +47,7 @@ export async function pruneVersions(options: PruneOptions) {
 
 /** Only files that this tool names as its own are ever candidates. */
 async function unusedFiles(out: string, kept: CatalogueManifest[]): Promise<string[]> {
-  const used = new Set(kept.flatMap((version) => Object.values(addressesIn(version))));
+  const used = new Set(kept.flatMap(addressesIn));
   const unused: string[] = [];
   for (const folder of SWEPT_FOLDERS) {
     for (const name of await namesIn(path.join(out, folder))) {

@@ -1,7 +1,13 @@
 import { entryNames } from '@core/content/archive';
 import { checkCoverage } from '@core/content/coverage';
 import type { CatalogueManifest } from '@core/content/manifest';
-import { parseCard, parseLandmarks, parseManifest, parseTour } from '@core/content/readers';
+import {
+  parseCard,
+  parseContentFile,
+  parseLandmarks,
+  parseManifest,
+  parseTour,
+} from '@core/content/readers';
 import { mapInfoSchema } from '@core/map/mapInfo';
 import { GuideError } from '../problem';
 import { readEntry, type ArchiveSet, type ZipArchive } from './zipArchive';
@@ -35,7 +41,7 @@ export const verifyArchive = (archive: ZipArchive) =>
 
 async function parseEntry({ entries }: ZipArchive, name: string, bytes: Buffer): Promise<void> {
   if (name === entryNames.places) await parseLandmarks(bytes.toString());
-  if (name === entryNames.mapInfo) mapInfoSchema.parse(JSON.parse(bytes.toString()));
+  if (name === entryNames.mapInfo) parseContentFile(name, mapInfoSchema, bytes.toString());
   if (name.startsWith('cards/')) parseCard(name, bytes.toString());
   if (name.startsWith('tours/')) {
     const { photo } = parseTour(name, bytes.toString());

@@ -9,6 +9,8 @@ import { curvedPath, straightPath } from './svgPaths';
 
 const MARGIN = 18;
 const CELL = 4;
+const ROUTE_TOLERANCE = 1.4;
+const CONTOUR_TOLERANCE = 1;
 const SUMMIT_ACROSS_M = 1100;
 
 /** Every card is in the list's database, so a sketch may not grow with the ruggedness of the land. */
@@ -16,7 +18,7 @@ const CONTOUR_BYTES = 520;
 const LEVEL_COUNTS = [7, 6, 5, 4, 3, 2];
 
 /** A line through fewer cells than this is a speck. */
-const LEAST_DOTS = 7;
+const LEAST_DOTS = 9;
 
 /** A tour's lines over faint contours. */
 export function routeSketch(tour: TourShape, ground: Ground): Sketch {
@@ -25,7 +27,7 @@ export function routeSketch(tour: TourShape, ground: Ground): Sketch {
   const paths = lines.map((line) =>
     straightPath(
       line.map((vertex) => dotIn(frame, vertex)),
-      1,
+      ROUTE_TOLERANCE,
     ),
   );
   return { contours: contoursIn(frame, ground), route: paths.join('') };
@@ -48,9 +50,9 @@ function contoursIn(frame: Frame, ground: Ground): string {
   for (const levelCount of LEVEL_COUNTS) {
     const intervalM = reliefM / levelCount;
     // A level just below the centre gives a summit its innermost ring.
-    const path = contourLines(field, intervalM, centreM - intervalM / 2)
+    const path = contourLines(field, intervalM, centreM - intervalM / 3)
       .filter(({ dots }) => dots.length >= LEAST_DOTS)
-      .map(({ dots }) => curvedPath(dots, 1))
+      .map(({ dots }) => curvedPath(dots, CONTOUR_TOLERANCE))
       .join('');
     if (path.length <= CONTOUR_BYTES) return path;
   }

@@ -1,4 +1,5 @@
 import { LEGS, type Leg, type SteepGround, type SteepSection } from '@core/content/terrain';
+import { ASPECTS, type Aspect } from '@core/geo/aspect';
 import { retracesAscent } from '@core/geo/retrace';
 import type { Ground } from '../terrain/ground';
 import { CORRIDOR_M, transectsOf, type Transect } from './corridor';
@@ -6,6 +7,8 @@ import type { TourShape } from './profile';
 
 /** Steep stretches with less gentle ground than this between them are one section. */
 const SHORTEST_BREAK_M = 100;
+/** Aspects are compared piece by piece, each up to about 300 m of steep line. */
+const TRANSECTS_PER_PIECE = 40;
 const MOST_BANDS = 4;
 const BAND_ROUNDING_M = 100;
 
@@ -21,7 +24,9 @@ export function steepGroundOf(tour: TourShape, ground: Ground): SteepGround | nu
     corridorM: CORRIDOR_M,
     rose: roseOf(legs.flatMap(({ transects }) => transects)),
     sections: legs.flatMap(({ leg, transects }) =>
-      steepStretches(transects).map((stretch) => sectionOf(leg, stretch)),
+      steepStretches(transects)
+        .flatMap(partedByAspect)
+        .map((stretch) => sectionOf(leg, stretch)),
     ),
   };
 }
@@ -36,12 +41,35 @@ function steepStretches(transects: Transect[]): Transect[][] {
   return stretches;
 }
 
-function sectionOf(leg: Leg, stretch: Transect[]): SteepSection {
-  const spots = stretch.flatMap(({ steepSpots }) => steepSpots);
-  const { slopeDeg, aspect, point } = spots.reduce((steepest, spot) =>
+const spotsIn = (stretch: Transect[]) => stretch.flatMap(({ steepSpots }) => steepSpots);
+
+const steepestIn = (stretch: Transect[]) =>
+  spotsIn(stretch).reduce((steepest, spot) =>
     spot.slopeDeg > steepest.slopeDeg ? spot : steepest,
   );
-  const [lowestM, highestM] = altitudeSpan(spots, 10);
+
+/** A section names one aspect, so a long south slope must not take that of the cliff at its top. */
+function partedByAspect(stretch: Transect[]): Transect[][] {
+  const pieceLength = Math.ceil(stretch.length / Math.ceil(stretch.length / TRANSECTS_PER_PIECE));
+  const parts: Transect[][] = [];
+  for (let at = 0; at < stretch.length; at += pieceLength) {
+    const piece = stretch.slice(at, at + pieceLength);
+    const latest = parts.at(-1);
+    if (latest && areAlike(steepestIn(latest).aspect, steepestIn(piece).aspect))
+      latest.push(...piece);
+    else parts.push(piece);
+  }
+  return parts;
+}
+
+function areAlike(one: Aspect, other: Aspect): boolean {
+  const apart = Math.abs(ASPECTS.indexOf(one) - ASPECTS.indexOf(other));
+  return Math.min(apart, ASPECTS.length - apart) <= 1;
+}
+
+function sectionOf(leg: Leg, stretch: Transect[]): SteepSection {
+  const { slopeDeg, aspect, point } = steepestIn(stretch);
+  const [lowestM, highestM] = altitudeSpan(spotsIn(stretch), 10);
   return {
     leg,
     fromM: Math.floor(stretch[0]!.alongM),
@@ -56,7 +84,7 @@ function sectionOf(leg: Leg, stretch: Transect[]): SteepSection {
 
 /** The bands span the whole tour, so that an empty one says "nothing of 30° at this height". */
 function roseOf(transects: Transect[]): SteepGround['rose'] {
-  const spots = transects.flatMap(({ steepSpots }) => steepSpots);
+  const spots = spotsIn(transects);
   const [bottomM, topM] = altitudeSpan([...transects, ...spots], BAND_ROUNDING_M);
   const bandM = Math.ceil((topM - bottomM) / MOST_BANDS / BAND_ROUNDING_M) * BAND_ROUNDING_M;
   const rose: SteepGround['rose'] = [];

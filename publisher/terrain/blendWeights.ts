@@ -4,7 +4,7 @@ import { averaged, type Raster } from './raster';
 const BLEND_M = 200;
 const BLOCK_M = 30;
 
-/** How much a model counts, from 0 at its edges and gaps to 1 further in. */
+/** How far a block lies from the model's edges and gaps: from 1 on, the model counts in full. */
 export interface BlendWeights extends Raster {
   blocksPerCell: number;
 }
@@ -15,10 +15,7 @@ export function blendWeights(heights: Raster, cellM: number): BlendWeights {
   const blocks = averaged(heights, factor);
   measureDistanceToGaps(blocks);
   const { values } = blocks;
-  for (let at = 0; at < values.length; at++) {
-    const inward = Math.min(1, (values[at]! * blockM) / BLEND_M);
-    values[at] = inward * inward * (3 - 2 * inward);
-  }
+  for (let at = 0; at < values.length; at++) values[at]! *= blockM / BLEND_M;
   return { ...blocks, blocksPerCell: 1 / factor };
 }
 

@@ -37,7 +37,7 @@ export function cellPosition(
   lat: number,
   lon: number,
 ): number {
-  if (lat < bounds.south || lat > bounds.north || lon < bounds.west || lon > bounds.east) {
+  if (!(lat >= bounds.south && lat <= bounds.north && lon >= bounds.west && lon <= bounds.east)) {
     return NaN;
   }
   const across = (lon - bounds.west) / STEP_DEG;

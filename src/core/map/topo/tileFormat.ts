@@ -24,7 +24,8 @@ export type VectorLayer =
 export const SLOPE_VALUES = { gentlestDeg: 24, steepestDeg: 50, unknown: 255 } as const;
 
 export const GLYPHS_PATH = 'glyphs/{fontstack}-{range}.pbf';
-export type MapFont = 'regular' | 'bold' | 'italic';
+export const MAP_FONTS = ['regular', 'bold', 'italic'] as const;
+export type MapFont = (typeof MAP_FONTS)[number];
 
 /** Signs that the publisher draws into the regular font, so that they take the theme's colours. */
 export const MAP_SIGNS = { summit: '▲', pass: '◇', hut: '■' } as const;

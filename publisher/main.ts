@@ -1,4 +1,6 @@
 import { parseArgs } from 'node:util';
+import { checkCommand } from './commands/check';
+import { initCommand } from './commands/init';
 import { runGuide } from './program';
 import { openTerminal } from './terminal';
 
@@ -16,7 +18,7 @@ const terminal = openTerminal({
   stderr: process.stderr,
 });
 
-const commands: never[] = [];
+const commands = [initCommand, checkCommand];
 
 void runGuide(commands, args, terminal).then(() => {
   process.exitCode = terminal.exitCode;

@@ -1,0 +1,66 @@
+import { plainSpelling } from '../spelling';
+import { unreadableCell } from './text';
+
+const MONTH_NAMES = [
+  ['january', 'januar', 'jaenner'],
+  ['february', 'februar', 'feber'],
+  ['march', 'maerz', 'mrz'],
+  ['april'],
+  ['may', 'mai'],
+  ['june', 'juni'],
+  ['july', 'juli'],
+  ['august'],
+  ['september'],
+  ['october', 'oktober'],
+  ['november'],
+  ['december', 'dezember'],
+];
+const ROMAN_MONTHS = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix', 'x', 'xi', 'xii'];
+
+/** 1 to 12 for a German or English name or its first letters, otherwise 0. */
+export const monthNamed = (word: string): number =>
+  word.length < 3
+    ? 0
+    : MONTH_NAMES.findIndex((names) => names.some((name) => name.startsWith(word))) + 1;
+
+const NOTATIONS = [
+  monthNamed,
+  (word: string) => ROMAN_MONTHS.indexOf(word) + 1,
+  (word: string) => (/^(0?[1-9]|1[0-2])$/.test(word) ? Number(word) : 0),
+];
+
+/** Months and ranges of months, in the order of the season. */
+export function seasonFrom(text: string): number[] {
+  const spans = plainSpelling(text)
+    .replace(/\s+/g, ' ')
+    .replace(/^(ganzjaehrig|all year)$/, 'jan-dec')
+    .replace(/\.(?!\w)/g, '')
+    .replace(/ ?[-‐‑–—−] ?| (bis|to) /g, '-')
+    .split(/ (?:und|and) |[,;+& ]+/)
+    .filter(Boolean)
+    .map((span) => (span.includes('/') ? neighbouringMonths(span) : rangeOfMonths(span)));
+  if (spans.length > 0 && spans.every((months) => months.length > 0)) {
+    return [...new Set(spans.flat())];
+  }
+  throw unreadableCell(text, {
+    de: 'Nenne ganze Monate mit Namen, etwa „Dez–Apr“ oder „Jän, Feb“. Aus Zahlen macht Excel ein Datum.',
+    en: 'Give whole months by name, such as "Dec–Apr" or "Jan, Feb". Excel turns numbers into a date.',
+  });
+}
+
+/** All in one notation, since "04-Dec" is the date that Excel makes of "12-4". */
+const monthsOf = (words: string[]): number[] =>
+  NOTATIONS.map((month) => words.map(month)).find((months) => !months.includes(0)) ?? [];
+
+function rangeOfMonths(span: string): number[] {
+  const [first, last = first, ...more] = monthsOf(span.split('-'));
+  if (!first || !last || more.length > 0) return [];
+  const length = ((last - first + 12) % 12) + 1;
+  return Array.from({ length }, (_, passed) => ((first + passed - 1) % 12) + 1);
+}
+
+/** "März/April" is clear; "Dez/Apr" could be two months or five. */
+function neighbouringMonths(span: string): number[] {
+  const months = monthsOf(span.split('/'));
+  return months.slice(1).every((month, at) => month === (months[at]! % 12) + 1) ? months : [];
+}

@@ -1,0 +1,35 @@
+import { greatCircleM } from '@core/geo/sphere';
+import { median, quantile, secondsBetween, type TrackPoint } from './trackPoint';
+
+const FEWEST_STEPS = 10;
+const DENSE_STEP_M = 12;
+
+/** How a device sampled a recording: nine steps in ten stay within these. */
+export interface Cadence {
+  stepM: number;
+  /** Null where the times were removed. */
+  intervalS: number | null;
+}
+
+/**
+ * Null for a planned line. The difference matters: a long straight step is a gap in a recording,
+ * but in a planned line it is what the guide drew.
+ */
+export function cadenceOf(points: TrackPoint[]): Cadence | null {
+  const steps = points.slice(1).map((point, at) => ({
+    lengthM: greatCircleM(points[at]!, point),
+    seconds: secondsBetween(points[at]!, point),
+  }));
+  if (steps.length < FEWEST_STEPS) return null;
+  const lengthsM = steps.map(({ lengthM }) => lengthM);
+  const stepM = quantile(lengthsM, 0.9);
+  const isEven = stepM <= DENSE_STEP_M || stepM < 1.4 * median(lengthsM);
+
+  const timed = steps.filter(({ seconds }) => seconds > 0);
+  if (timed.length < steps.length / 2) return isEven ? { stepM, intervalS: null } : null;
+  // Some planners make up times from one steady speed.
+  const speeds = timed.map(({ lengthM, seconds }) => lengthM / seconds);
+  if (!isEven && quantile(speeds, 0.8) < 1.1 * quantile(speeds, 0.2)) return null;
+  const intervalsS = timed.map(({ seconds }) => seconds);
+  return { stepM, intervalS: quantile(intervalsS, 0.9) };
+}

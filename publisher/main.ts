@@ -1,6 +1,10 @@
 import { parseArgs } from 'node:util';
 import { checkCommand } from './commands/check';
 import { initCommand } from './commands/init';
+import { proofCommand } from './commands/proof';
+import { pruneCommand } from './commands/prune';
+import { publishCommand } from './commands/publish';
+import { rollbackCommand } from './commands/rollback';
 import { runGuide } from './program';
 import { openTerminal } from './terminal';
 
@@ -18,7 +22,14 @@ const terminal = openTerminal({
   stderr: process.stderr,
 });
 
-const commands = [initCommand, checkCommand];
+const commands = [
+  initCommand,
+  checkCommand,
+  proofCommand,
+  publishCommand,
+  rollbackCommand,
+  pruneCommand,
+];
 
 void runGuide(commands, args, terminal).then(() => {
   process.exitCode = terminal.exitCode;

@@ -32,7 +32,7 @@ async function publish(terminal: Terminal, folder: string, { out, allowRemovals 
   terminal.report(problems);
   if (!release) {
     throw new GuideError({
-      de: 'Nichts veröffentlicht. Bitte zuerst die Fehler beheben.',
+      de: 'Nichts veröffentlicht. Behebe zuerst die Fehler.',
       en: 'Nothing was published. Fix the errors first.',
     });
   }

@@ -123,7 +123,7 @@ const substanceOf = (manifest: CatalogueManifest) =>
 function removalRefusal(removed: TourLabel[]): GuideError {
   const list = removed.map(({ id, name }) => `  ${id} (${name})`).join('\n');
   return new GuideError({
-    de: `Nichts veröffentlicht, denn diese Touren würden entfernt, auch aus allen Favoriten:\n${list}\nWurde nur eine id geändert, bitte die alte wieder eintragen. Ist es so gewollt: --allow-removals anhängen.`,
+    de: `Nichts veröffentlicht, denn diese Touren würden entfernt, auch aus allen Favoriten:\n${list}\nHast du nur eine id geändert, trag die alte wieder ein. Ist es so gewollt, häng --allow-removals an.`,
     en: `Nothing was published, since these tours would be removed, from everyone's favourites too:\n${list}\nIf only an id was changed, put the old one back. If you mean it, add --allow-removals.`,
   });
 }

@@ -10,12 +10,11 @@ import {
   wholeTour,
   type TourPicture,
 } from '../tours/wholeTour';
-import { drawWinterViews, viewInputs } from '../view/drawWinterViews';
 import type { Edition } from './edition';
 import { codeFingerprint, filesFingerprint, terrainFingerprint } from './fingerprints';
 import type { ResultCache } from './resultCache';
 
-interface Workshop {
+export interface Workshop {
   guidebook: Guidebook;
   terrainKey: unknown;
   cache: ResultCache;
@@ -44,7 +43,7 @@ export async function buildEdition(workshop: Workshop): Promise<Edition> {
 
 export async function buildTours(workshop: Workshop): Promise<Edition['tours']> {
   const facts = await terrainFacts(workshop);
-  const pictures = new Map([...(await photos(workshop)), ...(await drawnViews(workshop))]);
+  const pictures = await photos(workshop);
   return workshop.guidebook.tours.map((tour) =>
     wholeTour(tour, facts.get(tour)!, pictures.get(tour)),
   );
@@ -80,21 +79,6 @@ async function photos({ guidebook, cache, progress }: Workshop) {
     }
     return prepared;
   });
-}
-
-async function drawnViews({
-  guidebook: { tours, terrain },
-  terrainKey,
-  cache,
-  progress,
-}: Workshop) {
-  if (!terrain) return [];
-  const code = await codeFingerprint('publisher/view');
-  return cache.resultsFor(
-    tours.filter(({ photo }) => !photo),
-    (tour) => [code, terrainKey, viewInputs(tour)],
-    (missing): Promise<TourPicture[]> => drawWinterViews(terrain, missing, progress),
-  );
 }
 
 async function regionMap({ guidebook, terrainKey, cache, progress }: Workshop) {

@@ -30,7 +30,7 @@ export async function withFolderLock<Result>(
     await pause(RETRY_EVERY_MS);
   }
   throw new GuideError({
-    de: `Ein anderer Lauf arbeitet noch in ${out}. Bitte später noch einmal versuchen.`,
+    de: `Ein anderer Lauf arbeitet noch in ${out}. Versuch es erneut, wenn er fertig ist.`,
     en: `Another run is still at work in ${out}. Try again when it has finished.`,
   });
 }

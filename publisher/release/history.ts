@@ -66,7 +66,7 @@ export async function serveManifest(
   if (text === base.servedText) return;
   if ((await textOf(servedFile(out))) !== base.servedText) {
     throw new GuideError({
-      de: 'Ein anderer Lauf hat inzwischen veröffentlicht. Bitte noch einmal versuchen.',
+      de: 'Ein anderer Lauf hat inzwischen veröffentlicht. Versuch es erneut.',
       en: 'Another run has published in the meantime. Try again.',
     });
   }

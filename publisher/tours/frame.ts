@@ -36,5 +36,8 @@ export const dotIn = (
   y: height / 2 - ((lat - centre.lat) * METRES_PER_LATITUDE) / metresPerUnit,
 });
 
+export const dotsIn = (frame: Frame, line: Line): Dot[] =>
+  line.map((vertex) => dotIn(frame, vertex));
+
 export const placeAt = ({ centre, metresPerUnit, width, height }: Frame, { x, y }: Dot): GeoPoint =>
   movedBy(centre, (x - width / 2) * metresPerUnit, (height / 2 - y) * metresPerUnit);

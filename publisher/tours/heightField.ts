@@ -55,7 +55,5 @@ export function contourLines(field: HeightField, intervalM: number, throughM = 0
       x: (flat[2 * at]! * cell) / PRECISION,
       y: (flat[2 * at + 1]! * cell) / PRECISION,
     }));
-  return Object.entries(levels).flatMap(([level, lines]) =>
-    lines.map((flat) => ({ altitudeM: Number(level) + throughM, dots: dotsOf(flat) })),
-  );
+  return Object.values(levels).flat().map(dotsOf);
 }

@@ -2,7 +2,7 @@ import { SKETCH_SIDE, type Sketch } from '@core/content/tour';
 import { pointOf } from '@core/geo/coordinates';
 import { retracesAscent } from '@core/geo/retrace';
 import type { Ground } from '../terrain/ground';
-import { dotIn, frameAround, type Frame } from './frame';
+import { dotsIn, frameAround, type Frame } from './frame';
 import { contourLines, heightFieldOf, heightIn, softened } from './heightField';
 import type { TourShape } from './profile';
 import { curvedPath, straightPath } from './svgPaths';
@@ -24,12 +24,7 @@ const LEAST_DOTS = 9;
 export function routeSketch(tour: TourShape, ground: Ground): Sketch {
   const lines = retracesAscent(tour) ? [tour.ascentLine] : [tour.ascentLine, tour.descentLine];
   const frame = frameAround(lines.flat(), SKETCH_SIDE, SKETCH_SIDE, MARGIN);
-  const paths = lines.map((line) =>
-    straightPath(
-      line.map((vertex) => dotIn(frame, vertex)),
-      ROUTE_TOLERANCE,
-    ),
-  );
+  const paths = lines.map((line) => straightPath(dotsIn(frame, line), ROUTE_TOLERANCE));
   return { contours: contoursIn(frame, ground), route: paths.join('') };
 }
 
@@ -51,8 +46,8 @@ function contoursIn(frame: Frame, ground: Ground): string {
     const intervalM = reliefM / levelCount;
     // A level just below the centre gives a summit its innermost ring.
     const path = contourLines(field, intervalM, centreM - intervalM / 3)
-      .filter(({ dots }) => dots.length >= LEAST_DOTS)
-      .map(({ dots }) => curvedPath(dots, CONTOUR_TOLERANCE))
+      .filter((dots) => dots.length >= LEAST_DOTS)
+      .map((dots) => curvedPath(dots, CONTOUR_TOLERANCE))
       .join('');
     if (path.length <= CONTOUR_BYTES) return path;
   }

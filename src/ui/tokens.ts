@@ -30,6 +30,9 @@ const light = {
   routeEdge: '#5A1E0B',
   position: '#2F7FC1',
   profile: '#A86A0C',
+  /** Figures on the colours of the slope classes, which are the same in both themes. */
+  onSlope: '#14181C',
+  onDarkSlope: '#FFFFFF',
   cold: '#22649B',
   scrim: '#14181C99',
 };

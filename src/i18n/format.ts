@@ -62,6 +62,7 @@ export function formatsFor(translator: i18n) {
     quantity,
     hoursAndMinutes,
     metres: (metres: number | null) => quantity(metres, 'm'),
+    metresBetween: (fromM: number, toM: number) => `${number(fromM)}–${quantity(toM, 'm')}`,
     /** To 10 m below a kilometre, to 100 m above. */
     distance: (metres: number) =>
       metres < 995 ? quantity(Math.round(metres / 10) * 10, 'm') : quantity(metres / 1000, 'km', 1),

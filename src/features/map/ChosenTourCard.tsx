@@ -1,0 +1,65 @@
+import type { ListedTour } from '@core/content/listedTour';
+import type { TourView } from '@state/tour';
+import { IconAction } from '@ui/IconAction';
+import { PillButton } from '@ui/PillButton';
+import { Text } from '@ui/Text';
+import { gap } from '@ui/tokens';
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useOpenTour } from '../common/useOpenTour';
+import { TourRow } from '../list/TourRow';
+import { LineKey } from './LineKey';
+
+interface Props {
+  listed: ListedTour;
+  view: TourView;
+  onClose(): void;
+}
+
+export function ChosenTourCard({ listed, view, onClose }: Props) {
+  const { t } = useTranslation(['map', 'common']);
+  const router = useRouter();
+  const openTour = useOpenTour();
+  return (
+    <View role="region" aria-label={listed.card.name} style={styles.card}>
+      <TourRow
+        tour={listed}
+        onPress={openTour}
+        action={<IconAction icon="close" label={t('common:close')} onPress={onClose} />}
+      />
+      <View style={styles.foot}>
+        {view.status === 'open' && (
+          <>
+            <LineKey tour={view.tour} />
+            <PillButton
+              size="least"
+              icon="navigation-variant"
+              label={t('card.follow')}
+              onPress={() => router.navigate(`/follow/${listed.card.id}`)}
+            />
+          </>
+        )}
+        {view.status === 'locked' && (
+          <Text kind="caption">
+            {t(view.why === 'unconfirmed' ? 'card.unconfirmed' : 'card.locked')}
+          </Text>
+        )}
+        {view.status === 'absent' && <Text kind="caption">{t('card.absent')}</Text>}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: gap.xs },
+  foot: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: gap.s,
+    paddingHorizontal: gap.l,
+    paddingVertical: gap.s,
+  },
+});

@@ -1,0 +1,63 @@
+import type { ListedTour } from '@core/content/listedTour';
+import type { GeoPoint } from '@core/geo/coordinates';
+import { framing } from '@core/map/camera';
+import type { CameraRig } from '@core/map/cameraRig';
+import { pinUnder, startPin } from '@core/map/pins';
+import { groupStarts } from '@core/map/startGroups';
+import { cellOf, surroundingsOf } from '@core/map/surroundings';
+import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFromRig } from './useCameraRig';
+
+export interface Starts {
+  tours: readonly ListedTour[];
+  chosenId: string | null;
+  /** The tours of a tapped marker that zooming in would not split. */
+  onChoose?(tours: ListedTour[]): void;
+}
+
+function useGroupsInView(rig: CameraRig, tours: readonly ListedTour[]) {
+  const groupsIn = useMemo(() => groupStarts(tours.map(({ card }) => card)), [tours]);
+  const zoom = useFromRig(rig, () => cellOf(rig.current()).zoom);
+  const column = useFromRig(rig, () => cellOf(rig.current()).column);
+  const row = useFromRig(rig, () => cellOf(rig.current()).row);
+  const { width = 0, height = 0 } = useFromRig(rig, rig.viewport) ?? {};
+  return useMemo(
+    () => groupsIn(surroundingsOf({ zoom, column, row }, Math.hypot(width, height)), zoom),
+    [groupsIn, zoom, column, row, width, height],
+  );
+}
+
+/** The clustered start markers around the camera, and what a tap near one does. */
+export function useStartPins(rig: CameraRig, { tours, chosenId, onChoose }: Starts) {
+  const { t } = useTranslation('map');
+  const groups = useGroupsInView(rig, tours);
+  const byId = useMemo(() => new Map(tours.map((tour) => [tour.card.id, tour])), [tours]);
+
+  const pins = useMemo(
+    () =>
+      groups.map((group) => {
+        const { point, tourIds } = group;
+        const count = tourIds.length;
+        const { card, locked } = byId.get(tourIds[0]!)!;
+        const label =
+          count > 1
+            ? t('pins.tours', { count })
+            : t(locked ? 'pins.lockedStart' : 'pins.start', { name: card.name });
+        const chosen = chosenId !== null && tourIds.includes(chosenId);
+        return { ...startPin({ point, label }, { count, locked, chosen }), group };
+      }),
+    [groups, byId, chosenId, t],
+  );
+
+  const onTap = useCallback(
+    (point: GeoPoint) => {
+      const group = pinUnder(pins, rig.current(), point)?.group;
+      if (group?.splitZoom) rig.aimAt(framing(group.bounds, group.splitZoom));
+      else if (group) onChoose?.(group.tourIds.map((id) => byId.get(id)!));
+    },
+    [rig, pins, byId, onChoose],
+  );
+
+  return { pins, onTap };
+}

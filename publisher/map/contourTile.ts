@@ -24,8 +24,8 @@ const PRECISION = 16;
 const LEAST_RING = 20;
 
 const DETAIL = {
-  fine: { samples: MAP_TILE_PIXELS * 2, tolerance: 0.6 },
-  coarse: { samples: MAP_TILE_PIXELS, tolerance: 1.4 },
+  fine: { samples: MAP_TILE_PIXELS * 2, tolerance: 0.45 },
+  coarse: { samples: MAP_TILE_PIXELS, tolerance: 1.2 },
   far: { samples: MAP_TILE_PIXELS, tolerance: 3 },
 };
 

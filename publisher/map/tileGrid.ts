@@ -1,6 +1,7 @@
 import type { Bounds } from '@core/geo/coordinates';
-import { metresPerLongitude, RADIANS } from '@core/geo/sphere';
+import { metresPerLongitude } from '@core/geo/sphere';
 import { MAP_TILE_PIXELS, TILE_SETS, type TileSet } from '@core/map/topo/tileFormat';
+import { offPlane, onPlane } from '@core/map/worldPlane';
 
 export interface TileAddress {
   z: number;
@@ -8,21 +9,13 @@ export interface TileAddress {
   y: number;
 }
 
-/** A place's position among the tiles of a zoom. The whole part names its tile. */
-export const tileColumnAt = (lon: number, z: number): number => ((lon + 180) / 360) * 2 ** z;
-export const tileRowAt = (lat: number, z: number): number =>
-  ((1 - Math.asinh(Math.tan(lat * RADIANS)) / Math.PI) / 2) * 2 ** z;
-
-const lonOfColumn = (x: number, z: number) => (x / 2 ** z) * 360 - 180;
-const latOfRow = (y: number, z: number) =>
-  Math.atan(Math.sinh(Math.PI * (1 - (2 * y) / 2 ** z))) / RADIANS;
-
 export function tilesOver({ west, south, east, north }: Bounds, z: number): TileAddress[] {
+  const first = onPlane({ lat: north, lon: west });
+  const last = onPlane({ lat: south, lon: east });
+  const across = 2 ** z;
   const tiles = [];
-  for (let y = Math.floor(tileRowAt(north, z)); y < tileRowAt(south, z); y++) {
-    for (let x = Math.floor(tileColumnAt(west, z)); x < tileColumnAt(east, z); x++) {
-      tiles.push({ z, x, y });
-    }
+  for (let y = Math.floor(first.y * across); y < last.y * across; y++) {
+    for (let x = Math.floor(first.x * across); x < last.x * across; x++) tiles.push({ z, x, y });
   }
   return tiles;
 }
@@ -39,10 +32,13 @@ export const pixelSizeM = (z: number, lat: number): number =>
  */
 export function sampleAxes({ z, x, y }: TileAddress, perTile: number, beyond: number) {
   const length = perTile + 1 + 2 * beyond;
-  const share = (at: number) => (at - beyond) / perTile;
+  const diagonal = Array.from({ length }, (_, at) => {
+    const share = (at - beyond) / perTile;
+    return offPlane({ x: (x + share) / 2 ** z, y: (y + share) / 2 ** z });
+  });
   return {
-    lats: Float64Array.from({ length }, (_, at) => latOfRow(y + share(at), z)),
-    lons: Float64Array.from({ length }, (_, at) => lonOfColumn(x + share(at), z)),
+    lats: Float64Array.from(diagonal, ({ lat }) => lat),
+    lons: Float64Array.from(diagonal, ({ lon }) => lon),
   };
 }
 

@@ -49,7 +49,7 @@ function lineLabels({ colours, terrain }: TopoLook): SymbolLayerSpecification[] 
       filter: whereKind('index'),
       minzoom: terrain ? 12 : 13,
       layout: {
-        ...lettering('italic', { 12: 10, 16: 13 }),
+        ...lettering('italic', { 12: 10, 16: 12 }),
         'text-field': ['get', 'altitude'],
         'symbol-placement': 'line',
         'symbol-spacing': 260,
@@ -82,7 +82,7 @@ function lineLabels({ colours, terrain }: TopoLook): SymbolLayerSpecification[] 
         ...lettering('italic', { 11: 10, 16: 12 }),
         'text-field': ['get', language],
         'symbol-placement': 'line',
-        'symbol-spacing': 380,
+        'symbol-spacing': 250,
         'text-offset': [0, at === 0 ? -0.9 : 0.9],
         'text-ignore-placement': true,
       },
@@ -123,6 +123,9 @@ export function labelLayers(look: TopoLook): SymbolLayerSpecification[] {
       ...lettering('regular', { 8: 10.5, 12: 12, 16: 15 }),
       ...signed(MAP_SIGNS.summit),
     }),
-    names('village', 'name', lettering('bold', { 8: 11, 12: 14, 16: 18 })),
+    names('village', 'name', {
+      ...lettering('bold', { 9: 10.5, 12: 14, 16: 18 }),
+      'text-padding': byZoom({ 9: 14, 11: 4 }),
+    }),
   ];
 }

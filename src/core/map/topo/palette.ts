@@ -1,9 +1,12 @@
 const light = {
   snow: '#F7F8FA',
+  /** From the deepest shade, through level ground (the fifth), to full sun. */
+  relief: ['#5F7399', '#7C92B8', '#A2B6D4', '#CAD7E8', '#EDF1F6', '#FBFBFA', '#FFFDF3'],
+  shade: '#22345C',
   margin: '#ECE7DC',
   neatline: '#8A8F96',
   gentle: '#FFFFFF',
-  unknownSlope: '#DEDEDE',
+  unknownSlope: '#E8E8E8',
   forest: '#7FAE78',
   forestEdge: '#5F9163',
   water: '#B5D6EE',
@@ -24,11 +27,13 @@ const light = {
 export type TopoPalette = typeof light;
 
 const dark: TopoPalette = {
-  snow: '#161E29',
+  snow: '#222C39',
+  relief: ['#05080D', '#090E16', '#101824', '#1B2635', '#293647', '#39485B', '#4B5A6C'],
+  shade: '#000000',
   margin: '#13171B',
   neatline: '#5D6873',
-  gentle: '#161E29',
-  unknownSlope: '#1C1C1C',
+  gentle: '#2E3C4E',
+  unknownSlope: '#262626',
   forest: '#3F7552',
   forestEdge: '#55876A',
   water: '#1D4463',

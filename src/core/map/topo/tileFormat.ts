@@ -4,17 +4,23 @@ import { SLOPE_FROM_ZOOM } from './zooms';
 
 export const MAP_TILE_PIXELS = 512;
 
+/** Images are drawn at half size, so each of their zooms serves the map's zoom before it. */
 export const TILE_SETS = {
   /** Only ground with a fine model has the last zoom. Elsewhere MapLibre enlarges the one before. */
   relief: { path: 'relief/{z}-{x}-{y}.webp', minzoom: 7, maxzoom: 13 },
   vector: { path: 'vector/{z}-{x}-{y}.pbf', minzoom: 7, maxzoom: 12 },
-  /** Drawn at half size, so each zoom of these serves the map's zoom before it. */
   slope: { path: 'slope/{z}-{x}-{y}.webp', minzoom: SLOPE_FROM_ZOOM + 1, maxzoom: 13 },
 } as const;
 export type TileSet = keyof typeof TILE_SETS;
 
 export type VectorLayer =
   'contours' | 'forest' | 'water' | 'roads' | 'paths' | 'coverLimit' | 'names';
+
+/**
+ * Relief tiles hold the light on the ground as a grey from 0 to 255, and the style colours it.
+ * So one set serves every theme and lies over slope colours as a translucent shade.
+ */
+export const LEVEL_GROUND_GREY = 205;
 
 /**
  * Slope tiles are Terrarium height tiles whose "height" is the angle in degrees. The map then

@@ -34,6 +34,12 @@ const labelsStart: LayerSpecification = {
   layout: { visibility: 'none' },
 };
 
+const NUMBERS_AS_IMAGES = {
+  type: 'raster-dem',
+  encoding: 'terrarium',
+  tileSize: MAP_TILE_PIXELS / 2,
+} as const;
+
 const urlIn = ({ address }: MapArchive, path: string) =>
   `${address}${address.endsWith('/') ? '' : '/'}${path}`;
 
@@ -47,18 +53,8 @@ function sourcesOf(archive: MapArchive): StyleSpecification['sources'] {
   return {
     margin: marginSource(bounds),
     vector: { type: 'vector', ...tilesOf('vector', bounds) },
-    relief: {
-      type: 'raster',
-      ...tilesOf('relief', bounds),
-      maxzoom: reliefToZoom,
-      tileSize: MAP_TILE_PIXELS / 2,
-    },
-    slope: {
-      type: 'raster-dem',
-      ...tilesOf('slope', slopeBounds ?? bounds),
-      encoding: 'terrarium',
-      tileSize: MAP_TILE_PIXELS / 2,
-    },
+    relief: { ...NUMBERS_AS_IMAGES, ...tilesOf('relief', bounds), maxzoom: reliefToZoom },
+    slope: { ...NUMBERS_AS_IMAGES, ...tilesOf('slope', slopeBounds ?? bounds) },
   };
 }
 

@@ -40,3 +40,11 @@ export const entryNames = {
   tour: (tourId: string) => `tours/${tourId}.json`,
   photo: (tourId: string, extension: string) => `photos/${tourId}.${extension}`,
 };
+
+type TourPart = 'card' | 'tour' | 'photo';
+
+/** The reverse of `entryNames`. Null for an entry that belongs to no tour. */
+export function tourPartOf(name: string): { part: TourPart; tourId: string } | null {
+  const match = /^(card|tour|photo)s\/([^./]+)\.\w+$/.exec(name);
+  return match && { part: match[1] as TourPart, tourId: match[2]! };
+}

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { zipSpanSchema } from './archive';
+import { zipSpanSchema, type ArchiveKind } from './archive';
 import { noticeSchema } from './notice';
 import { regionSchema } from './region';
 import { contentIdSchema } from './tour';
@@ -10,7 +10,7 @@ export const CONTENT_SCHEMA = 1;
 /** Relative to the server's address, so a manifest cannot send the receipt anywhere else. */
 const archivePathSchema = z.string().check(z.regex(/^(\/\w[\w.-]*)+$/));
 
-const archiveSealSchema = z.object({
+export const archiveSealSchema = z.object({
   /** The size of the zip file, and of its entries once unpacked. */
   bytes: z.int().check(z.positive()),
   unpackedBytes: z.int().check(z.gte(0)),
@@ -41,3 +41,34 @@ export const manifestSchema = z.object({
   notices: z.array(noticeSchema),
 });
 export type CatalogueManifest = z.infer<typeof manifestSchema>;
+
+export interface PublishedArchive {
+  kind: ArchiveKind;
+  path: string;
+  seal: ArchiveSeal;
+}
+
+/** Null where the edition has no map. */
+export function archiveIn(manifest: CatalogueManifest, kind: ArchiveKind): PublishedArchive | null {
+  const path = manifest[`${kind}ContentUrl`];
+  const seal = manifest.archives[kind];
+  return path && seal ? { kind, path, seal } : null;
+}
+
+/** When each tour last changed, by its id. */
+export const updateDatesIn = ({ tourIds, tourUpdates }: CatalogueManifest): Map<string, string> =>
+  new Map(
+    tourUpdates.flatMap(({ updatedAt, positions }) =>
+      positions.map((position) => [tourIds[position] ?? '', updatedAt] as const),
+    ),
+  );
+
+type Dated = Pick<CatalogueManifest, 'version' | 'publishedAt'>;
+
+/**
+ * True for what a stale cache serves. A content folder that was started afresh counts from 1
+ * again, but has the later date.
+ */
+export const isOlderEdition = (edition: Dated, other: Dated): boolean =>
+  edition.version < other.version &&
+  Date.parse(edition.publishedAt) <= Date.parse(other.publishedAt);

@@ -14,10 +14,10 @@ export const contentIdSchema = z.string().check(z.regex(/^[a-z0-9][a-z0-9_-]{0,9
 /** The side of the square that a sketch is drawn in. */
 export const SKETCH_SIDE = 112;
 
-const svgPathSchema = z.string().check(z.regex(/^[MLZmlz\d\s,.-]*$/));
+const svgPathSchema = z.string().check(z.regex(/^[MLZmlzqt\d\s,.-]*$/));
 
 /** A row's thumbnail, as SVG paths. The public card of a Pro tour has no route. */
-const sketchSchema = z.object({ contours: svgPathSchema, route: z.nullable(svgPathSchema) });
+export const sketchSchema = z.object({ contours: svgPathSchema, route: z.nullable(svgPathSchema) });
 export type Sketch = z.infer<typeof sketchSchema>;
 
 /** A tour's public part: what everyone may read. */

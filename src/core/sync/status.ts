@@ -1,0 +1,55 @@
+import type { ListedTour } from '../content/listedTour';
+import type { SyncFailure } from './failure';
+import type { InstalledEdition } from './installedEdition';
+
+export interface SyncProgress {
+  part: 'tours' | 'map';
+  doneBytes: number;
+  totalBytes: number;
+}
+
+export interface SyncStatus {
+  /** Cancelled lasts until the user asks again or the app restarts. */
+  phase: 'idle' | 'checking' | 'downloading' | 'installing' | 'cancelled';
+  progress: SyncProgress | null;
+  /** How the last run ended. Null while one is under way. */
+  failure: SyncFailure | null;
+}
+
+export interface OfflineState {
+  /** 0 before the first install. */
+  contentVersion: number;
+  downloadedTourIds: string[];
+  bytesUsed: number;
+  lastSyncAt: string | null;
+  tourCount: number;
+  /** None where the edition has no map. */
+  map: 'installed' | 'absent' | 'none';
+  /** All that this user may read is on the phone. */
+  complete: boolean;
+}
+
+interface Installed {
+  edition: InstalledEdition | null;
+  listed: readonly ListedTour[];
+  lastSyncAt: string | null;
+}
+
+function mapStateOf(edition: InstalledEdition | null): OfflineState['map'] {
+  if (edition?.hasMap === false) return 'none';
+  return edition?.pointers.map ? 'installed' : 'absent';
+}
+
+export function offlineStateOf({ edition, listed, lastSyncAt }: Installed): OfflineState {
+  const map = mapStateOf(edition);
+  const pointers = Object.values(edition?.pointers ?? {});
+  return {
+    contentVersion: edition?.version ?? 0,
+    downloadedTourIds: listed.filter(({ downloaded }) => downloaded).map(({ card }) => card.id),
+    bytesUsed: pointers.reduce((sum, { bytesUsed }) => sum + bytesUsed, 0),
+    lastSyncAt,
+    tourCount: listed.length,
+    map,
+    complete: map !== 'absent' && listed.every(({ locked, downloaded }) => locked || downloaded),
+  };
+}

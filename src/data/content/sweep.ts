@@ -1,0 +1,39 @@
+import { ARCHIVE_KINDS } from '@core/content/archive';
+import { folderInUse } from '@core/sync/installedEdition';
+import { wantsArchive, wantsEntry, type Selection } from '@core/sync/selection';
+import { readRecord, readSelection } from '../database/records';
+import { fileSizesIn, versionFolders } from './archiveFiles';
+import type { Depot } from './depot';
+
+async function removeUnwanted(depot: Depot, folder: string, selection: Selection): Promise<void> {
+  if (selection === 'everything') return;
+  for (const name of (await fileSizesIn(depot, folder)).keys()) {
+    if (!wantsEntry(selection, name)) await depot.files.remove(`${folder}/${name}`);
+    await depot.giveWay();
+  }
+}
+
+/** File by file, since a phone removes a whole folder in one blocking call. */
+async function removeFolder(depot: Depot, folder: string): Promise<void> {
+  for (const name of (await fileSizesIn(depot, folder)).keys()) {
+    await depot.files.remove(`${folder}/${name}`);
+    await depot.giveWay();
+  }
+  await depot.files.remove(folder);
+}
+
+/** Removes every file that is neither in use nor part of a download that can resume. */
+export async function sweepLeftovers(depot: Depot): Promise<void> {
+  const edition = await readRecord(depot.database, 'edition');
+  const announced = await readRecord(depot.database, 'announced');
+  const selection = await readSelection(depot.database);
+
+  for (const kind of ARCHIVE_KINDS) {
+    const kept = [folderInUse(edition, kind), ...(announced?.folders ?? [])];
+    for (const folder of await versionFolders(depot, kind)) {
+      // With no pointers, any folder may be what a lost database is recovered from.
+      const isKept = wantsArchive(selection, kind) && (!edition || kept.includes(folder));
+      await (isKept ? removeUnwanted(depot, folder, selection) : removeFolder(depot, folder));
+    }
+  }
+}

@@ -1,0 +1,17 @@
+import { contentOf } from './content';
+import { favouritesOf } from './favourites';
+import { preferencesOf } from './preferences';
+import { oncePerApp } from './services';
+import { subscriptionOf } from './subscription';
+import { startSyncing } from './syncTriggers';
+
+/**
+ * Resolves once all that the first screen shows has been read from the phone. It waits for neither
+ * the network nor the store, and a part that cannot be read stays empty.
+ */
+export const openApp = oncePerApp(async (services): Promise<void> => {
+  const parts = [preferencesOf, subscriptionOf, contentOf, favouritesOf];
+  await Promise.allSettled(parts.map((partOf) => partOf(services).load()));
+  startSyncing(services);
+  subscriptionOf(services).watch();
+});

@@ -1,3 +1,36 @@
 import { bilingual } from '../bilingual';
 
-export const notices = bilingual({}, {});
+export const notices = bilingual(
+  {
+    kind: { road_closed: 'Road closed', wildlife: 'Wildlife zone', other: 'Notice' },
+    kindFrom: '{{kind}} from {{day}}',
+    binding: 'binding',
+    advisory: 'advisory',
+    parking: 'Concerns the parking',
+    from: 'From {{from}}',
+    until: 'Until {{to}}',
+    between: '{{from}} – {{to}}',
+    yearly: 'Every year {{from}} – {{to}}',
+    untilFurtherNotice: 'Until further notice',
+    checked: 'checked {{day}}',
+    fetched: 'fetched {{day}}',
+    checkedByGuide: 'Checked by the guide on {{day}}',
+    lastChecked: 'Last checked for new notices: {{age}}',
+  },
+  {
+    kind: { road_closed: 'Straße gesperrt', wildlife: 'Wildruhezone', other: 'Hinweis' },
+    kindFrom: '{{kind}} ab {{day}}',
+    binding: 'verbindlich',
+    advisory: 'Empfehlung',
+    parking: 'Betrifft den Parkplatz',
+    from: 'Ab {{from}}',
+    until: 'Bis {{to}}',
+    between: '{{from}} – {{to}}',
+    yearly: 'Jedes Jahr {{from}} – {{to}}',
+    untilFurtherNotice: 'Bis auf Weiteres',
+    checked: 'geprüft {{day}}',
+    fetched: 'abgerufen {{day}}',
+    checkedByGuide: 'Vom Bergführer geprüft am {{day}}',
+    lastChecked: 'Zuletzt auf neue Hinweise geprüft: {{age}}',
+  },
+);

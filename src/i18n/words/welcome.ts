@@ -1,3 +1,58 @@
 import { bilingual } from '../bilingual';
 
-export const welcome = bilingual({}, {});
+export const welcome = bilingual(
+  {
+    brand: 'Firnspur',
+    step: 'Step {{step}} of {{steps}}',
+    safety: {
+      title: 'Safety notice',
+      lead: 'Tour data is guidance only. It does not replace the avalanche bulletin or your own judgement.',
+      bulletin: 'Read the bulletin before every tour',
+      bulletinDetail: 'Lines are approximate, and the snow changes from day to day.',
+      gear: 'Carry transceiver, shovel and probe',
+      gearDetail: 'Take a paper map too: cold drains a battery fast.',
+      phone: 'Keep the phone 20\u00a0cm from your transceiver',
+      phoneDetail: 'When searching, keep it 50\u00a0cm away.',
+      accept: 'I understand',
+    },
+    location: {
+      title: 'See where you are',
+      lead: 'Firnspur uses your location only while the app is open.',
+      map: 'Your position on the map',
+      mapDetail: 'GPS works without signal.',
+      emergency: 'Coordinates for an emergency call',
+      emergencyDetail: 'Ready to read out to the dispatcher.',
+      privacy: 'It stays on this phone',
+      privacyDetail: 'We record no track and never receive your position.',
+      allow: 'Allow location',
+      skip: 'Not now',
+    },
+  },
+  {
+    brand: 'Firnspur',
+    step: 'Schritt {{step}} von {{steps}}',
+    safety: {
+      title: 'Sicherheits\u00adhinweis',
+      lead: 'Tourdaten sind nur eine Orientierung. Sie ersetzen weder den Lawinen\u00adlagebericht noch dein eigenes Urteil.',
+      bulletin: 'Lies vor jeder Tour den Lagebericht',
+      bulletinDetail: 'Linien sind ungefähr, und der Schnee ändert sich täglich.',
+      gear: 'Nimm LVS-Gerät, Schaufel und Sonde mit',
+      gearDetail: 'Auch eine Papierkarte: Kälte leert den Akku schnell.',
+      phone: 'Halte das Handy 20\u00a0cm vom LVS-Gerät entfernt',
+      phoneDetail: 'Bei der Suche mindestens 50\u00a0cm.',
+      accept: 'Verstanden',
+    },
+    location: {
+      title: 'Sieh, wo du bist',
+      lead: 'Firnspur nutzt deinen Standort nur, solange die App offen ist.',
+      map: 'Dein Standort auf der Karte',
+      mapDetail: 'GPS funktioniert auch ohne Empfang.',
+      emergency: 'Koordinaten für den Notruf',
+      emergencyDetail: 'Zum Vorlesen für die Leitstelle.',
+      privacy: 'Er bleibt auf diesem Handy',
+      privacyDetail: 'Wir zeichnen keine Spur auf und erfahren deinen Standort nie.',
+      allow: 'Standort erlauben',
+      skip: 'Jetzt nicht',
+    },
+  },
+);

@@ -1,0 +1,1 @@
+export { TourListScreen as default } from '@features/list/TourListScreen';

@@ -1,0 +1,76 @@
+import type { ListedTour } from '@core/content/listedTour';
+import type { GeoPoint } from '@core/geo/coordinates';
+import { distanceToStartM } from '@core/list/tourOrder';
+import { useFormat } from '@i18n/useFormat';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { column } from '@ui/column';
+import { EmptyPanel } from '@ui/EmptyPanel';
+import { PillButton } from '@ui/PillButton';
+import { gap } from '@ui/tokens';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useOpenTour } from '../common/useOpenTour';
+import { TourRow } from './TourRow';
+
+interface Props {
+  tours: ListedTour[];
+  /** With one, each row tells its distance from there. */
+  origin: GeoPoint | null;
+  /** Stands for what the user asked to see. A new choice is shown from its top. */
+  choice: string;
+  header: ReactElement;
+  onReset(): void;
+}
+
+const NO_ANCHOR = { disabled: true };
+
+function NoMatch({ onReset }: Pick<Props, 'onReset'>) {
+  const { t } = useTranslation('list');
+  return (
+    <View style={styles.empty}>
+      <EmptyPanel icon="binoculars" title={t('noMatch.title')} detail={t('noMatch.detail')}>
+        <PillButton label={t('noMatch.action')} onPress={onReset} />
+      </EmptyPanel>
+    </View>
+  );
+}
+
+const idOf = ({ card }: ListedTour) => card.id;
+
+export function TourRows({ tours, origin, choice, header, onReset }: Props) {
+  const { t } = useTranslation('list');
+  const format = useFormat();
+  const openTour = useOpenTour();
+  const list = useRef<FlashListRef<ListedTour>>(null);
+  useEffect(() => {
+    list.current?.scrollToTop();
+  }, [choice]);
+
+  const renderRow = useCallback(
+    ({ item }: { item: ListedTour }) => {
+      const distance = origin && format.distance(distanceToStartM(origin, item));
+      const note = distance ? t('row.away', { distance }) : undefined;
+      return <TourRow tour={item} note={note} onPress={openTour} />;
+    },
+    [origin, format, t, openTour],
+  );
+
+  return (
+    <View style={[column, styles.rows]}>
+      <FlashList
+        ref={list}
+        data={tours}
+        keyExtractor={idOf}
+        renderItem={renderRow}
+        ListHeaderComponent={header}
+        ListEmptyComponent={<NoMatch onReset={onReset} />}
+        maintainVisibleContentPosition={NO_ANCHOR}
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ rows: { flex: 1 }, empty: { paddingHorizontal: gap.l } });

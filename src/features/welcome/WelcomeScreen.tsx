@@ -1,0 +1,60 @@
+import { useLocationAccess } from '@state/position';
+import { usePreference, useSetPreferences } from '@state/preferences';
+import { ActionRow } from '@ui/ActionRow';
+import { Card } from '@ui/Card';
+import { PillButton } from '@ui/PillButton';
+import { Text } from '@ui/Text';
+import { useTranslation } from 'react-i18next';
+import { Divider } from 'react-native-paper';
+import { useBusy } from '../common/useBusy';
+import { SafetyNotice } from './SafetyNotice';
+import { WelcomeStep } from './WelcomeStep';
+
+function SafetyStep() {
+  const { t } = useTranslation('welcome', { keyPrefix: 'safety' });
+  const setPreferences = useSetPreferences();
+  const accept = () => setPreferences({ safetyNoticeSeen: true });
+  return (
+    <WelcomeStep
+      step={1}
+      title={t('title')}
+      actions={<PillButton label={t('accept')} onPress={accept} />}
+    >
+      <SafetyNotice />
+    </WelcomeStep>
+  );
+}
+
+function LocationStep() {
+  const { t } = useTranslation('welcome', { keyPrefix: 'location' });
+  const { request } = useLocationAccess();
+  const setPreferences = useSetPreferences();
+  const finish = () => setPreferences({ locationPrompted: true });
+  const [asking, ask] = useBusy(() => request().then(finish));
+
+  return (
+    <WelcomeStep
+      step={2}
+      title={t('title')}
+      actions={
+        <>
+          <PillButton label={t('allow')} busy={asking} onPress={ask} />
+          <PillButton label={t('skip')} variant="outlined" onPress={finish} />
+        </>
+      }
+    >
+      <Text>{t('lead')}</Text>
+      <Card flush>
+        <ActionRow icon="crosshairs-gps" title={t('map')} description={t('mapDetail')} />
+        <Divider />
+        <ActionRow icon="phone-outline" title={t('emergency')} description={t('emergencyDetail')} />
+        <Divider />
+        <ActionRow icon="cellphone-lock" title={t('privacy')} description={t('privacyDetail')} />
+      </Card>
+    </WelcomeStep>
+  );
+}
+
+export function WelcomeScreen() {
+  return usePreference('safetyNoticeSeen') ? <LocationStep /> : <SafetyStep />;
+}

@@ -1,3 +1,119 @@
 import { bilingual } from '../bilingual';
 
-export const paywall = bilingual({}, {});
+export const paywall = bilingual(
+  {
+    title: 'Firnspur Pro',
+    headline: 'The whole guidebook',
+    benefits: {
+      tours: 'All {{total}} tours, {{pro}} more than without Pro',
+      texts: 'Ascent, descent and parking, as the guide describes them',
+      offline: 'Every line on the map, even with no signal',
+    },
+    plans: 'Subscription',
+    plan: { monthly: 'Monthly', yearly: 'Yearly' },
+    per: { monthly: 'per month', yearly: 'per year' },
+    buy: { monthly: 'Subscribe for {{price}} a month', yearly: 'Subscribe for {{price}} a year' },
+    loading: 'Asking the store for its prices',
+    restore: 'Restore purchases',
+    active: 'Pro is active',
+    activeDetail: 'Every tour is unlocked.',
+    unavailable: 'The store is unavailable',
+    unavailableDetail: 'Check your connection. Nothing has changed.',
+    notice: {
+      failed: {
+        title: "The store didn't confirm the purchase",
+        detail: 'Try again. If you were charged, "Restore purchases" unlocks Pro.',
+      },
+      pending: {
+        title: 'The purchase awaits approval',
+        detail: 'Pro unlocks by itself once the store confirms it.',
+      },
+      restored: { title: 'Subscription restored', detail: 'The store has confirmed it.' },
+      nothing: {
+        title: 'No active subscription found',
+        detail: 'Use the store account that you subscribed with.',
+      },
+      unreachable: {
+        title: "Couldn't reach the store",
+        detail: 'Check your connection and try again.',
+      },
+      unconfirmed: {
+        title: 'Reconnect to confirm subscription',
+        detail: "If it has renewed, there's no need to buy again.",
+      },
+      refused: {
+        title: "Your subscription wasn't accepted",
+        detail: 'Try "Restore purchases" before you buy again.',
+      },
+    },
+    renewal: {
+      ios: 'Renews automatically at the same price, billed to your Apple Account. Cancel any time in your App Store subscriptions, at least 24 hours before the period ends.',
+      android:
+        'Renews automatically at the same price, billed through Google Play. Cancel any time in your Google Play subscriptions, before the period ends.',
+    },
+    staysFree_one: 'Without Pro, {{count}} tour, the map, the weather and the bulletin stay free.',
+    staysFree_other:
+      'Without Pro, {{count}} tours, the map, the weather and the bulletin stay free.',
+    terms: 'Terms of use',
+    privacy: 'Privacy policy',
+  },
+  {
+    title: 'Firnspur Pro',
+    headline: 'Der ganze Führer',
+    benefits: {
+      tours: 'Alle {{total}} Touren, {{pro}} mehr als ohne Pro',
+      texts: 'Aufstieg, Abfahrt und Parkplatz, vom Bergführer beschrieben',
+      offline: 'Jede Spur auf der Karte, auch ohne Empfang',
+    },
+    plans: 'Abo',
+    plan: { monthly: 'Monatlich', yearly: 'Jährlich' },
+    per: { monthly: 'pro Monat', yearly: 'pro Jahr' },
+    buy: {
+      monthly: 'Für {{price}} pro Monat abonnieren',
+      yearly: 'Für {{price}} pro Jahr abonnieren',
+    },
+    loading: 'Preise werden geladen',
+    restore: 'Käufe wieder\u00adherstellen',
+    active: 'Pro ist aktiv',
+    activeDetail: 'Alle Touren sind freigeschaltet.',
+    unavailable: 'Der Store ist nicht verfügbar',
+    unavailableDetail: 'Prüfe deine Verbindung. Es hat sich nichts geändert.',
+    notice: {
+      failed: {
+        title: 'Der Store hat den Kauf nicht bestätigt',
+        detail:
+          'Versuch es erneut. Falls abgebucht wurde, schaltet „Käufe wiederherstellen“ Pro frei.',
+      },
+      pending: {
+        title: 'Der Kauf wartet auf Freigabe',
+        detail: 'Pro wird freigeschaltet, sobald der Store ihn bestätigt.',
+      },
+      restored: { title: 'Abo wieder\u00adhergestellt', detail: 'Der Store hat es bestätigt.' },
+      nothing: {
+        title: 'Kein aktives Abo gefunden',
+        detail: 'Nutze das Store-Konto, mit dem du abonniert hast.',
+      },
+      unreachable: {
+        title: 'Store nicht erreichbar',
+        detail: 'Prüfe deine Verbindung und versuch es erneut.',
+      },
+      unconfirmed: {
+        title: 'Geh online, um dein Abo zu bestätigen',
+        detail: 'Wurde es verlängert, musst du nicht neu kaufen.',
+      },
+      refused: {
+        title: 'Dein Abo wurde nicht anerkannt',
+        detail: 'Versuch „Käufe wiederherstellen“, bevor du neu kaufst.',
+      },
+    },
+    renewal: {
+      ios: 'Verlängert sich automatisch zum selben Preis, abgerechnet über deinen Apple Account. Jederzeit kündbar in deinen App-Store-Abos, spätestens 24 Stunden vor Ablauf.',
+      android:
+        'Verlängert sich automatisch zum selben Preis, abgerechnet über Google Play. Jederzeit vor Ablauf kündbar in deinen Google-Play-Abos.',
+    },
+    staysFree_one: 'Ohne Pro bleiben {{count}} Tour, Karte, Wetter und Lagebericht kostenlos.',
+    staysFree_other: 'Ohne Pro bleiben {{count}} Touren, Karte, Wetter und Lagebericht kostenlos.',
+    terms: 'Nutzungs\u00adbedingungen',
+    privacy: 'Datenschutz\u00aderklärung',
+  },
+);

@@ -1,0 +1,1 @@
+export { BulletinScreen as default } from '@features/bulletin/BulletinScreen';

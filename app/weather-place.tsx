@@ -1,0 +1,1 @@
+export { WeatherPlaceScreen as default } from '@features/conditions/WeatherPlaceScreen';

@@ -1,0 +1,80 @@
+import { useProAccess } from '@state/pro';
+import { useOfflineState, useSyncActions, useSyncStatus } from '@state/sync';
+import { Callout } from '@ui/Callout';
+import { Card } from '@ui/Card';
+import { PillButton } from '@ui/PillButton';
+import { Question } from '@ui/Question';
+import { useToast } from '@ui/ToastHost';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DownloadStatus } from '../download/DownloadStatus';
+import { OfflineFacts } from './OfflineFacts';
+
+function DownloadAll({ isComplete }: { isComplete: boolean }) {
+  const { t } = useTranslation('settings', { keyPrefix: 'offline' });
+  const { phase, failure } = useSyncStatus();
+  const { downloadAll } = useSyncActions();
+  const { isPro } = useProAccess();
+  return (
+    <>
+      <DownloadStatus cancellable />
+      {isComplete && phase === 'idle' && !failure && (
+        <Callout icon="check-circle-outline" title={t(isPro ? 'complete' : 'freeComplete')} />
+      )}
+      <PillButton
+        icon="download"
+        label={t('downloadAll')}
+        variant={isComplete ? 'outlined' : 'filled'}
+        disabled={phase !== 'idle' && phase !== 'cancelled'}
+        onPress={downloadAll}
+      />
+    </>
+  );
+}
+
+function DeleteOfflineData() {
+  const { t } = useTranslation(['settings', 'common']);
+  const { deleteOfflineData } = useSyncActions();
+  const toast = useToast();
+  const [step, setStep] = useState<'asking' | 'deleting' | null>(null);
+
+  async function confirm() {
+    setStep('deleting');
+    const [{ status }] = await Promise.allSettled([deleteOfflineData()]);
+    toast({ text: t(status === 'fulfilled' ? 'offline.deleted' : 'offline.deleteFailed') });
+    setStep(null);
+  }
+
+  return (
+    <>
+      <PillButton
+        icon="trash-can-outline"
+        label={t('offline.delete')}
+        variant="outlined"
+        busy={step === 'deleting'}
+        onPress={() => setStep('asking')}
+      />
+      <Question
+        destructive
+        open={step === 'asking'}
+        title={t('offline.question')}
+        detail={t('offline.questionDetail')}
+        confirmLabel={t('offline.confirm')}
+        cancelLabel={t('common:cancel')}
+        onConfirm={confirm}
+        onCancel={() => setStep(null)}
+      />
+    </>
+  );
+}
+
+export function OfflinePanel() {
+  const state = useOfflineState();
+  return (
+    <Card>
+      <OfflineFacts state={state} />
+      <DownloadAll isComplete={state.complete} />
+      {state.contentVersion > 0 && <DeleteOfflineData />}
+    </Card>
+  );
+}

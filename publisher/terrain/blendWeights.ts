@@ -1,8 +1,9 @@
-import { averaged, type Raster } from './raster';
+import { averaged, smoothValueAt, type Raster } from './raster';
 
 /** Over this distance from its edge, a model gives way to the coarser one below it. */
 const BLEND_M = 200;
 const BLOCK_M = 30;
+const WELL_INSIDE = 1.5;
 
 /** How far a block lies from the model's edges and gaps: from 1 on, the model counts in full. */
 export interface BlendWeights extends Raster {
@@ -17,6 +18,16 @@ export function blendWeights(heights: Raster, cellM: number): BlendWeights {
   const { values } = blocks;
   for (let at = 0; at < values.length; at++) values[at]! *= blockM / BLEND_M;
   return { ...blocks, blocksPerCell: 1 / factor };
+}
+
+/** How much a model counts at a position in its cells, from 0 to 1. */
+export function weightAt(weights: BlendWeights, cellX: number, cellY: number): number {
+  const x = cellX * weights.blocksPerCell;
+  const y = cellY * weights.blocksPerCell;
+  if (x >= weights.width || y >= weights.height) return 0;
+  if (weights.values[(y | 0) * weights.width + (x | 0)]! > WELL_INSIDE) return 1;
+  const inward = Math.max(0, Math.min(1, smoothValueAt(weights, x, y)));
+  return inward * inward * (3 - 2 * inward);
 }
 
 /** Replaces each value by its distance in cells to the rim or a gap, in two chamfer passes. */

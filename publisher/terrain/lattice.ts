@@ -1,5 +1,6 @@
 import type { Bounds } from '@core/geo/coordinates';
 import { METRES_PER_LATITUDE, metresPerLongitude } from '@core/geo/sphere';
+import type { Positions } from './raster';
 
 /** Between nodes this far apart, a straight line is within 2 cm of the true projection. */
 const STEP_DEG = 0.01;
@@ -30,25 +31,38 @@ export function latticeOver(
   return { bounds, nodesAcross, x, y };
 }
 
-/** One coordinate of a point, from `lattice.x` or `lattice.y`. NaN outside the bounds. */
-export function cellPosition(
-  { bounds, nodesAcross }: Lattice,
-  axis: Float64Array,
-  lat: number,
-  lon: number,
-): number {
-  if (!(lat >= bounds.south && lat <= bounds.north && lon >= bounds.west && lon <= bounds.east)) {
-    return NaN;
+/** Writes the positions of points at one latitude, NaN outside the bounds. False if none is inside. */
+export function locateRow(lattice: Lattice, lat: number, lons: Float64Array, out: Positions) {
+  const { nodesAcross, x, y } = lattice;
+  const { west, south, east, north } = lattice.bounds;
+  if (!(lat >= south && lat <= north)) return false;
+  const up = (lat - south) / STEP_DEG;
+  const firstNode = (up | 0) * nodesAcross;
+  const northward = up - (up | 0);
+
+  let node = -1;
+  let [westX, westY, eastX, eastY] = [0, 0, 0, 0];
+  for (let point = 0; point < lons.length; point++) {
+    const lon = lons[point]!;
+    if (!(lon >= west && lon <= east)) {
+      out.x[point] = out.y[point] = NaN;
+      continue;
+    }
+    const across = (lon - west) / STEP_DEG;
+    if (node !== firstNode + (across | 0)) {
+      node = firstNode + (across | 0);
+      westX = between(x[node]!, x[node + nodesAcross]!, northward);
+      westY = between(y[node]!, y[node + nodesAcross]!, northward);
+      eastX = between(x[node + 1]!, x[node + nodesAcross + 1]!, northward);
+      eastY = between(y[node + 1]!, y[node + nodesAcross + 1]!, northward);
+    }
+    out.x[point] = between(westX, eastX, across - (across | 0));
+    out.y[point] = between(westY, eastY, across - (across | 0));
   }
-  const across = (lon - bounds.west) / STEP_DEG;
-  const up = (lat - bounds.south) / STEP_DEG;
-  const below = (up | 0) * nodesAcross + (across | 0);
-  const above = below + nodesAcross;
-  const share = across - (across | 0);
-  const south = axis[below]! + (axis[below + 1]! - axis[below]!) * share;
-  const north = axis[above]! + (axis[above + 1]! - axis[above]!) * share;
-  return south + (north - south) * (up - (up | 0));
+  return node >= 0;
 }
+
+const between = (from: number, to: number, share: number) => from + (to - from) * share;
 
 /** How far a raster position moves for each metre walked east or north. */
 export interface CellsPerMetre {

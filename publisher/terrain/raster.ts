@@ -11,33 +11,60 @@ export function sharedRaster(width: number, height: number): Raster {
   return { width, height, values: new Float32Array(new SharedArrayBuffer(bytes)) };
 }
 
+/** Positions in cells from a raster's corner. */
+export interface Positions {
+  x: Float64Array;
+  y: Float64Array;
+}
+
+/**
+ * Writes the bicubic (Catmull-Rom) value at each position. At the rim and beside missing values
+ * it is the cell's own value, and outside the raster NaN. Many positions go in one call because
+ * this is the inner loop of every tile and picture.
+ */
+export function smoothValues({ width, height, values }: Raster, at: Positions, out: Float64Array) {
+  for (let point = 0; point < out.length; point++) {
+    const x = at.x[point]!;
+    const y = at.y[point]!;
+    let value = NaN;
+    if (x >= 1.5 && y >= 1.5 && x < width - 1.5 && y < height - 1.5) {
+      const left = (x - 1.5) | 0;
+      const top = (y - 1.5) | 0;
+      const t = x - 1.5 - left;
+      const w0 = -0.5 * t * (1 - t) * (1 - t);
+      const w3 = -0.5 * t * t * (1 - t);
+      const w2 = t + w0 - 2 * w3;
+      const w1 = 1 - w0 - w2 - w3;
+      const a = top * width + left;
+      const b = a + width;
+      const c = b + width;
+      const d = c + width;
+      value = catmullRom(
+        values[a]! * w0 + values[a + 1]! * w1 + values[a + 2]! * w2 + values[a + 3]! * w3,
+        values[b]! * w0 + values[b + 1]! * w1 + values[b + 2]! * w2 + values[b + 3]! * w3,
+        values[c]! * w0 + values[c + 1]! * w1 + values[c + 2]! * w2 + values[c + 3]! * w3,
+        values[d]! * w0 + values[d + 1]! * w1 + values[d + 2]! * w2 + values[d + 3]! * w3,
+        y - 1.5 - top,
+      );
+    }
+    if (Number.isNaN(value) && x >= 0 && y >= 0 && x < width && y < height) {
+      value = values[(y | 0) * width + (x | 0)]!;
+    }
+    out[point] = value;
+  }
+}
+
 const catmullRom = (a: number, b: number, c: number, d: number, t: number) =>
   b + 0.5 * t * (c - a + t * (2 * a - 5 * b + 4 * c - d + t * (3 * (b - c) + d - a)));
 
-/**
- * The bicubic value at a position in cells from the raster's corner. At the rim and beside
- * missing values it is the cell's own value, and outside the raster NaN.
- */
-export function smoothValueAt({ width, height, values }: Raster, x: number, y: number): number {
-  if (!(x >= 0 && y >= 0 && x < width && y < height)) return NaN;
-  const left = (x - 1.5) | 0;
-  const top = (y - 1.5) | 0;
-  if (x >= 1.5 && y >= 1.5 && left + 3 < width && top + 3 < height) {
-    const across = x - 1.5 - left;
-    const a = top * width + left;
-    const b = a + width;
-    const c = b + width;
-    const d = c + width;
-    const value = catmullRom(
-      catmullRom(values[a]!, values[a + 1]!, values[a + 2]!, values[a + 3]!, across),
-      catmullRom(values[b]!, values[b + 1]!, values[b + 2]!, values[b + 3]!, across),
-      catmullRom(values[c]!, values[c + 1]!, values[c + 2]!, values[c + 3]!, across),
-      catmullRom(values[d]!, values[d + 1]!, values[d + 2]!, values[d + 3]!, across),
-      y - 1.5 - top,
-    );
-    if (!Number.isNaN(value)) return value;
-  }
-  return values[(y | 0) * width + (x | 0)]!;
+const onePosition = { x: new Float64Array(1), y: new Float64Array(1) };
+const oneValue = new Float64Array(1);
+
+export function smoothValueAt(raster: Raster, x: number, y: number): number {
+  onePosition.x[0] = x;
+  onePosition.y[0] = y;
+  smoothValues(raster, onePosition, oneValue);
+  return oneValue[0]!;
 }
 
 /** The means of whole blocks of `factor` × `factor` cells. A block with a gap has no value. */

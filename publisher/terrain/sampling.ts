@@ -1,35 +1,42 @@
-import type { BlendWeights } from './blendWeights';
+import { weightAt } from './blendWeights';
 import type { PlacedRaster } from './elevationModel';
-import { cellPosition } from './lattice';
-import { smoothValueAt } from './raster';
+import { locateRow } from './lattice';
+import { smoothValues } from './raster';
 
-function weightAt(weights: BlendWeights, cellX: number, cellY: number): number {
-  const x = cellX * weights.blocksPerCell;
-  const y = cellY * weights.blocksPerCell;
-  if (x >= weights.width || y >= weights.height) return 0;
-  if (weights.values[(y | 0) * weights.width + (x | 0)]! > 1.5) return 1;
-  const inward = Math.max(0, Math.min(1, smoothValueAt(weights, x, y)));
-  return inward * inward * (3 - 2 * inward);
+/** Working space for points at one latitude. */
+const rowOf = (lons: Float64Array) => ({
+  lons,
+  positions: { x: new Float64Array(lons.length), y: new Float64Array(lons.length) },
+  layer: new Float64Array(lons.length),
+  blended: new Float64Array(lons.length),
+});
+
+function blendRow(layers: PlacedRaster[], lat: number, row: ReturnType<typeof rowOf>) {
+  const { lons, positions, layer, blended } = row;
+  blended.fill(NaN);
+  for (let rank = layers.length - 1; rank >= 0; rank--) {
+    const { raster, lattice, weights } = layers[rank]!;
+    if (!locateRow(lattice, lat, lons, positions)) continue;
+    smoothValues(raster, positions, layer);
+    for (let at = 0; at < layer.length; at++) {
+      const value = layer[at]!;
+      const below = blended[at]!;
+      if (Number.isNaN(value)) continue;
+      blended[at] =
+        weights && !Number.isNaN(below)
+          ? below + (value - below) * weightAt(weights, positions.x[at]!, positions.y[at]!)
+          : value;
+    }
+  }
+  return blended;
 }
+
+const onePoint = rowOf(new Float64Array(1));
 
 /** The value of layers that are ordered finest first, blended. NaN outside all of them. */
 export function blendedAt(layers: PlacedRaster[], lat: number, lon: number): number {
-  let sum = 0;
-  let unfilled = 1;
-  let coarsest = NaN;
-  for (let at = 0; at < layers.length && unfilled > 0; at++) {
-    const { raster, lattice, weights } = layers[at]!;
-    const x = cellPosition(lattice, lattice.x, lat, lon);
-    if (Number.isNaN(x)) continue;
-    const y = cellPosition(lattice, lattice.y, lat, lon);
-    const value = smoothValueAt(raster, x, y);
-    if (Number.isNaN(value)) continue;
-    const share = weights ? unfilled * weightAt(weights, x, y) : unfilled;
-    sum += value * share;
-    unfilled -= share;
-    coarsest = value;
-  }
-  return sum + coarsest * unfilled;
+  onePoint.lons[0] = lon;
+  return blendRow(layers, lat, onePoint)[0]!;
 }
 
 /** `blendedAt` for each latitude (a row) and longitude (a column). */
@@ -39,10 +46,7 @@ export function blendedGrid(
   lons: Float64Array,
   values: Float32Array = new Float32Array(lats.length * lons.length),
 ): Float32Array {
-  for (let row = 0, at = 0; row < lats.length; row++) {
-    for (let column = 0; column < lons.length; column++) {
-      values[at++] = blendedAt(layers, lats[row]!, lons[column]!);
-    }
-  }
+  const row = rowOf(lons);
+  lats.forEach((lat, at) => values.set(blendRow(layers, lat, row), at * lons.length));
   return values;
 }

@@ -1,7 +1,7 @@
 import { RADIANS } from '@core/geo/sphere';
 import type { ElevationModel, PlacedRaster } from './elevationModel';
 import type { Ground } from './ground';
-import { cellPosition, cellsPerMetre, cellsPerMetreAtCentre, type CellsPerMetre } from './lattice';
+import { cellsPerMetre, cellsPerMetreAtCentre, locateRow, type CellsPerMetre } from './lattice';
 import { sharedRaster, type Raster } from './raster';
 
 /** Metres of rise for a metre east and north, by Horn's method, at a cell inside the rim. */
@@ -29,8 +29,10 @@ export function steepnessAt(
   lat: number,
   lon: number,
 ): ReturnType<Ground['steepness']> {
-  const x = cellPosition(lattice, lattice.x, lat, lon) - 0.5;
-  const y = cellPosition(lattice, lattice.y, lat, lon) - 0.5;
+  const position = { x: new Float64Array(1), y: new Float64Array(1) };
+  if (!locateRow(lattice, lat, Float64Array.of(lon), position)) return null;
+  const x = position.x[0]! - 0.5;
+  const y = position.y[0]! - 0.5;
   if (!(x >= 1 && y >= 1 && x < raster.width - 2 && y < raster.height - 2)) return null;
 
   const scale = cellsPerMetre(lattice, lat, lon);

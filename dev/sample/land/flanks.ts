@@ -1,6 +1,7 @@
 import FlatQueue from 'flatqueue';
 import { easedStep } from '../../../publisher/view/easing';
 import { chanceFor } from '../chance';
+import { gapM } from '../plane';
 import { Raster } from './raster';
 import type { FloorPoint } from './troughs';
 
@@ -22,26 +23,29 @@ export function raiseFlanks(floors: FloorPoint[], ruggedness: Raster): Raster {
   const hardness = new Raster(CELL_M).fill(
     (x, y) => (0.78 + 0.24 * ruggedness.at(x, y)) * Math.exp(0.42 * strata(x, y)),
   ).values;
-  /** How far beyond the edge of its valley's floor each cell lies. */
-  const outM = new Float32Array(values.length);
+  /** The index of the floor point that each cell's flank rises from. */
+  const feet = new Int32Array(values.length);
+  const halfWidthsM = floors.map(({ catchmentKm2 }) => 55 * catchmentKm2 ** 0.27 - 70);
   const settled = new Float32Array(values.length).fill(Infinity);
   const front = new FlatQueue<number>();
 
-  for (const point of floors) {
+  for (const [index, point] of floors.entries()) {
     const cell = heights.cellAt(point);
     if (point.altitudeM >= values[cell]!) continue;
     values[cell] = point.altitudeM;
-    outM[cell] = 130 - 65 * point.catchmentKm2 ** 0.27;
+    feet[cell] = index;
     front.push(cell, point.altitudeM);
   }
 
   const reach = (cell: number, from: number) => {
     if (settled[cell] !== Infinity) return;
-    const gradient = flankGradient(outM[from]!, values[from]!) * hardness[cell]!;
+    const foot = feet[from]!;
+    const outM = gapM(floors[foot]!, heights.spotOf(cell)) - halfWidthsM[foot]!;
+    const gradient = flankGradient(outM, values[from]!) * hardness[cell]!;
     const altitudeM = marchedAltitude(settled, side, cell, gradient * CELL_M);
     if (altitudeM >= values[cell]!) return;
     values[cell] = altitudeM;
-    outM[cell] = outM[from]! + (altitudeM - values[from]!) / gradient;
+    feet[cell] = foot;
     front.push(cell, altitudeM);
   };
   while (front.length > 0) {
@@ -56,6 +60,7 @@ export function raiseFlanks(floors: FloorPoint[], ruggedness: Raster): Raster {
   return heights;
 }
 
+/** `outM` is the distance beyond the edge of the valley's floor. */
 function flankGradient(outM: number, altitudeM: number): number {
   const flank = (FLANK_GRADIENT - FLOOR_GRADIENT) * easedStep(-40, 240, outM);
   const headwall = (HEADWALL_GRADIENT - FLANK_GRADIENT) * easedStep(300, 750, outM);

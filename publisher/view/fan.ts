@@ -1,0 +1,82 @@
+import { VIEW_HEIGHT, VIEW_WIDTH } from './sheet';
+import type { Subject } from './subject';
+import type { Viewpoint } from './viewpoint';
+
+export const RAY_SPACING_PX = 3;
+/** Each node of a ray is this many times as far from the eye as the one before. */
+export const DEPTH_GROWTH = 1.002;
+const BACKGROUND_M = 22_000;
+const NEAREST_M = 600;
+
+/** The ground in view, as nodes along rays that fan out from the eye. Values run ray by ray. */
+export interface Fan {
+  subject: Subject;
+  viewpoint: Viewpoint;
+  rays: number;
+  /** The same for every ray, from near to far. */
+  depthsM: Float32Array;
+  altitudesM: Float32Array;
+  /** 1 beyond the models, where the altitude is only a filler, and otherwise 0. */
+  unknown: Float32Array;
+}
+
+export function spreadFan(subject: Subject, viewpoint: Viewpoint): Fan {
+  const nearM = nearestInViewM(subject, viewpoint);
+  const steps = Math.ceil(
+    Math.log((viewpoint.summitDepthM + BACKGROUND_M) / nearM) / Math.log(DEPTH_GROWTH),
+  );
+  const depthsM = Float32Array.from({ length: steps }, (_, step) => nearM * DEPTH_GROWTH ** step);
+  const rays = VIEW_WIDTH / RAY_SPACING_PX + 1;
+  const altitudesM = new Float32Array(rays * steps);
+  const unknown = new Float32Array(rays * steps);
+  const fillerM = subject.ascent[0]!.altitudeM;
+  for (let ray = 0, node = 0; ray < rays; ray++) {
+    for (let step = 0; step < steps; step++, node++) {
+      const altitudeM = viewpoint.groundInColumn(subject, ray * RAY_SPACING_PX, depthsM[step]!);
+      unknown[node] = Number.isNaN(altitudeM) ? 1 : 0;
+      altitudesM[node] = Number.isNaN(altitudeM) ? fillerM : altitudeM;
+    }
+  }
+  return { subject, viewpoint, rays, depthsM, altitudesM, unknown };
+}
+
+/** A depth before which all ground lies below the picture's lower edge. */
+function nearestInViewM(subject: Subject, viewpoint: Viewpoint): number {
+  const stride = 1.04;
+  const columns = Array.from({ length: 19 }, (_, at) => (at * VIEW_WIDTH) / 18);
+  const showsGround = (depthM: number) =>
+    columns.some(
+      (x) => viewpoint.yOf(viewpoint.groundInColumn(subject, x, depthM), depthM) < VIEW_HEIGHT,
+    );
+  let depthM = NEAREST_M;
+  while (depthM < viewpoint.summitDepthM && !showsGround(depthM)) depthM *= stride;
+  return depthM / stride ** 2;
+}
+
+/** The mean of each node's neighbourhood, `reach` nodes to every side. */
+export function smeared(values: Float32Array, { rays, depthsM }: Fan, reach: number): Float32Array {
+  const steps = depthsM.length;
+  const across = new Float32Array(values.length);
+  const result = new Float32Array(values.length);
+  const slide = (
+    from: Float32Array,
+    into: Float32Array,
+    first: number,
+    count: number,
+    stride: number,
+  ) => {
+    const last = first + (count - 1) * stride;
+    let sum = 0;
+    for (let at = -reach; at <= reach; at++)
+      sum += from[Math.min(last, first + Math.max(0, at) * stride)]!;
+    for (let node = first; node <= last; node += stride) {
+      into[node] = sum / (2 * reach + 1);
+      sum +=
+        from[Math.min(last, node + (reach + 1) * stride)]! -
+        from[Math.max(first, node - reach * stride)]!;
+    }
+  };
+  for (let step = 0; step < steps; step++) slide(values, across, step, rays, steps);
+  for (let ray = 0; ray < rays; ray++) slide(across, result, ray * steps, steps, 1);
+  return result;
+}

@@ -1,0 +1,78 @@
+import { Brush, hazeAlong, MATERIALS } from './colours';
+import { DEPTH_GROWTH, RAY_SPACING_PX } from './fan';
+import { scatter } from './grain';
+import { VIEW_HEIGHT, VIEW_WIDTH, type PaintedSheet } from './sheet';
+import type { GroundSurface } from './surface';
+
+/** Taller and sparser than in life, so that single trees still read on a phone. */
+const TREE = { leastM: 22, mostM: 40, groundM2: 430, slenderness: 0.24 };
+/** The ground at a tree's own foot must not hide it. */
+const FOOTING = 0.99;
+
+interface Tree {
+  x: number;
+  footY: number;
+  heightPx: number;
+  depthM: number;
+  /** The light on its middle, and how much more falls on its right edge. */
+  light: number;
+  sideLight: number;
+  haze: number;
+}
+
+/** Plants the forest with spruces, from the farthest to the nearest. */
+export function paintTrees(sheet: PaintedSheet, surface: GroundSurface): void {
+  const { viewpoint, rays, depthsM } = surface.fan;
+  const hazes = hazeAlong(depthsM, viewpoint.summitDepthM);
+  const brush = new Brush();
+  for (let step = depthsM.length - 1; step >= 0; step--) {
+    const nodeM2 = (depthsM[step]! ** 2 * (DEPTH_GROWTH - 1) * RAY_SPACING_PX) / viewpoint.focalPx;
+    for (let ray = 0, node = step; ray < rays; ray++, node += depthsM.length) {
+      if (surface.trees[node] === 0) continue;
+      const density = surface.trees[node]! - 6 * surface.mist[node]!;
+      if (scatter(node, 0) >= (density * nodeM2) / TREE.groundM2) continue;
+      paintTree(sheet, treeAt(surface, ray, step, hazes[step]!), brush);
+    }
+  }
+}
+
+function treeAt(
+  { fan, sun, sunshine }: GroundSurface,
+  ray: number,
+  step: number,
+  haze: number,
+): Tree {
+  const node = ray * fan.depthsM.length + step;
+  const depthM = fan.depthsM[step]!;
+  const heightM = TREE.leastM + (TREE.mostM - TREE.leastM) * scatter(node, 1);
+  return {
+    x: (ray + scatter(node, 2) - 0.5) * RAY_SPACING_PX,
+    footY: fan.viewpoint.yOf(fan.altitudesM[node]!, depthM),
+    heightPx: (heightM * fan.viewpoint.focalPx) / depthM,
+    depthM,
+    light: 0.25 * scatter(node, 3) + 0.42 * sunshine[node]!,
+    sideLight: sun.right * (0.08 + 0.4 * sunshine[node]!),
+    haze,
+  };
+}
+
+function paintTree({ rgba, depthsM }: PaintedSheet, tree: Tree, brush: Brush): void {
+  const { needles, haze } = MATERIALS;
+  const width = VIEW_WIDTH;
+  const tipY = tree.footY - tree.heightPx;
+  const endY = Math.min(VIEW_HEIGHT, tree.footY);
+  for (let y = Math.max(0, Math.round(tipY)); y < endY; y++) {
+    const reach = (y + 0.6 - tipY) * TREE.slenderness;
+    const [left, right] = [Math.max(0, tree.x - reach), Math.min(width, tree.x + reach)];
+    for (let x = Math.floor(left); x < right; x++) {
+      const pixel = y * width + x;
+      if (depthsM[pixel]! < tree.depthM * FOOTING) continue;
+      const coverage = (Math.min(x + 1, right) - Math.max(x, left)) * Math.min(1, endY - y);
+      brush.mix(needles, tree.light + (tree.sideLight * (x + 0.5 - tree.x)) / (reach + 0.5), 1);
+      brush.mix(haze, tree.haze, tree.haze);
+      rgba[pixel * 4]! += (brush.red - rgba[pixel * 4]!) * coverage;
+      rgba[pixel * 4 + 1]! += (brush.green - rgba[pixel * 4 + 1]!) * coverage;
+      rgba[pixel * 4 + 2]! += (brush.blue - rgba[pixel * 4 + 2]!) * coverage;
+    }
+  }
+}

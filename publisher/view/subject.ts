@@ -1,0 +1,78 @@
+import type { Tour } from '@core/content/tour';
+import { pointOf, type GeoPoint, type Line } from '@core/geo/coordinates';
+import { measured, pointAlong } from '@core/geo/measuredLine';
+import { METRES_PER_LATITUDE, metresPerLongitude } from '@core/geo/sphere';
+
+const STEP_M = 10;
+/** A descent that stays this close to the ascent is the same line, at a picture's scale. */
+const SAME_LINE_M = 60;
+
+export type ViewInputs = Pick<Tour, 'ascentLine' | 'descentLine'>;
+
+/** A point in metres east and north of the summit, and above the sea. */
+export interface ScenePoint {
+  eastM: number;
+  northM: number;
+  altitudeM: number;
+}
+
+/** What a picture shows. */
+export interface Subject {
+  origin: GeoPoint;
+  /** NaN outside every model. */
+  altitudeAt(eastM: number, northM: number): number;
+  ascent: ScenePoint[];
+  /** The stretches of the descent that leave the ascent. */
+  descents: ScenePoint[][];
+}
+
+export const levelGapM = (a: ScenePoint, b: ScenePoint): number =>
+  Math.sqrt((a.eastM - b.eastM) ** 2 + (a.northM - b.northM) ** 2);
+
+export function subjectOf(
+  lines: ViewInputs,
+  altitudeM: (lat: number, lon: number) => number,
+): Subject {
+  const origin = pointOf(lines.ascentLine.at(-1)!);
+  const [perLat, perLon] = [METRES_PER_LATITUDE, metresPerLongitude(origin.lat)];
+  const draped = (line: Line) =>
+    evenlyAlong(line)
+      .map(({ lat, lon }) => ({
+        eastM: (lon - origin.lon) * perLon,
+        northM: (lat - origin.lat) * perLat,
+        altitudeM: altitudeM(lat, lon),
+      }))
+      .filter((point) => !Number.isNaN(point.altitudeM));
+  const ascent = draped(lines.ascentLine);
+  return {
+    origin,
+    altitudeAt: (eastM, northM) =>
+      altitudeM(origin.lat + northM / perLat, origin.lon + eastM / perLon),
+    ascent,
+    descents: stretchesApart(draped(lines.descentLine), ascent),
+  };
+}
+
+function evenlyAlong(line: Line): GeoPoint[] {
+  const route = measured(line);
+  const steps = Math.max(1, Math.ceil(route.lengthM / STEP_M));
+  return Array.from({ length: steps + 1 }, (_, step) =>
+    pointAlong(route, (route.lengthM * step) / steps),
+  );
+}
+
+/** Each stretch runs from where it leaves the ascent to where it rejoins it. */
+function stretchesApart(descent: ScenePoint[], ascent: ScenePoint[]): ScenePoint[][] {
+  const isNear = (point: ScenePoint, reachM: number) =>
+    ascent.some((other) => levelGapM(point, other) < reachM);
+  const stretches: ScenePoint[][] = [[]];
+  for (const point of descent) {
+    stretches.at(-1)!.push(point);
+    if (isNear(point, STEP_M)) stretches.push([point]);
+  }
+  return stretches.filter((stretch) => stretch.some((point) => !isNear(point, SAME_LINE_M)));
+}
+
+/** About `count` of the points, evenly spread. */
+export const probesOf = (points: ScenePoint[], count: number): ScenePoint[] =>
+  points.filter((_, at) => at % Math.ceil(points.length / count) === 0);

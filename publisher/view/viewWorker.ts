@@ -1,0 +1,23 @@
+import sharp from 'sharp';
+import type { ElevationModel } from '../terrain/elevationModel';
+import { blendedAt } from '../terrain/sampling';
+import type { StartWorker } from '../workers';
+import type { CoverMask } from './coverMask';
+import { paintView } from './paintView';
+import { VIEW_HEIGHT, VIEW_WIDTH } from './sheet';
+import { subjectOf, type ViewInputs } from './subject';
+
+const ENCODING = { quality: 72, effort: 2 };
+
+export interface Landscape {
+  models: ElevationModel[];
+  cover: CoverMask;
+}
+
+export const startWorker: StartWorker<Landscape, ViewInputs, Uint8Array> =
+  ({ models, cover }) =>
+  (lines) => {
+    const subject = subjectOf(lines, (lat, lon) => blendedAt(models, lat, lon));
+    const raw = { width: VIEW_WIDTH, height: VIEW_HEIGHT, channels: 4 } as const;
+    return sharp(paintView(subject, cover), { raw }).removeAlpha().webp(ENCODING).toBuffer();
+  };

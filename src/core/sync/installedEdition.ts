@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 import { ARCHIVE_KINDS, type ArchiveKind } from '../content/archive';
 import { archiveSealSchema, type ArchiveSeal, type CatalogueManifest } from '../content/manifest';
 import { regionSchema } from '../content/region';
+import { DOWNLOADS_FOLDER } from '../services/storage';
 
 /** The version of an archive that is in use, and the space that it takes. */
 const archivePointerSchema = z.object({ seal: archiveSealSchema, bytesUsed: z.number() });
@@ -28,7 +29,7 @@ export const editionFrom = (
   pointers,
 });
 
-export const versionsFolder = (kind: ArchiveKind): string => `content/${kind}`;
+export const versionsFolder = (kind: ArchiveKind): string => `${DOWNLOADS_FOLDER}/${kind}`;
 
 /** Named after the content, so a download that resumes finds its own files and no others. */
 export const archiveFolder = (kind: ArchiveKind, seal: ArchiveSeal): string =>

@@ -25,12 +25,13 @@ export interface FolderChild {
   bytes: number | null;
 }
 
+/** The folder of the app's files that holds all downloads. Backups leave it out. */
+export const DOWNLOADS_FOLDER = 'content';
+
 /** The app's own folder. Paths are relative to it, since its place changes with app updates. */
 export interface Files {
   /** Creates the folders above the file, and replaces a file of that name. */
   write(path: string, bytes: Uint8Array): Promise<void>;
-  /** Copies one file, with the same rules as `write`. */
-  copy(from: string, to: string): Promise<void>;
   readBytes(path: string): Promise<Uint8Array>;
   readText(path: string): Promise<string>;
   /** Empty where the folder does not exist. */

@@ -9,6 +9,8 @@ export const useOnline = (): boolean => useSignal(useServices().online);
 
 export const useForeground = (): boolean => useSignal(useServices().foreground);
 
+export const useTextScale = (): number => useSignal(useServices().textScale);
+
 /** One timer for all who follow the clock. It runs only while somebody does. */
 export const everySecond = oncePerApp(({ foreground }) => {
   const listeners = new Set<() => void>();

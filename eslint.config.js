@@ -20,7 +20,7 @@ const layers = {
   publisher: ['src/core'],
   server: ['src/core'],
 };
-const parts = [...Object.keys(layers), 'dev', 'e2e', 'bench', 'tools'];
+const parts = [...Object.keys(layers), 'dev', 'e2e', 'bench', 'tools', 'config'];
 
 const zones = Object.entries(layers).flatMap(([layer, allowed]) =>
   parts

@@ -1,3 +1,4 @@
+const expoPreset = require('jest-expo/jest-preset');
 const { compilerOptions } = require('./tsconfig.json');
 
 const layerAliases = Object.fromEntries(
@@ -7,7 +8,7 @@ const layerAliases = Object.fromEntries(
   ]),
 );
 
-const roots = ['src', 'publisher', 'server', 'dev', 'tools'].map((name) => `<rootDir>/${name}`);
+const roots = ['src', 'publisher', 'server', 'dev', 'config'].map((name) => `<rootDir>/${name}`);
 
 /** Packages that ship only as ES modules, which jest has to compile. */
 const moduleOnlyPackages = ['@mapbox', '@maplibre', 'geojson-vt', 'pbf', 'quick-lru', 'tinyqueue'];
@@ -36,6 +37,10 @@ module.exports = {
       testMatch: ['**/*.test.tsx'],
       setupFiles: ['<rootDir>/jest.setup.js'],
       coveragePathIgnorePatterns: ['.'],
+      // MapLibre ships its native components' specifications as TypeScript.
+      transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+        pattern.replace('(?!(', '(?!(@maplibre|'),
+      ),
       moduleNameMapper: {
         ...layerAliases,
         '^react-native-gesture-handler/ReanimatedSwipeable$':

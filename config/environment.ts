@@ -1,0 +1,26 @@
+import { version } from '../package.json';
+import type { BuildExtra } from '../src/core/services/buildExtra';
+
+type Environment = Record<string, string | undefined>;
+
+const OPEN_METEO = 'https://api.open-meteo.com/v1/forecast';
+
+export function httpsSetting(env: Environment, name: string, fallback?: string): string {
+  const address = env[name]?.trim() || fallback;
+  if (!address) throw new Error(`${name} is not set. A build needs it: see docs/release.md.`);
+  if (URL.parse(address)?.protocol !== 'https:') {
+    throw new Error(`${name} must be an https address, but is "${address}".`);
+  }
+  return address.replace(/\/+$/, '');
+}
+
+export const buildExtra = (env: Environment, serverUrl: string): BuildExtra => ({
+  serverUrl,
+  weatherUrl: httpsSetting(env, 'WEATHER_URL', OPEN_METEO),
+  appId: 'app.firnspur',
+  appVersion: version,
+  hasGoogleKey: {
+    ios: Boolean(env.GOOGLE_MAPS_KEY_IOS),
+    android: Boolean(env.GOOGLE_MAPS_KEY_ANDROID),
+  },
+});

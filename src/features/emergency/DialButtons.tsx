@@ -1,0 +1,51 @@
+import { dialLink, numbersToDial } from '@core/emergency/numbers';
+import { useFormat } from '@i18n/useFormat';
+import { useRegion } from '@state/catalogue';
+import { Icon } from '@ui/Icon';
+import { themedStyles } from '@ui/look';
+import { Text } from '@ui/Text';
+import { corner, gap, touch } from '@ui/tokens';
+import { Touchable } from '@ui/Touchable';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useOpenLink } from '../common/useOpenLink';
+
+export function DialButtons() {
+  const { t } = useTranslation('emergency');
+  const format = useFormat();
+  const styles = useStyles();
+  const openLink = useOpenLink();
+  return (
+    <View style={styles.buttons}>
+      <Text kind="smallBold">{t('notAlerted')}</Text>
+      {numbersToDial(useRegion()).map(({ number, label }) => (
+        <Touchable key={number} onPress={() => openLink(dialLink(number))} style={styles.button}>
+          <Icon name="phone" size={28} colour="onDanger" />
+          <View style={styles.words}>
+            <Text kind="value" colour="onDanger">
+              {t('call', { number })}
+            </Text>
+            <Text kind="small" colour="onDanger">
+              {label ? format.bookText(label) : t('european')}
+            </Text>
+          </View>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  buttons: { gap: gap.s },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: gap.m,
+    minHeight: touch.gloved,
+    paddingHorizontal: gap.l,
+    paddingVertical: gap.s,
+    borderRadius: corner.l,
+    backgroundColor: colours.danger,
+  },
+  words: { flex: 1 },
+}));

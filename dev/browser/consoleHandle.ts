@@ -1,0 +1,33 @@
+import { offlineStateOf } from '@core/sync/status';
+import { contentOf } from '@state/content';
+import { openApp } from '@state/openApp';
+import { preferencesOf } from '@state/preferences';
+import type { AppServices } from '@state/services';
+import { syncControlOf } from '@state/syncControl';
+import { router } from 'expo-router';
+import { useControls } from '../controls/controls';
+import { useStoreSwitches } from '../store/fakeStore';
+
+/** `firnspur` in the page, for browser tests and for the console. */
+export const consoleHandle = (starting: Promise<AppServices>) => ({
+  controls: useControls,
+  store: useStoreSwitches,
+  open: (link: string) => router.navigate(link),
+
+  async skipWelcome(): Promise<void> {
+    const services = await starting;
+    await openApp(services);
+    await preferencesOf(services).change({ safetyNoticeSeen: true, locationPrompted: true });
+  },
+
+  /** Resolves once all that the user may read is installed and no sync is running. */
+  async downloaded(): Promise<void> {
+    const services = await starting;
+    const isDone = () =>
+      syncControlOf(services).store.getState().phase === 'idle' &&
+      offlineStateOf(contentOf(services).store.getState()).complete;
+    while (!isDone()) await new Promise((resolve) => setTimeout(resolve, 50));
+  },
+});
+
+export type ConsoleHandle = ReturnType<typeof consoleHandle>;

@@ -1,0 +1,30 @@
+import type { AppServices } from '@state/services';
+import { fakeStore } from '../store/fakeStore';
+import { simulatedClock } from './clock';
+import { controls, useControls } from './controls';
+import { switchableLocator } from './locator';
+import { overruled, simulatedFetch } from './network';
+
+/** A device's services, with the fake store and the panel's switches. */
+export async function underControl(
+  device: Omit<AppServices, 'billing'>,
+  serverHost: string,
+): Promise<AppServices> {
+  await useControls.persist.rehydrate();
+  const serverUrl = controls().serverUrl ?? device.setup.serverUrl.replace('localhost', serverHost);
+  const weatherUrl = `${serverUrl}/v1/forecast`;
+  return {
+    ...device,
+    setup: { ...device.setup, serverUrl, weatherUrl },
+    billing: fakeStore,
+    clock: simulatedClock,
+    fetch: simulatedFetch(device.fetch, weatherUrl, device.setup.weatherUrl),
+    online: overruled(device.online, (online) => online && controls().network !== 'off'),
+    textScale: overruled(device.textScale, (scale) => controls().textScale ?? scale),
+    locator: switchableLocator(device.locator),
+    files: {
+      ...device.files,
+      freeBytes: async () => controls().freeBytes ?? device.files.freeBytes(),
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import type { Tour } from '@core/content/tour';
+import { measured, pointAlong } from '@core/geo/measuredLine';
+import { azimuthDeg, movedBy, RADIANS } from '@core/geo/sphere';
+import { altitudeAtShare } from '@core/tour/legProfile';
+import { create } from 'zustand';
+import { useControls } from './controls';
+
+interface Walk {
+  tour: Tour | null;
+  /** From the parking, up the ascent and on down the descent. */
+  walkedM: number;
+  /** Negative goes back. */
+  metresASecond: number;
+  noiseM: number;
+  /** To the right of the line. */
+  detourM: number;
+}
+
+export const useWalk = create<Walk>(() => ({
+  tour: null,
+  walkedM: 0,
+  metresASecond: 0,
+  noiseM: 0,
+  detourM: 0,
+}));
+
+const bellCurve = () =>
+  Math.sqrt(-2 * Math.log(1 - Math.random())) * Math.cos(2 * Math.PI * Math.random());
+
+/** Moves the simulated position on by one second. */
+function step(): void {
+  const { tour, metresASecond, noiseM, detourM, ...walk } = useWalk.getState();
+  if (!tour) return;
+  const [up, down] = [measured(tour.ascentLine), measured(tour.descentLine)];
+  const walkedM = Math.max(0, Math.min(up.lengthM + down.lengthM, walk.walkedM + metresASecond));
+  const [path, profile, alongM] =
+    walkedM <= up.lengthM
+      ? [up, tour.profile?.ascent, walkedM]
+      : [down, tour.profile?.descent, walkedM - up.lengthM];
+
+  const headingDeg = azimuthDeg(pointAlong(path, alongM - 100), pointAlong(path, alongM + 100));
+  const eastM = detourM * Math.cos(headingDeg * RADIANS) + noiseM * bellCurve();
+  const northM = -detourM * Math.sin(headingDeg * RADIANS) + noiseM * bellCurve();
+  useWalk.setState({ walkedM });
+  useControls.setState({
+    positionSource: 'simulated',
+    position: movedBy(pointAlong(path, alongM), eastM, northM),
+    altitudeM: profile ? altitudeAtShare(profile, alongM / path.lengthM) : null,
+    headingDeg,
+  });
+}
+
+setInterval(step, 1000);

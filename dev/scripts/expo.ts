@@ -1,0 +1,18 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { PROJECT_ROOT } from './places';
+
+/** Expo's tools would otherwise look for updates, report usage and download a debugger. */
+const SELF_CONTAINED = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+
+export const startExpo = (args: string[], env: Record<string, string> = {}): ChildProcess =>
+  spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+    cwd: PROJECT_ROOT,
+    env: { ...process.env, ...SELF_CONTAINED, ...env },
+    stdio: ['ignore', 'inherit', 'inherit'],
+  });
+
+export async function runExpo(args: string[], env?: Record<string, string>): Promise<void> {
+  const [code] = await once(startExpo(args, env), 'exit');
+  if (code !== 0) throw new Error(`"expo ${args.join(' ')}" failed.`);
+}

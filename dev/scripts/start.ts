@@ -1,0 +1,51 @@
+import { buildDevServer } from '../host/devServer';
+import { publishInto, sampleGuidebook, terminal } from './content';
+import { startExpo } from './expo';
+import { cachePath } from './places';
+import { reviseSample } from './reviseSample';
+
+const forPhone = process.argv.includes('--phone');
+const appPort = Number(process.env.PORT ?? 8081);
+const serverPort = appPort + 1;
+const ownGuidebook = process.env.GUIDEBOOK && terminal.pathOf(process.env.GUIDEBOOK);
+
+// One folder for every guidebook, so that a change of guidebook is a higher version to the app.
+const contentDir = cachePath('content');
+
+function startBundler(): void {
+  const audience = forPhone ? ['--dev-client', '--lan'] : ['--web', '--localhost'];
+  const bundler = startExpo(['start', 'dev', '--port', String(appPort), ...audience], {
+    DEV_SERVER_PORT: String(serverPort),
+    BROWSER: 'none',
+  });
+  bundler.on('exit', (code) => process.exit(code ?? 0));
+  process.on('exit', () => bundler.kill());
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit());
+}
+
+const publish = async () => publishInto(contentDir, ownGuidebook || (await sampleGuidebook()));
+
+async function start(): Promise<void> {
+  let publishing = true;
+  const server = await buildDevServer(contentDir);
+  server.get('/dev/publishing', () => publishing);
+  server.post('/dev/publish', async () => {
+    if (!ownGuidebook) await reviseSample(await sampleGuidebook());
+    return `${await publish()} The app looks for it when it starts or reconnects.`;
+  });
+  await server.listen({ host: forPhone ? '0.0.0.0' : 'localhost', port: serverPort });
+  startBundler();
+
+  terminal.print(await publish());
+  publishing = false;
+  terminal.print(
+    forPhone
+      ? `\nFirnspur is ready: open the development build and connect to port ${appPort} of this computer.\n`
+      : `\nFirnspur is ready: http://localhost:${appPort}\n`,
+  );
+}
+
+start().catch((error: Error) => {
+  terminal.complain({ en: error.message, de: error.message });
+  process.exit(1);
+});

@@ -1,0 +1,15 @@
+import type { Page } from '@playwright/test';
+import type AxeCore from 'axe-core';
+
+declare const axe: typeof AxeCore;
+
+/** The serious and critical accessibility findings on what a page shows now. */
+export async function seriousFindings(page: Page): Promise<string[]> {
+  if (await page.evaluate(() => typeof axe === 'undefined')) {
+    await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
+  }
+  const { violations } = await page.evaluate(() => axe.run({ resultTypes: ['violations'] }));
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));
+}

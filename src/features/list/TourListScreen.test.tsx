@@ -1,0 +1,117 @@
+import { DAY_MS } from '@core/time/calendar';
+import { syncControlOf } from '@state/syncControl';
+import { aFix, aNotice, aRegion, aTour } from '@testing/builders';
+import { renderApp, settled } from '@testing/renderApp';
+import { servicesWithContent } from '@testing/servicesWithContent';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { View } from 'react-native';
+
+const named = (name, facts) => aTour({ id: name.toLowerCase(), name, summit: name, ...facts });
+const tours = [
+  named('Zirm', { difficulty: 'easy', ascentM: 600, startPoint: { lat: 47.01, lon: 11 } }),
+  named('Brunn', { isFree: false, startPoint: { lat: 47.05, lon: 11 } }),
+  named('Alm', { seasonMonths: [4, 5], startPoint: { lat: 47.1, lon: 11 } }),
+];
+
+const shownNames = () =>
+  screen
+    .queryAllByText(/^(Zirm|Brunn|Alm)$/)
+    .map(({ props }) => props.children)
+    .sort();
+const row = (name) => within(screen.getByRole('button', { name }));
+const press = (role, name) => settled(() => fireEvent.press(screen.getByRole(role, { name })));
+
+// Under jest no view has a size, and the list draws rows only into a space that it has measured.
+beforeAll(() => View.prototype.measureLayout.mockImplementation((_, tell) => tell(0, 0, 390, 80)));
+afterEach(() => jest.useRealTimers());
+
+test('search, chips and filters narrow the list, and one tap resets them', async () => {
+  await renderApp(await servicesWithContent({ tours, region: aRegion({ sample: true }) }));
+  expect(screen.getByText('3 tours · Firn Valley')).toBeVisible();
+  expect(screen.getByText('Sample edition – not for navigation')).toBeVisible();
+
+  await press('checkbox', 'In season, 2');
+  expect(shownNames()).toEqual(['Brunn', 'Zirm']);
+  await press('button', 'Filters');
+  fireEvent(screen.getByLabelText('Least ascent'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+  await press('button', 'Show 1 tour');
+  expect(shownNames()).toEqual(['Brunn']);
+  expect(screen.getByText('1 of 3 tours')).toBeVisible();
+
+  fireEvent.changeText(screen.getByLabelText('Search tour or summit'), 'zirm');
+  expect(screen.getByText('No tours match')).toBeVisible();
+  await press('button', 'Show all tours');
+  expect(shownNames()).toHaveLength(3);
+});
+
+test('distances are called straight-line, and neither a fix nor a star redraws a row', async () => {
+  const services = await servicesWithContent({ tours });
+  services.locator.emit(aFix());
+  await renderApp(services);
+  await press('button', /^Sort by/);
+  await press('radio', 'Distance');
+  expect(screen.getByText('3 tours · straight-line distances')).toBeVisible();
+  expect(row('Zirm').getByText('1.1 km away')).toBeVisible();
+
+  const drawn = () => tours.map(({ name }) => screen.getByText(name).props.style);
+  const before = drawn();
+  await settled(() => services.locator.emit(aFix({ lat: 47.1 })));
+  await press('switch', 'Favourite: Alm');
+  expect(screen.getByRole('switch', { name: 'Favourite: Alm' })).toBeChecked();
+  drawn().forEach((style, at) => expect(style).toBe(before[at]));
+});
+
+test("a notice shows on a locked tour with its date, and ends at the region's midnight", async () => {
+  const notices = [
+    aNotice({ tourIds: ['brunn'], to: '2027-02-06', checkedOn: '2027-02-03' }),
+    aNotice({ tourIds: ['alm'], kind: 'wildlife', from: '2027-02-07' }),
+  ];
+  const services = await servicesWithContent({ tours, notices });
+  await renderApp(services);
+  expect(row('Brunn').getByLabelText('Needs Pro')).toBeVisible();
+  expect(row('Brunn').getByText(/Road closed · checked 3 Feb$/)).toBeVisible();
+  expect(row('Alm').getByText(/Wildlife zone from 7 Feb · fetched/)).toBeVisible();
+
+  await settled(() => services.clock.set('2027-02-07T00:01+01:00'));
+  expect(screen.queryByText(/Road closed/)).toBeNull();
+  expect(row('Alm').getByText(/Wildlife zone · fetched/)).toBeVisible();
+});
+
+test('a favourite that the guide has changed is marked until it is opened', async () => {
+  const services = await servicesWithContent({ tours });
+  await services.publish({ tours: tours.map((tour) => ({ ...tour, revision: 'second' })) });
+  await renderApp(services);
+  await press('switch', 'Favourite: Zirm');
+  await settled(() => syncControlOf(services).request());
+  expect(screen.getAllByText(/Changed since/)).toEqual([row('Zirm').getByText(/Changed since/)]);
+
+  await press('button', 'Zirm');
+  await screen.findByText('Description of zirm.');
+  await press('button', 'Back');
+  expect(row('Zirm').queryByText(/Changed since/)).toBeNull();
+});
+
+test('a favourite can be removed without swiping, and undo keeps its date', async () => {
+  const services = await servicesWithContent({ tours });
+  await renderApp(services);
+  await press('switch', 'Favourite: Brunn');
+  services.clock.advance(3 * DAY_MS);
+  await press('tab', 'Favourites');
+  const added = screen.getByText(/^Added/).props.children;
+
+  await press('button', 'Remove from favourites: Brunn');
+  expect(screen.getByText('No favourites yet – tap the star on a tour')).toBeVisible();
+  await press('button', 'Undo');
+  expect(screen.getByText(added)).toBeVisible();
+});
+
+test('a star that cannot be saved is taken back, with a message', async () => {
+  const services = await servicesWithContent({ tours });
+  await renderApp(services);
+  services.power.failAfterWrites(0, 'diskFull');
+  await press('switch', 'Favourite: Zirm');
+  expect(screen.getByRole('switch', { name: 'Favourite: Zirm' })).not.toBeChecked();
+  expect(screen.getByText(/^Couldn't save that/)).toBeOnTheScreen();
+});

@@ -11,7 +11,15 @@ const layerAliases = Object.fromEntries(
 const roots = ['src', 'publisher', 'server', 'dev', 'config'].map((name) => `<rootDir>/${name}`);
 
 /** Packages that ship only as ES modules, which jest has to compile. */
-const moduleOnlyPackages = ['@mapbox', '@maplibre', 'geojson-vt', 'pbf', 'quick-lru', 'tinyqueue'];
+const moduleOnlyPackages = [
+  'cookie',
+  '@mapbox',
+  '@maplibre',
+  'geojson-vt',
+  'pbf',
+  'quick-lru',
+  'tinyqueue',
+];
 
 module.exports = {
   testTimeout: 120_000,

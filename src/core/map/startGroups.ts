@@ -5,85 +5,141 @@ import { onPlane, planeSideDp } from './worldPlane';
 /** No two markers come closer than this. */
 export const MARKER_SPACING_DP = 44;
 /** Starts that still touch here are a few steps apart, and stay one marker. */
-export const LAST_GROUP_ZOOM = TOPO_ZOOMS.max - 1;
+const LAST_ZOOM = TOPO_ZOOMS.max - 1;
+/** A sort key holds a longitude in millionths of a degree and, below it, an index. */
+const INDEX_SPAN = 2 ** 24;
+
+interface Start {
+  id: string;
+  startPoint: GeoPoint;
+}
+
+/** Merging joins two lists end to end, so each group at each zoom is a stretch of one list. */
+interface Member {
+  start: Start;
+  next: Member | null;
+}
 
 export interface StartGroup {
   /** The busiest start among them: a real place, where an average could lie on a ridge. */
   point: GeoPoint;
-  tourIds: string[];
-  bounds: Bounds;
+  first: Member;
+  count: number;
   /** The zoom at which it falls apart. Null if it never does. */
   splitZoom: number | null;
 }
 
-/** A marker, chained to its neighbours in order of longitude. */
-interface Link {
+/** A marker, chained to its neighbours in order of longitude. Its count is 0 once absorbed. */
+interface Link extends Member {
   x: number;
   y: number;
-  group: StartGroup;
+  count: number;
+  last: Member | null;
   west: Link | null;
   east: Link | null;
-  absorbed: boolean;
+  group: StartGroup | null;
 }
 
-function chainOf(tours: readonly { id: string; startPoint: GeoPoint }[]): Link[] {
-  const byLongitude = new Map<number, Link[]>();
-  for (const { id, startPoint: point } of tours) {
-    const { lat, lon } = point;
-    const meridian = byLongitude.get(lon);
-    const shared = meridian?.find((link) => link.group.point.lat === lat);
-    if (shared) {
-      shared.group.tourIds.push(id);
+export function startsOf({ first, count }: StartGroup): Start[] {
+  const starts: Start[] = [];
+  for (let member = first; starts.length < count; member = member.next!) starts.push(member.start);
+  return starts;
+}
+
+function append(host: Link, first: Member, last: Member, count: number) {
+  (host.last ?? host).next = first;
+  host.last = last;
+  host.count += count;
+}
+
+function absorbIfTouching(host: Link, guest: Link, reach: number) {
+  if ((guest.x - host.x) ** 2 + (guest.y - host.y) ** 2 >= reach ** 2) return;
+  append(host, guest, guest.last ?? guest, guest.count);
+  guest.count = 0;
+  if (guest.west) guest.west.east = guest.east;
+  if (guest.east) guest.east.west = guest.west;
+}
+
+/** One link for each distinct start, from west to east. */
+function chainOf(starts: readonly Start[]): Link[] {
+  // A typed array sorts in native code, with no call back into the interpreter.
+  const keys = new Float64Array(starts.length);
+  for (let at = 0; at < keys.length; at++) {
+    keys[at] = Math.round((starts[at]!.startPoint.lon + 180) * 1e6) * INDEX_SPAN + at;
+  }
+  keys.sort();
+
+  const chain: Link[] = [];
+  let west: Link | null = null;
+  for (const key of keys) {
+    const start = starts[key & (INDEX_SPAN - 1)]!;
+    const { lat, lon } = start.startPoint;
+    if (west?.start.startPoint.lon === lon && west.start.startPoint.lat === lat) {
+      const member = { start, next: null };
+      append(west, member, member, 1);
       continue;
     }
-    const { x, y } = onPlane(point);
-    const bounds = { west: lon, south: lat, east: lon, north: lat };
-    const group = { point, tourIds: [id], bounds, splitZoom: null };
-    const link = { x, y, group, west: null, east: null, absorbed: false };
-    if (meridian) meridian.push(link);
-    else byLongitude.set(lon, [link]);
+    const { x, y } = onPlane(start.startPoint);
+    const link: Link = {
+      start,
+      next: null,
+      x,
+      y,
+      count: 1,
+      last: null,
+      west,
+      east: null,
+      group: null,
+    };
+    if (west) west.east = link;
+    chain.push(link);
+    west = link;
   }
-  const chain: Link[] = [];
-  // A typed array sorts in native code, with no call back into the interpreter.
-  for (const lon of Float64Array.from(byLongitude.keys()).sort()) {
-    chain.push(...byLongitude.get(lon)!);
-  }
-  chain.forEach((link, at) => {
-    link.west = chain[at - 1] ?? null;
-    link.east = chain[at + 1] ?? null;
-  });
   return chain;
 }
 
-function absorb(host: Link, guest: Link, splitZoom: number) {
-  // The group so far belongs to the closer zooms, so it is copied before its first change.
-  if (host.group.splitZoom !== splitZoom) {
-    const { point, tourIds, bounds } = host.group;
-    host.group = { point, tourIds: tourIds.slice(), bounds: { ...bounds }, splitZoom };
+function absorbWest(host: Link, reach: number) {
+  const { x, y } = host;
+  for (let link = host.west; link && x - link.x < reach; link = link.west) {
+    const down = link.y - y;
+    if (down * down < reach * reach) absorbIfTouching(host, link, reach);
   }
-  const { tourIds, bounds } = host.group;
-  const { west, south, east, north } = guest.group.bounds;
-  tourIds.push(...guest.group.tourIds);
-  if (west < bounds.west) bounds.west = west;
-  if (south < bounds.south) bounds.south = south;
-  if (east > bounds.east) bounds.east = east;
-  if (north > bounds.north) bounds.north = north;
-  if (guest.west) guest.west.east = guest.east;
-  if (guest.east) guest.east.west = guest.west;
-  guest.absorbed = true;
 }
 
-function absorbNeighbours(host: Link, reach: number, splitZoom: number) {
+function absorbEast(host: Link, reach: number) {
   const { x, y } = host;
-  let first = host;
-  while (first.west && x - first.west.x < reach) first = first.west;
-  for (let link: Link | null = first; link && link.x - x < reach; link = link.east) {
-    const across = link.x - x;
+  for (let link = host.east; link && link.x - x < reach; link = link.east) {
     const down = link.y - y;
-    if (across * across + down * down < reach * reach && link !== host) {
-      absorb(host, link, splitZoom);
-    }
+    if (down * down < reach * reach) absorbIfTouching(host, link, reach);
   }
+}
+
+/** The same object as at the closer zoom, unless the marker has grown since. */
+function groupOf(link: Link, zoom: number): StartGroup {
+  if (link.group?.count !== link.count) {
+    const splitZoom = link.group && zoom + 1;
+    link.group = { point: link.start.startPoint, first: link, count: link.count, splitZoom };
+  }
+  return link.group;
+}
+
+function groupsByZoom(starts: readonly Start[]): StartGroup[][] {
+  let chain = chainOf(starts);
+  const busy = chain.filter((link) => link.count > 1).sort((a, b) => b.count - a.count);
+  const byZoom: StartGroup[][] = [];
+  for (let zoom = LAST_ZOOM; zoom >= TOPO_ZOOMS.min; zoom--) {
+    const reach = MARKER_SPACING_DP / planeSideDp(zoom);
+    for (const host of busy) {
+      if (host.count === 0) continue;
+      absorbWest(host, reach);
+      absorbEast(host, reach);
+    }
+    // Going east, whatever lies west of a link has had its turn.
+    for (const host of chain) if (host.count > 0) absorbEast(host, reach);
+    chain = chain.filter((link) => link.count > 0);
+    byZoom[zoom] = chain.map((link) => groupOf(link, zoom));
+  }
+  return byZoom;
 }
 
 function firstFrom(groups: StartGroup[], lon: number): number {
@@ -101,22 +157,10 @@ function firstFrom(groups: StartGroup[], lon: number): number {
  * Clusters the tours' starts for every zoom, and returns the look-up for a part of the map.
  * Zooming in never moves a marker: others only split off it.
  */
-export function groupStarts(tours: readonly { id: string; startPoint: GeoPoint }[]) {
-  let chain = chainOf(tours);
-  const shared = chain.filter((link) => link.group.tourIds.length > 1);
-  shared.sort((a, b) => b.group.tourIds.length - a.group.tourIds.length);
-  const hosts = shared.concat(chain.filter((link) => link.group.tourIds.length === 1));
-
-  const byZoom: StartGroup[][] = [];
-  for (let zoom = LAST_GROUP_ZOOM; zoom >= TOPO_ZOOMS.min; zoom--) {
-    const reach = MARKER_SPACING_DP / planeSideDp(zoom);
-    for (const host of hosts) if (!host.absorbed) absorbNeighbours(host, reach, zoom + 1);
-    chain = chain.filter((link) => !link.absorbed);
-    byZoom[zoom] = chain.map((link) => link.group);
-  }
-
+export function groupStarts(starts: readonly Start[]) {
+  const byZoom = groupsByZoom(starts);
   return ({ west, south, east, north }: Bounds, zoom: number): StartGroup[] => {
-    const groups = byZoom[Math.max(TOPO_ZOOMS.min, Math.min(LAST_GROUP_ZOOM, Math.floor(zoom)))]!;
+    const groups = byZoom[Math.max(TOPO_ZOOMS.min, Math.min(LAST_ZOOM, Math.floor(zoom)))]!;
     const found: StartGroup[] = [];
     for (let at = firstFrom(groups, west); at < groups.length; at++) {
       const group = groups[at]!;

@@ -1,9 +1,9 @@
 import type { ListedTour } from '@core/content/listedTour';
-import { boundsOf } from '@core/geo/coordinates';
 import { centredOn, framing, type Aim } from '@core/map/camera';
 import type { TourView } from '@state/tour';
 import { useMemo } from 'react';
 import type { MapChoice } from './useMapChoice';
+import { boundsOfStarts } from './useStartPins';
 import { framingTour } from './useTourMarks';
 
 const SLOPE_ZOOM = 14.5;
@@ -15,10 +15,7 @@ export function useChoiceAim(
   view: TourView,
   tours: readonly ListedTour[],
 ): Aim | null {
-  const { west, south, east, north } = useMemo(
-    () => boundsOf(tours.map(({ card }) => [card.startPoint.lat, card.startPoint.lon])),
-    [tours],
-  );
+  const { west, south, east, north } = useMemo(() => boundsOfStarts(tours), [tours]);
   // By its numbers, since a purchase or a download renews the tours and must not move the map.
   const overview = useMemo(
     () => (west <= east ? framing({ west, south, east, north }) : null),

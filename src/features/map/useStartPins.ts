@@ -1,9 +1,9 @@
 import type { ListedTour } from '@core/content/listedTour';
-import type { GeoPoint } from '@core/geo/coordinates';
+import { boundsOf, type GeoPoint } from '@core/geo/coordinates';
 import { framing } from '@core/map/camera';
 import type { CameraRig } from '@core/map/cameraRig';
 import { pinUnder, startPin } from '@core/map/pins';
-import { groupStarts } from '@core/map/startGroups';
+import { groupStarts, startsOf } from '@core/map/startGroups';
 import { cellOf, surroundingsOf } from '@core/map/surroundings';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +15,9 @@ export interface Starts {
   /** The tours of a tapped marker that zooming in would not split. */
   onChoose?(tours: ListedTour[]): void;
 }
+
+export const boundsOfStarts = (tours: readonly ListedTour[]) =>
+  boundsOf(tours.map(({ card }) => [card.startPoint.lat, card.startPoint.lon]));
 
 function useGroupsInView(rig: CameraRig, tours: readonly ListedTour[]) {
   const groupsIn = useMemo(() => groupStarts(tours.map(({ card }) => card)), [tours]);
@@ -37,8 +40,8 @@ export function useStartPins(rig: CameraRig, { tours, chosenId, onChoose }: Star
   const pins = useMemo(
     () =>
       groups.map((group) => {
-        const { point, tourIds } = group;
-        const count = tourIds.length;
+        const { point, count } = group;
+        const tourIds = startsOf(group).map(({ id }) => id);
         const { card, locked } = byId.get(tourIds[0]!)!;
         const label =
           count > 1
@@ -53,8 +56,10 @@ export function useStartPins(rig: CameraRig, { tours, chosenId, onChoose }: Star
   const onTap = useCallback(
     (point: GeoPoint) => {
       const group = pinUnder(pins, rig.current(), point)?.group;
-      if (group?.splitZoom) rig.aimAt(framing(group.bounds, group.splitZoom));
-      else if (group) onChoose?.(group.tourIds.map((id) => byId.get(id)!));
+      if (!group) return;
+      const tapped = startsOf(group).map(({ id }) => byId.get(id)!);
+      if (group.splitZoom) rig.aimAt(framing(boundsOfStarts(tapped), group.splitZoom));
+      else onChoose?.(tapped);
     },
     [rig, pins, byId, onChoose],
   );

@@ -2,6 +2,7 @@ import type { Services } from '@core/services/services';
 import type { WeatherCache } from '@core/weather/forecast';
 import { isForecastDue } from '@core/weather/outlook';
 import type { Spot } from '@core/weather/spot';
+import { takingTurns } from '@data/takingTurns';
 import { requestForecasts } from '@data/weather/requestForecasts';
 import { keepForecast, readSavedForecast } from '@data/weather/savedForecasts';
 import { queryOptions } from '@tanstack/react-query';
@@ -71,10 +72,6 @@ async function updateDue(services: Services, spots: Spot[], timeZone: string): P
  * Updates take turns: the service refuses parallel requests, and none repeats another's work.
  */
 export const forecastUpdaterOf = oncePerApp((services) => {
-  let lastTurn: Promise<unknown> = Promise.resolve();
-  return (spots: Spot[], timeZone: string): Promise<void> => {
-    const turn = lastTurn.then(() => updateDue(services, spots, timeZone));
-    lastTurn = Promise.allSettled([turn]);
-    return turn;
-  };
+  const inTurn = takingTurns();
+  return (spots: Spot[], timeZone: string) => inTurn(() => updateDue(services, spots, timeZone));
 });

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { HOUR_MS } from '../time/calendar';
+import { DAY_MS, HOUR_MS, type Day } from '../time/calendar';
 import type { WeatherCache, WeatherDay } from './forecast';
 import type { DailyVariable } from './openMeteoRequest';
 import type { Spot } from './spot';
@@ -47,8 +47,15 @@ function momentOf(time: number | string, { utc_offset_seconds }: Location): numb
   return Date.parse(time.includes('T') ? `${time}:00Z` : time) - utc_offset_seconds * 1000;
 }
 
+function dayFrom(midnight: number, { utc_offset_seconds }: Location): Day {
+  const local = midnight + utc_offset_seconds * 1000;
+  if (local % DAY_MS !== 0)
+    throw new Error('A day of the weather reply does not start at midnight.');
+  return new Date(local).toISOString().slice(0, 10);
+}
+
 function daysOf(location: Location): WeatherDay[] {
-  const { daily, hourly, utc_offset_seconds } = location;
+  const { daily, hourly } = location;
   const freezingLevels = new Map(
     hourly?.time.map((time, row) => [
       momentOf(time, location),
@@ -59,7 +66,7 @@ function daysOf(location: Location): WeatherDay[] {
     const midnight = momentOf(time, location);
     const value = (name: DailyVariable) => daily[name]?.[row] ?? null;
     return {
-      date: new Date(midnight + utc_offset_seconds * 1000).toISOString().slice(0, 10),
+      date: dayFrom(midnight, location),
       tMinC: value('temperature_2m_min'),
       tMaxC: value('temperature_2m_max'),
       precipMm: value('precipitation_sum'),

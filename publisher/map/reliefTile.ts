@@ -1,5 +1,5 @@
 import { RADIANS } from '@core/geo/sphere';
-import { LEVEL_GROUND_GREY, MAP_TILE_PIXELS as SIDE } from '@core/map/topo/tileFormat';
+import { MAP_TILE_PIXELS as SIDE } from '@core/map/topo/tileFormat';
 import sharp from 'sharp';
 import type { PlacedRaster } from '../terrain/elevationModel';
 import { blendedGrid } from '../terrain/sampling';
@@ -14,16 +14,36 @@ const SUN = {
   up: Math.sin(SUN_HEIGHT),
 };
 
-const GREYS_PER_LIGHT = (255 - LEVEL_GROUND_GREY) / (1 - SUN.up);
+/** Snow, by the cosine of the light's angle on it: blue in the shade, warm white in the sun. */
+const SNOW_TONES: [light: number, rgb: number[]][] = [
+  [-1, [92, 112, 150]],
+  [-0.35, [112, 133, 171]],
+  [0.1, [162, 181, 211]],
+  [0.4, [202, 214, 232]],
+  [SUN.up, [236, 240, 246]],
+  [0.86, [250, 251, 251]],
+  [1, [255, 254, 248]],
+];
+const TONE_STEPS = 1024;
+
+const toneTable = Uint8ClampedArray.from({ length: (TONE_STEPS + 1) * 3 }, (_, at) => {
+  const light = (Math.floor(at / 3) / TONE_STEPS) * 2 - 1;
+  const next = Math.max(
+    1,
+    SNOW_TONES.findIndex(([stop]) => stop >= light),
+  );
+  const [[from, darker], [to, lighter]] = [SNOW_TONES[next - 1]!, SNOW_TONES[next]!];
+  const channel = at % 3;
+  return darker[channel]! + ((lighter[channel]! - darker[channel]!) * (light - from)) / (to - from);
+});
 
 /** Beyond a rise of 1 in 1 the ground darkens, so that a cliff shows even when it faces the sun. */
 const CLIFF_SHADE = 0.9;
 
-/** From 1 for ground that faces the sun, through 0 where the light grazes it, to below. */
 function lightOn(riseEast: number, riseNorth: number): number {
   const flatness = 1 / Math.sqrt(1 + riseEast * riseEast + riseNorth * riseNorth);
   const direct = (SUN.up - riseEast * SUN.east - riseNorth * SUN.north) * flatness;
-  return direct - CLIFF_SHADE * Math.max(0, Math.SQRT1_2 - flatness);
+  return Math.max(-1, direct - CLIFF_SHADE * Math.max(0, Math.SQRT1_2 - flatness));
 }
 
 /** Large pixels average slopes away, so small scales are drawn steeper than they are. */
@@ -33,7 +53,7 @@ export function reliefTile(models: PlacedRaster[], tile: TileAddress): Promise<U
   const { lats, lons } = sampleAxes(tile, SIDE, 0.5);
   const heightsM = blendedGrid(models, lats, lons);
   const stride = lons.length;
-  const pixels = new Uint8ClampedArray(SIDE * SIDE);
+  const pixels = new Uint8Array(SIDE * SIDE * 3);
   for (let row = 1, pixel = 0; row <= SIDE; row++) {
     const pixelM = pixelSizeM(tile.z, lats[row]!);
     const perMetre = exaggerationAt(pixelM) / (2 * pixelM);
@@ -42,10 +62,13 @@ export function reliefTile(models: PlacedRaster[], tile: TileAddress): Promise<U
         (heightsM[at + 1]! - heightsM[at - 1]!) * perMetre || 0,
         (heightsM[at - stride]! - heightsM[at + stride]!) * perMetre || 0,
       );
-      pixels[pixel++] = 255 - (1 - light) * GREYS_PER_LIGHT;
+      const tone = 3 * (((light + 1) * (TONE_STEPS / 2)) | 0);
+      pixels[pixel++] = toneTable[tone]!;
+      pixels[pixel++] = toneTable[tone + 1]!;
+      pixels[pixel++] = toneTable[tone + 2]!;
     }
   }
-  return sharp(pixels, { raw: { width: SIDE, height: SIDE, channels: 1 } })
-    .webp({ quality: 86, effort: 1 })
+  return sharp(pixels, { raw: { width: SIDE, height: SIDE, channels: 3 } })
+    .webp({ quality: 92, effort: 1, preset: 'photo' })
     .toBuffer();
 }

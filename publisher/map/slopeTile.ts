@@ -1,11 +1,8 @@
-import { MAP_TILE_PIXELS as SIDE, SLOPE_VALUES } from '@core/map/topo/tileFormat';
+import { MAP_TILE_PIXELS as SIDE, SLOPE_CODING } from '@core/map/topo/tileFormat';
 import sharp from 'sharp';
 import type { PlacedRaster } from '../terrain/elevationModel';
 import { blendedGrid } from '../terrain/sampling';
 import { sampleAxes, type TileAddress } from './tileGrid';
-
-/** In Terrarium's red this stands for zero, and in its blue for the half degree lost by flooring. */
-const MIDDLE = 128;
 
 /** Null where no pixel has an angle. */
 export async function slopeTile(
@@ -16,11 +13,12 @@ export async function slopeTile(
   const anglesDeg = blendedGrid(angles, lats, lons);
   if (anglesDeg.every(Number.isNaN)) return null;
 
-  const { gentlestDeg, steepestDeg, unknown } = SLOPE_VALUES;
-  const pixels = new Uint8Array(SIDE * SIDE * 3).fill(MIDDLE);
+  const { redPerDeg, gentlestDeg, steepestDeg, unknownRed } = SLOPE_CODING;
+  const pixels = new Uint8Array(SIDE * SIDE * 3);
   for (let at = 0; at < anglesDeg.length; at++) {
     const wholeDeg = Math.floor(Math.max(gentlestDeg, Math.min(steepestDeg, anglesDeg[at]!)));
-    pixels[at * 3 + 1] = Number.isNaN(wholeDeg) ? unknown : wholeDeg;
+    // The middle of the whole degree, so that rounding never moves an angle out of its class.
+    pixels[at * 3] = Number.isNaN(wholeDeg) ? unknownRed : (wholeDeg + 0.5) * redPerDeg;
   }
   return sharp(pixels, { raw: { width: SIDE, height: SIDE, channels: 3 } })
     .webp({ lossless: true, effort: 1 })

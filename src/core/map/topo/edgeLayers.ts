@@ -5,7 +5,7 @@ import type {
 import type { Bounds } from '../../geo/coordinates';
 import { HATCH_IMAGE } from './hatch';
 import type { TopoLook } from './palette';
-import { byZoom, fromVector } from './styleParts';
+import { byZoom, fromVector, solidFill } from './styleParts';
 
 const WORLD = { west: -180, south: -85, east: 180, north: 85 };
 
@@ -44,7 +44,7 @@ export function edgeLayers({ colours, slope }: TopoLook): LayerSpecification[] {
         'line-dasharray': [10, 3, 1.5, 3],
       },
     },
-    { id: 'margin', type: 'fill', source: 'margin', paint: { 'fill-color': colours.margin } },
+    { id: 'margin', type: 'fill', source: 'margin', paint: solidFill(colours.margin) },
     ...(slope ? [hatch] : []),
     { id: 'neatline', type: 'line', source: 'margin', paint: { 'line-color': colours.neatline } },
   ];

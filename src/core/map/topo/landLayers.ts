@@ -1,6 +1,6 @@
 import type { LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { TopoLook } from './palette';
-import { byZoom, fromVector, whereKind } from './styleParts';
+import { byZoom, fromVector, solidFill, whereKind } from './styleParts';
 
 function forestLayers({ colours, slope }: TopoLook): LayerSpecification[] {
   return [
@@ -74,7 +74,7 @@ function waterLayers({ colours }: TopoLook): LayerSpecification[] {
       type: 'fill',
       ...fromVector('water'),
       filter: whereKind('lake'),
-      paint: { 'fill-color': colours.water },
+      paint: solidFill(colours.water),
     },
     waterLine('lake', 10, 1.2),
   ];

@@ -1,12 +1,9 @@
 const light = {
   snow: '#F7F8FA',
-  /** From the deepest shade, through level ground (the fifth), to full sun. */
-  relief: ['#5F7399', '#7C92B8', '#A2B6D4', '#CAD7E8', '#EDF1F6', '#FBFBFA', '#FFFDF3'],
-  shade: '#22345C',
   margin: '#ECE7DC',
   neatline: '#8A8F96',
   gentle: '#FFFFFF',
-  unknownSlope: '#E8E8E8',
+  unknownSlope: '#E2E2E2',
   forest: '#7FAE78',
   forestEdge: '#5F9163',
   water: '#B5D6EE',
@@ -27,13 +24,11 @@ const light = {
 export type TopoPalette = typeof light;
 
 const dark: TopoPalette = {
-  snow: '#222C39',
-  relief: ['#05080D', '#090E16', '#101824', '#1B2635', '#293647', '#39485B', '#4B5A6C'],
-  shade: '#000000',
+  snow: '#101F33',
   margin: '#13171B',
   neatline: '#5D6873',
-  gentle: '#2E3C4E',
-  unknownSlope: '#262626',
+  gentle: '#17263A',
+  unknownSlope: '#15171A',
   forest: '#3F7552',
   forestEdge: '#55876A',
   water: '#1D4463',

@@ -17,4 +17,7 @@ export const whereKind = (...kinds: [string, ...string[]]): ExpressionSpecificat
   false,
 ];
 
+/** On phones a wholly opaque fill is drawn first, and the slope layer would paint over it. */
+export const solidFill = (colour: string) => ({ 'fill-color': colour, 'fill-opacity': 0.999 });
+
 export const fromVector = (layer: VectorLayer) => ({ source: 'vector', 'source-layer': layer });

@@ -17,17 +17,16 @@ export type VectorLayer =
   'contours' | 'forest' | 'water' | 'roads' | 'paths' | 'coverLimit' | 'names';
 
 /**
- * Relief tiles hold the light on the ground as a grey from 0 to 255, and the style colours it.
- * So one set serves every theme and lies over slope colours as a translucent shade.
+ * Slope tiles hold angles in their red channel, and the style colours them as if they were heights.
+ * The map then interpolates angles instead of colours, which keeps the classes' edges sharp at any
+ * zoom. Angles are clamped to a range just wider than the classes, which packs far smaller.
  */
-export const LEVEL_GROUND_GREY = 205;
-
-/**
- * Slope tiles are Terrarium height tiles whose "height" is the angle in degrees. The map then
- * interpolates angles instead of colours, which keeps the classes' edges sharp at any zoom.
- * Angles are clamped to a range just wider than the classes, which packs far smaller.
- */
-export const SLOPE_VALUES = { gentlestDeg: 24, steepestDeg: 50, unknown: 255 } as const;
+export const SLOPE_CODING = {
+  redPerDeg: 2,
+  gentlestDeg: 24,
+  steepestDeg: 50,
+  unknownRed: 255,
+} as const;
 
 export const GLYPHS_PATH = 'glyphs/{fontstack}-{range}.pbf';
 export const MAP_FONTS = ['regular', 'bold', 'italic'] as const;

@@ -34,17 +34,12 @@ const labelsStart: LayerSpecification = {
   layout: { visibility: 'none' },
 };
 
-const NUMBERS_AS_IMAGES = {
-  type: 'raster-dem',
-  encoding: 'terrarium',
-  tileSize: MAP_TILE_PIXELS / 2,
-} as const;
-
 const urlIn = ({ address }: MapArchive, path: string) =>
   `${address}${address.endsWith('/') ? '' : '/'}${path}`;
 
 function sourcesOf(archive: MapArchive): StyleSpecification['sources'] {
   const { bounds, slopeBounds, reliefToZoom } = archive.info;
+  const tileSize = MAP_TILE_PIXELS / 2;
   const tilesOf = (set: TileSet, { west, south, east, north }: Bounds) => {
     const { path, ...zooms } = TILE_SETS[set];
     const box: [number, number, number, number] = [west, south, east, north];
@@ -53,8 +48,13 @@ function sourcesOf(archive: MapArchive): StyleSpecification['sources'] {
   return {
     margin: marginSource(bounds),
     vector: { type: 'vector', ...tilesOf('vector', bounds) },
-    relief: { ...NUMBERS_AS_IMAGES, ...tilesOf('relief', bounds), maxzoom: reliefToZoom },
-    slope: { ...NUMBERS_AS_IMAGES, ...tilesOf('slope', slopeBounds ?? bounds) },
+    relief: { type: 'raster', ...tilesOf('relief', bounds), maxzoom: reliefToZoom, tileSize },
+    slope: {
+      type: 'raster-dem',
+      ...tilesOf('slope', slopeBounds ?? bounds),
+      encoding: 'terrarium',
+      tileSize,
+    },
   };
 }
 

@@ -79,7 +79,10 @@ async function featureLayers({ terrain, bounds, landmarks }: MapSource): Promise
   return [
     ...COVER_LAYERS.map((layer): FeatureLayer => [layer, drawnCover(cover, layer)]),
     ['coverLimit', coverLimit(cover, bounds)],
-    ['names', [...landmarkNames(landmarks, bounds), ...lakeNames(cover.water, bounds)]],
+    [
+      'names',
+      [...landmarkNames(landmarks, cover.roads, bounds), ...lakeNames(cover.water, bounds)],
+    ],
   ];
 }
 

@@ -1,5 +1,5 @@
 import type { Bounds } from '@core/geo/coordinates';
-import { MAP_TILE_PIXELS, TILE_SETS } from '@core/map/topo/tileFormat';
+import { MAP_TILE_PIXELS } from '@core/map/topo/tileFormat';
 import type { Feature } from '@maplibre/vt-pbf';
 import contour from 'maplibre-contour';
 import simplify from 'simplify-js';
@@ -10,9 +10,6 @@ import { TILE_UNITS, vectorBytes } from './vectorBytes';
 
 const PLAIN_EVERY_M = 20;
 const INDEX_EVERY_M = 100;
-
-/** Index contours start one zoom before the others. */
-export const CONTOURS_FROM_ZOOM = TILE_SETS.vector.maxzoom - 1;
 
 /** Samples past each edge, so that a line's stroke runs on into the next tile. */
 const OVERLAP = 2;

@@ -6,13 +6,15 @@ import type { ElevationModel } from '../terrain/elevationModel';
 import { slopeAngles } from '../terrain/steepness';
 import { runInWorkers } from '../workers';
 import { overlapOf } from './boxes';
-import { CONTOURS_FROM_ZOOM } from './contourTile';
 import { coarsenedTo, softened } from './generalise';
 import { pixelSizeM, tileEntryName, tilesOver, zoomsOf, type TileAddress } from './tileGrid';
 import type { TileSurfaces, TileTask } from './tileWorker';
 
 /** Relief has its last zoom only where a model's cells are smaller than the pixels before it. */
 const DETAILED_UP_TO_M = 13;
+
+/** Index contours start one zoom before the others. */
+const CONTOURS_FROM_ZOOM = TILE_SETS.vector.maxzoom - 1;
 
 /** The parts of the region that models cover. */
 export const areasOf = (models: ElevationModel[], bounds: Bounds): Bounds[] =>

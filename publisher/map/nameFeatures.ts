@@ -1,6 +1,6 @@
 import type { Landmark } from '@core/content/landmark';
 import { isInside, type Bounds, type GeoPoint } from '@core/geo/coordinates';
-import { greatCircleM, METRES_PER_LATITUDE } from '@core/geo/sphere';
+import { greatCircleM, METRES_PER_LATITUDE, movedBy } from '@core/geo/sphere';
 import { TILE_SETS } from '@core/map/topo/tileFormat';
 import type { CoverFeature } from '../terrain/cover';
 import { boxOfFeature } from './coverFeatures';
@@ -12,6 +12,7 @@ const FIRST_ZOOMS = { village: 8, hut: 11, pass: 11, hamlet: 12 };
 /** A summit is named once the nearest higher one is this far away on the screen. */
 const SUMMIT_ROOM_PIXELS = 45;
 const LAKE_ROOM_PIXELS = 20;
+const VILLAGE_REACH_M = 600;
 
 const pointAt = ({ lat, lon }: GeoPoint) => ({ type: 'Point' as const, coordinates: [lon, lat] });
 
@@ -32,10 +33,25 @@ function isolationM(summit: Landmark, summits: Landmark[]): number {
   return nearestM;
 }
 
+/** No file gives a village's size, but the number of roads that start in it comes close. */
+function roadsAround(village: GeoPoint, roads: CoverFeature[]): number {
+  const { lat: south, lon: west } = movedBy(village, -VILLAGE_REACH_M, -VILLAGE_REACH_M);
+  const { lat: north, lon: east } = movedBy(village, VILLAGE_REACH_M, VILLAGE_REACH_M);
+  const box = { west, south, east, north };
+  return roads.filter(({ geometry }) => {
+    const start = geometry.type === 'LineString' && geometry.coordinates[0];
+    return start && isInside({ lat: start[1]!, lon: start[0]! }, box);
+  }).length;
+}
+
 /** Car parks are left out: they belong to the tours, which may be locked, and the map is free. */
-export function landmarkNames(landmarks: Landmark[], bounds: Bounds): DrawnFeature[] {
+export function landmarkNames(
+  landmarks: Landmark[],
+  roads: CoverFeature[],
+  bounds: Bounds,
+): DrawnFeature[] {
   const summits = landmarks.filter(({ kind }) => kind === 'summit');
-  return landmarks.flatMap((landmark, order) => {
+  return landmarks.flatMap((landmark) => {
     const { kind, name, altitudeM, lat } = landmark;
     if (kind === 'parking' || !isInside(landmark, bounds)) return [];
     return drawnFeature(pointAt(landmark), {
@@ -44,7 +60,10 @@ export function landmarkNames(landmarks: Landmark[], bounds: Bounds): DrawnFeatu
       ...(altitudeM !== null && { altitude: String(Math.round(altitudeM)) }),
       ...(kind === 'summit'
         ? bySize(isolationM(landmark, summits), SUMMIT_ROOM_PIXELS, lat)
-        : { fromZoom: FIRST_ZOOMS[kind], rank: order }),
+        : {
+            fromZoom: FIRST_ZOOMS[kind],
+            rank: kind === 'village' ? -roadsAround(landmark, roads) : 0,
+          }),
     });
   });
 }

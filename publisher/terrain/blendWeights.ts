@@ -16,7 +16,8 @@ export function blendWeights(heights: Raster, cellM: number): BlendWeights {
   const blocks = averaged(heights, factor);
   measureDistanceToGaps(blocks);
   const { values } = blocks;
-  for (let at = 0; at < values.length; at++) values[at]! *= blockM / BLEND_M;
+  // Counted from the second block, since the outermost one is not interpolated.
+  for (let at = 0; at < values.length; at++) values[at] = ((values[at]! - 1) * blockM) / BLEND_M;
   return { ...blocks, blocksPerCell: 1 / factor };
 }
 

@@ -1,5 +1,6 @@
-import { fromFile, type GeoTIFFImage } from 'geotiff';
+import { addDecoder, BaseDecoder, fromFile, type GeoTIFFImage } from 'geotiff';
 import { stat } from 'node:fs/promises';
+import { inflateSync } from 'node:zlib';
 import { GuideError } from '../problem';
 import { cellSizeM, coarserLattice, type Lattice } from './lattice';
 import { placeImage } from './placeImage';
@@ -13,6 +14,16 @@ const BAND_CELLS = 16_000_000;
 /** Beyond these a value is a no-data mark that the file did not declare. */
 const LOWEST_M = -450;
 const HIGHEST_M = 8900;
+
+const DEFLATE_COMPRESSIONS = [8, 32946];
+
+/** Several times as fast as the inflater that geotiff.js brings for browsers. */
+class ZlibDecoder extends BaseDecoder {
+  override decodeBlock(buffer: ArrayBuffer) {
+    return new Uint8Array(inflateSync(new Uint8Array(buffer))).buffer;
+  }
+}
+addDecoder(DEFLATE_COMPRESSIONS, async () => ZlibDecoder);
 
 interface Heights {
   raster: Raster;
@@ -29,7 +40,7 @@ export async function readHeights(file: string): Promise<Heights> {
     const stamp = `${size} ${ctimeNs} ${mtimeNs}`;
     const known = decoded.get(file);
     if (known?.stamp === stamp) return known.heights;
-    const heights = await decode(file);
+    const heights = await decode(file, Number(size));
     decoded.set(file, { stamp, heights });
     return heights;
   } catch (error) {
@@ -37,13 +48,14 @@ export async function readHeights(file: string): Promise<Heights> {
   }
 }
 
-async function decode(file: string): Promise<Heights> {
+async function decode(file: string, sizeBytes: number): Promise<Heights> {
   const tiff = await fromFile(file);
   try {
     const image = await tiff.getImage();
     if (image.getBitsPerSample() < 16 || image.getSamplesPerPixel() > 2) {
       throw terrainErrors.picture(file);
     }
+    if ((await lastByteOf(image)) > sizeBytes) throw terrainErrors.unreadableModel(file);
     const lattice = await placeImage(image, file);
     const factor = Math.max(1, Math.floor(MERGE_UP_TO_M / cellSizeM(lattice)));
     if ((image.getWidth() * image.getHeight()) / factor ** 2 > MODEL_LIMIT_CELLS) {
@@ -55,6 +67,14 @@ async function decode(file: string): Promise<Heights> {
   } finally {
     await tiff.close();
   }
+}
+
+/** geotiff.js reads zeros past the end of a half-downloaded file, which would pass for heights. */
+async function lastByteOf({ fileDirectory, isTiled }: GeoTIFFImage): Promise<number> {
+  const starts = await fileDirectory.loadValue(isTiled ? 'TileOffsets' : 'StripOffsets');
+  const lengths = await fileDirectory.loadValue(isTiled ? 'TileByteCounts' : 'StripByteCounts');
+  const ends = Array.from(starts ?? [], (start, at) => Number(start) + Number(lengths?.[at]));
+  return ends.reduce((last, end) => Math.max(last, end), 0);
 }
 
 /** A band of rows at a time, so that a half-metre model never lies in memory whole. */

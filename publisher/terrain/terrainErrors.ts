@@ -12,7 +12,7 @@ const about = (file: string, de: string, en: string) =>
   new GuideError({ de: `${path.basename(file)} ${de}`, en: `${path.basename(file)} ${en}` });
 
 export const terrainErrors = {
-  unreadableModel: (file: string, cause: unknown) =>
+  unreadableModel: (file: string, cause?: unknown) =>
     Object.assign(
       about(
         file,

@@ -7,6 +7,7 @@ export function powerSupply() {
   let onOff = () => {};
   let writes = 0;
   let fault: { kind: WriteFault; fromWrite: number } | null = null;
+  const cues = new Map<number, () => void>();
 
   function kill(): void {
     isOff = true;
@@ -18,11 +19,12 @@ export function powerSupply() {
   /** `tear` leaves what a write that was cut short would. Without it, the write needs no space. */
   async function write(act: () => void, tear?: () => void): Promise<void> {
     const due = !isOff && fault && writes >= fault.fromWrite ? fault.kind : null;
-    writes += 1;
+    const cue = cues.get(++writes);
     if (due) tear?.();
     if (due === 'diskFull' && tear) throw new Error('database or disk is full');
     if (due === 'kill') kill();
-    return read(act);
+    await read(act);
+    cue?.();
   }
 
   return {
@@ -35,8 +37,10 @@ export function powerSupply() {
     failAfterWrites(count: number, kind: WriteFault): void {
       fault = { kind, fromWrite: writes + count };
     },
+    afterWrites: (count: number, cue: () => void) => void cues.set(writes + count, cue),
     mend(): void {
       fault = null;
+      cues.clear();
     },
   };
 }

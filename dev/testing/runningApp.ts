@@ -1,5 +1,10 @@
+import { contentOf } from '@state/content';
+import { favouritesOf } from '@state/favourites';
 import { openApp } from '@state/openApp';
+import { proActionsOf } from '@state/pro';
+import { subscriptionOf } from '@state/subscription';
 import { syncControlOf } from '@state/syncControl';
+import { readListedTour } from '@state/tour';
 import type { TestServices } from './testServices';
 
 /** Resolves once no sync is under way or waiting, or the app has been killed. */
@@ -22,4 +27,30 @@ export async function launched<Phone extends TestServices>(services: Phone): Pro
   await Promise.race([openApp(services), services.power.killed]);
   await syncEnded(services);
   return services;
+}
+
+export function relaunchedOffline(services: TestServices): Promise<TestServices> {
+  const next = services.restart();
+  next.online.set(false);
+  return launched(next);
+}
+
+/** What screens would show and do, without React. */
+export function appOn(services: TestServices) {
+  const content = contentOf(services).store.getState();
+  const read = (tourId: string) => readListedTour(services, content.listedById.get(tourId)!);
+  return {
+    ...content,
+    ...subscriptionOf(services).store.getState(),
+    ...syncControlOf(services).store.getState(),
+    ...syncControlOf(services).actions,
+    ...favouritesOf(services).actions,
+    ...proActionsOf(services),
+    version: content.edition?.version ?? 0,
+    starred: [...favouritesOf(services).store.getState().tourIds].sort(),
+    downloaded: content.listed.filter(({ downloaded }) => downloaded).map(({ card }) => card.id),
+    read,
+    fileAt: (address: string) =>
+      services.disk.files.get(address.replace(`${services.disk.root}/`, '')),
+  };
 }

@@ -61,10 +61,11 @@ export function scriptedLocator() {
     watchHeading: async (onHeading) => joining(compasses, onHeading),
   };
   return {
-    ...locator,
+    // Before the spread, which Babel turns into a copy of all that follows it.
     get watchers() {
       return watches.size;
     },
+    ...locator,
     setAccess: (changes: Partial<LocationAccess>) => void (access = { ...access, ...changes }),
     /** What the user will choose in the system's dialog. */
     setAnswer: (choice: Partial<LocationAccess>) => void (answer = choice),

@@ -39,3 +39,41 @@ export function responseOf({ status, contentType, body, ending }: WireReply, sig
     body: { getReader: () => ({ read }) },
   } as unknown as Response;
 }
+
+/** Stands in the way of a request. It lets the request pass by returning nothing. */
+export type WireFault = (request: {
+  url: string;
+  headers: Record<string, string>;
+  signal: AbortSignal;
+  ask(headers?: Record<string, string>): Promise<WireReply>;
+}) => Promise<WireReply> | undefined;
+
+const answering =
+  (status: number, contentType: string, text: string): WireFault =>
+  async () => ({ status, contentType, body: Buffer.from(text) });
+
+const altering =
+  (alter: (body: Uint8Array) => Partial<WireReply>): WireFault =>
+  ({ ask }) =>
+    ask().then((reply) => ({ ...reply, ...alter(reply.body) }));
+
+/** A share is a place in the body, from 0 up to 1. */
+export const wireFaults = {
+  status: (status: number) => answering(status, 'application/json', '{}'),
+  json: (value: unknown) => answering(200, 'application/json', JSON.stringify(value)),
+  page: (status: number, contentType = 'text/html') =>
+    answering(status, contentType, '<!doctype html><title>Log in</title>'),
+  cut: (share: number, ending?: WireReply['ending']) =>
+    altering((body) => ({ body: body.subarray(0, Math.floor(share * body.length)), ending })),
+  flipBit: (share: number) =>
+    altering((body) => {
+      const at = Math.floor(share * body.length);
+      return { body: body.map((byte, place) => (place === at ? byte ^ 4 : byte)) };
+    }),
+  ignoreRange: (): WireFault => (request) => {
+    const headers = { ...request.headers };
+    delete headers.range;
+    return request.ask(headers);
+  },
+  hang: (): WireFault => (request) => silenceUntilAborted(request.signal),
+};

@@ -18,11 +18,15 @@ interface Content {
   edition: InstalledEdition | null;
   listed: readonly ListedTour[];
   listedById: ReadonlyMap<string, ListedTour>;
-  announced: { notices: Notice[]; checkedAt: string | null };
+  announced: { notices: Notice[]; checkedAt: string | null; folders: string[] };
   mapArchive: { address: string; info: MapInfo } | null;
   lastSyncAt: string | null;
-  /** What a reader found unsound and no sync has seen to yet. Rows come back from their files. */
-  damage: { rows?: true; files?: true };
+  /** A manifest has arrived in this run, and its download has not ended yet. */
+  isBehind: boolean;
+  /** How often a reader has met damage since the last complete sync. */
+  damageReports: number;
+  /** Rows can be brought back from their files, with no network. */
+  hasDamagedRows: boolean;
 }
 
 /** What is installed, as this user may see it. */
@@ -33,10 +37,12 @@ export const contentOf = oncePerApp((services) => {
     edition: null,
     listed: [],
     listedById: new Map(),
-    announced: { notices: [], checkedAt: null },
+    announced: { notices: [], checkedAt: null, folders: [] },
     mapArchive: null,
     lastSyncAt: null,
-    damage: {},
+    isBehind: false,
+    damageReports: 0,
+    hasDamagedRows: false,
   }));
 
   // Holds the listings of cached Pro tours, so it never leaves this module.
@@ -54,8 +60,11 @@ export const contentOf = oncePerApp((services) => {
     if (now.access.isPro !== before.access.isPro) store.setState(listHeldTours());
   });
 
-  function reportDamage(place: keyof Content['damage']): void {
-    store.setState(({ damage }) => ({ damage: { ...damage, [place]: true } }));
+  function reportDamage(place: 'rows' | 'files'): void {
+    store.setState(({ damageReports, hasDamagedRows }) => ({
+      damageReports: damageReports + 1,
+      hasDamagedRows: hasDamagedRows || place === 'rows',
+    }));
   }
 
   async function openMap(edition: InstalledEdition | null): Promise<Content['mapArchive']> {
@@ -66,6 +75,14 @@ export const contentOf = oncePerApp((services) => {
       return before.mapArchive;
     const info = await readMapInfoIn(depot, folder);
     return { info, address: await depot.files.address(folder) };
+  }
+
+  function readAgainWhatIsShown(): void {
+    const queries = queryClientOf(services);
+    const queryKey = [CONTENT_KEY];
+    queries.removeQueries({ queryKey, predicate: (query) => query.getObserversCount() === 0 });
+    // A read that is under way may be one of the version before.
+    void queries.cancelQueries({ queryKey }).then(() => queries.invalidateQueries({ queryKey }));
   }
 
   async function load(): Promise<void> {
@@ -86,10 +103,7 @@ export const contentOf = oncePerApp((services) => {
       mapArchive,
       lastSyncAt,
     }));
-
-    const queries = queryClientOf(services);
-    queries.removeQueries({ queryKey: [CONTENT_KEY], predicate: (q) => !q.getObserversCount() });
-    void queries.invalidateQueries({ queryKey: [CONTENT_KEY] });
+    readAgainWhatIsShown();
     if (rows.hasDamage || held.length !== (edition?.tourCount ?? 0)) reportDamage('rows');
   }
 

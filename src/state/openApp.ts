@@ -3,7 +3,7 @@ import { favouritesOf } from './favourites';
 import { preferencesOf } from './preferences';
 import { oncePerApp } from './services';
 import { subscriptionOf } from './subscription';
-import { startSyncing } from './syncTriggers';
+import { syncTriggersOf } from './syncTriggers';
 
 /**
  * Resolves once all that the first screen shows has been read from the phone. It waits for neither
@@ -12,6 +12,6 @@ import { startSyncing } from './syncTriggers';
 export const openApp = oncePerApp(async (services): Promise<void> => {
   const parts = [preferencesOf, subscriptionOf, contentOf, favouritesOf];
   await Promise.allSettled(parts.map((partOf) => partOf(services).load()));
-  startSyncing(services);
+  syncTriggersOf(services).watch();
   subscriptionOf(services).watch();
 });

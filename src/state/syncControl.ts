@@ -21,11 +21,15 @@ export const syncControlOf = oncePerApp((services) => {
   const depot = depotOf(services);
   const store = createStore<SyncStatus>(() => ({ phase: 'idle', progress: null, failure: null }));
   const inTurn = takingTurns();
-  let stopper = new AbortController();
-  let nextRun: Promise<void> | null = null;
+  let running: AbortController | null = null;
+  let waiting: { stopper: AbortController; ended: Promise<void> } | null = null;
   let wantsEverything = false;
 
   const isCancelled = () => store.getState().phase === 'cancelled';
+
+  function endCancellation(): void {
+    if (isCancelled()) store.setState({ phase: 'idle' });
+  }
 
   function show(phase: SyncStatus['phase'], details?: Partial<SyncStatus>): void {
     if (!isCancelled()) store.setState({ phase, progress: null, failure: null, ...details });
@@ -46,10 +50,11 @@ export const syncControlOf = oncePerApp((services) => {
     return signal.aborted ? null : failure;
   }
 
-  async function run(): Promise<void> {
-    nextRun = null;
-    stopper = new AbortController();
+  async function run(stopper: AbortController): Promise<void> {
     const { signal } = stopper;
+    if (signal.aborted) return;
+    waiting = null;
+    running = stopper;
     if (isCancelled()) return refreshNotices(services, signal).catch(() => {});
 
     show('checking');
@@ -57,7 +62,7 @@ export const syncControlOf = oncePerApp((services) => {
       () => null,
       (error) => failureToShow(error, signal),
     );
-    if (nextRun) return;
+    if (waiting) return;
     if (!failure || failure.kind === 'noSpace') wantsEverything = false;
     show('idle', { failure });
   }
@@ -65,25 +70,29 @@ export const syncControlOf = oncePerApp((services) => {
   /** Requests made during a run share one more run after it. */
   function request(): Promise<void> {
     if (store.getState().phase === 'idle') show('checking');
-    return (nextRun ??= inTurn(run));
+    const stopper = new AbortController();
+    waiting ??= { stopper, ended: inTurn(() => run(stopper)) };
+    return waiting.ended;
   }
 
   /** What the user asks for ends a cancellation, and goes ahead of the map, which resumes after. */
   async function requestForUser(prepare?: () => Promise<void>): Promise<void> {
-    if (isCancelled()) store.setState({ phase: 'idle' });
+    endCancellation();
     try {
       await prepare?.();
     } catch (error) {
-      return show('idle', { failure: failureOf(error) });
+      return inTurn(async () => show('idle', { failure: failureOf(error) }));
     }
-    if (store.getState().progress?.part === 'map') stopper.abort();
+    if (store.getState().progress?.part === 'map') running?.abort();
     return request();
   }
 
   function cancel(): void {
     wantsEverything = false;
     show('cancelled');
-    stopper.abort();
+    running?.abort();
+    waiting?.stopper.abort();
+    waiting = null;
   }
 
   async function deleteEverything(): Promise<void> {
@@ -91,7 +100,6 @@ export const syncControlOf = oncePerApp((services) => {
     await contentOf(services).load();
     void queryClientOf(services).resetQueries({ queryKey: ['forecast'] });
     await sweepLeftovers(depot);
-    if (isCancelled()) store.setState({ phase: 'idle' });
   }
 
   const actions = {
@@ -111,7 +119,7 @@ export const syncControlOf = oncePerApp((services) => {
       ),
     deleteOfflineData(): Promise<void> {
       cancel();
-      return inTurn(deleteEverything);
+      return inTurn(() => deleteEverything().finally(endCancellation));
     },
   };
 
@@ -119,7 +127,7 @@ export const syncControlOf = oncePerApp((services) => {
     store,
     actions,
     request,
-    interrupt: () => stopper.abort(),
-    sweep: () => inTurn(() => sweepLeftovers(depot)).catch(() => {}),
+    interrupt: () => running?.abort(),
+    sweep: (resumable: string[]) => inTurn(() => sweepLeftovers(depot, resumable)).catch(() => {}),
   };
 });

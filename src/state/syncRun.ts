@@ -1,6 +1,6 @@
 import { isOlderEdition, type CatalogueManifest } from '@core/content/manifest';
 import type { Services } from '@core/services/services';
-import { damageIn, SyncError } from '@core/sync/failure';
+import { damageIn, failureOf, SyncError } from '@core/sync/failure';
 import { foldersNamedBy } from '@core/sync/installedEdition';
 import { bytesLeftToUnpack, requireSpace } from '@core/sync/space';
 import { recoverFromFiles } from '@data/content/recovery';
@@ -36,17 +36,17 @@ async function showInstalled(services: Services): Promise<void> {
 
 async function recoverIfDamaged(services: Services): Promise<void> {
   const { store } = contentOf(services);
-  const { damage, edition } = store.getState();
-  store.setState({ damage: {} });
-  if (edition && !damage.rows) return;
+  const { hasDamagedRows, edition } = store.getState();
+  if (edition && !hasDamagedRows) return;
+  store.setState({ hasDamagedRows: false });
   await recoverFromFiles(depotOf(services));
   await showInstalled(services);
 }
 
-async function learnManifest(services: Services, link: ServerLink): Promise<CatalogueManifest> {
+async function learnManifest(services: Services, signal: AbortSignal): Promise<CatalogueManifest> {
   const manifest = await queryClientOf(services).fetchQuery({
     queryKey: ['manifest'],
-    queryFn: () => requestManifest(link),
+    queryFn: () => requestManifest(linkFor(services, signal)),
     structuralSharing: false,
     gcTime: 0,
   });
@@ -59,41 +59,60 @@ async function learnManifest(services: Services, link: ServerLink): Promise<Cata
   // Notices show before they are saved, so that a full disk cannot hide a closure.
   const { notices } = manifest;
   const announced = { notices, checkedAt: timestamp(services), folders: foldersNamedBy(manifest) };
-  content.setState({ announced });
+  content.setState({ announced, isBehind: true });
   await writeRecord(databaseOf(services), 'announced', announced);
   return manifest;
 }
 
-/** One sync from start to end. Throws at the first thing that stops it. */
-export async function runSync(
+async function install(
   services: Services,
+  manifest: CatalogueManifest,
   { signal, wantsEverything, ...listeners }: RunOptions,
 ): Promise<void> {
   const depot = depotOf(services);
-  const content = contentOf(services).store;
-  await recoverIfDamaged(services);
-  if (!services.online.current()) throw new SyncError({ kind: 'offline' });
-
-  const link = linkFor(services, signal);
-  const manifest = await learnManifest(services, link);
   const proClaim = await subscriptionOf(services).claimForSync();
   if (wantsEverything) {
-    const neededBytes = bytesLeftToUnpack(manifest, content.getState().edition, proClaim !== null);
+    const { edition } = contentOf(services).store.getState();
+    const neededBytes = bytesLeftToUnpack(manifest, edition, proClaim !== null);
     requireSpace(neededBytes, await depot.files.freeBytes());
     await writeRecord(depot.database, 'selection', 'everything');
   }
 
+  const link = linkFor(services, signal);
   const selection = await readSelection(depot.database);
   const onInstalled = () => showInstalled(services);
   await installManifest({ depot, link, manifest, selection, proClaim, onInstalled, ...listeners });
+}
 
+async function installNewest(services: Services, options: RunOptions): Promise<void> {
+  const manifest = await learnManifest(services, options.signal);
+  try {
+    await install(services, manifest, options);
+  } catch (error) {
+    // The guide may have published again and pruned this version during the download.
+    const failure = failureOf(error);
+    if (failure.kind !== 'server' || failure.status !== 404) throw error;
+    await install(services, await learnManifest(services, options.signal), options);
+  }
+}
+
+/** One sync from start to end. Throws at the first thing that stops it. */
+export async function runSync(services: Services, options: RunOptions): Promise<void> {
+  // What the files cannot bring back, the server can.
+  await recoverIfDamaged(services).catch(() => {});
+  if (!services.online.current()) throw new SyncError({ kind: 'offline' });
+  await installNewest(services, options);
+
+  const content = contentOf(services).store;
+  const wasRepair = content.getState().damageReports > 0;
   const lastSyncAt = timestamp(services);
-  await writeRecord(depot.database, 'lastSyncAt', lastSyncAt);
-  content.setState({ lastSyncAt });
+  await writeRecord(databaseOf(services), 'lastSyncAt', lastSyncAt);
+  content.setState({ lastSyncAt, isBehind: false, damageReports: 0 });
+  if (wasRepair) await showInstalled(services);
 }
 
 /** Closures matter even to a user who has cancelled the download. */
 export async function refreshNotices(services: Services, signal: AbortSignal): Promise<void> {
   if (!services.online.current()) return;
-  await learnManifest(services, linkFor(services, signal));
+  await learnManifest(services, signal);
 }

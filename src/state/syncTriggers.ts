@@ -1,47 +1,74 @@
-import type { Services } from '@core/services/services';
+import type { SyncFailure } from '@core/sync/failure';
 import { MINUTE_MS } from '@core/time/calendar';
 import { contentOf } from './content';
+import { oncePerApp } from './services';
 import { subscriptionOf } from './subscription';
 import { syncControlOf } from './syncControl';
 
 const FOREGROUND_PAUSE_MS = 15 * MINUTE_MS;
+const FIRST_RETRY_PAUSE_MS = 15_000;
 /** Keeps a disk that spoils every write from being repaired in a loop. */
 const REPAIR_PAUSE_MS = MINUTE_MS;
 
-/** Syncs now, and from then on whenever there may be something to fetch. */
-export function startSyncing(services: Services): void {
+/** These can end with no word from the system, which counts the phone as online throughout. */
+const PASSING_FAILURES: SyncFailure['kind'][] = ['connection', 'portal', 'server'];
+
+/** Decides when a sync starts without being asked for. */
+export const syncTriggersOf = oncePerApp((services) => {
   const { online, foreground, clock } = services;
   const control = syncControlOf(services);
+  const content = contentOf(services).store;
   const hasPassed = (pauseMs: number, since: number) => Math.abs(clock.now() - since) >= pauseMs;
-  let syncedAt = -Infinity;
+  const sync = () => void control.request();
+  let activeAt = -Infinity;
   let repairedAt = -Infinity;
+  let retryPauseMs = FIRST_RETRY_PAUSE_MS;
 
-  function sync(): void {
-    syncedAt = clock.now();
-    void control.request();
+  function isDownloadStuck(): boolean {
+    const { failure } = control.store.getState();
+    const { edition, isBehind } = content.getState();
+    return (!edition || isBehind) && failure !== null && PASSING_FAILURES.includes(failure.kind);
   }
 
-  online.subscribe(() => (online.current() ? sync() : control.interrupt()));
-
-  foreground.subscribe(() => {
-    // The system cuts the connections of an app that it suspends.
-    const wasCutOff = control.store.getState().failure?.kind === 'connection';
-    if (foreground.current() && (wasCutOff || hasPassed(FOREGROUND_PAUSE_MS, syncedAt))) sync();
-  });
-
-  subscriptionOf(services).store.subscribe((now, before) => {
-    const { receipt } = now.entitlement;
-    const hasNewReceipt = receipt !== null && receipt !== before.entitlement.receipt;
-    if (hasNewReceipt || (now.access.isPro && !before.access.isPro)) sync();
-  });
-
-  contentOf(services).store.subscribe(({ damage }, before) => {
-    const isNew = damage !== before.damage && (damage.rows ?? damage.files);
-    if (!isNew || !hasPassed(REPAIR_PAUSE_MS, repairedAt)) return;
-    repairedAt = clock.now();
+  function retryIfDue(): void {
+    if (!isDownloadStuck() || !foreground.current() || !hasPassed(retryPauseMs, activeAt)) return;
+    retryPauseMs = Math.min(2 * retryPauseMs, FOREGROUND_PAUSE_MS);
     sync();
-  });
+  }
 
-  void control.sweep();
-  sync();
-}
+  function watchDevice(): void {
+    online.subscribe(() => (online.current() ? sync() : control.interrupt()));
+    foreground.subscribe(() => {
+      // The system cuts the connections of an app that it suspends.
+      const isDue = isDownloadStuck() || hasPassed(FOREGROUND_PAUSE_MS, activeAt);
+      if (foreground.current() && isDue) sync();
+    });
+  }
+
+  function watchState(): void {
+    control.store.subscribe(({ phase, failure }) => {
+      activeAt = clock.now();
+      if (phase === 'idle' && !failure) retryPauseMs = FIRST_RETRY_PAUSE_MS;
+    });
+    subscriptionOf(services).store.subscribe((now, before) => {
+      const { receipt } = now.entitlement;
+      const hasNewReceipt = receipt !== null && receipt !== before.entitlement.receipt;
+      if (hasNewReceipt || (now.access.isPro && !before.access.isPro)) sync();
+    });
+    content.subscribe(({ damageReports }, before) => {
+      if (damageReports <= before.damageReports || !hasPassed(REPAIR_PAUSE_MS, repairedAt)) return;
+      repairedAt = clock.now();
+      sync();
+    });
+  }
+
+  /** Syncs now, and from then on whenever there may be something to fetch. */
+  function watch(): void {
+    watchDevice();
+    watchState();
+    void control.sweep(content.getState().announced.folders);
+    sync();
+  }
+
+  return { watch, retryIfDue };
+});

@@ -78,7 +78,7 @@ export function parseSummary(text: string): TourSummary | null {
     typeof card.summit === 'string' &&
     typeof card.revision === 'string' &&
     typeof card.isFree === 'boolean' &&
-    Number.isFinite(card.summitAltitudeM + card.ascentM + card.durationH) &&
+    [card.summitAltitudeM, card.ascentM, card.durationH].every(Number.isFinite) &&
     DIFFICULTIES.includes(card.difficulty) &&
     ASPECTS.includes(card.aspect) &&
     Array.isArray(card.seasonMonths) &&

@@ -33,15 +33,13 @@ interface Installed {
   edition: InstalledEdition | null;
   listed: readonly ListedTour[];
   lastSyncAt: string | null;
+  /** A phone restored from a backup has the map's pointer without its files. */
+  mapOpens: boolean;
 }
 
-function mapStateOf(edition: InstalledEdition | null): OfflineState['map'] {
-  if (edition?.hasMap === false) return 'none';
-  return edition?.pointers.map ? 'installed' : 'absent';
-}
-
-export function offlineStateOf({ edition, listed, lastSyncAt }: Installed): OfflineState {
-  const map = mapStateOf(edition);
+export function offlineStateOf({ edition, listed, lastSyncAt, mapOpens }: Installed): OfflineState {
+  const withoutMap = edition?.hasMap === false ? 'none' : 'absent';
+  const map = mapOpens ? 'installed' : withoutMap;
   const pointers = Object.values(edition?.pointers ?? {});
   return {
     contentVersion: edition?.version ?? 0,

@@ -22,14 +22,13 @@ async function removeFolder(depot: Depot, folder: string): Promise<void> {
   await depot.files.remove(folder);
 }
 
-/** Removes every file that is neither in use nor part of a download that can resume. */
-export async function sweepLeftovers(depot: Depot): Promise<void> {
+/** Removes every file that is neither in use nor in the folder of a download that can resume. */
+export async function sweepLeftovers(depot: Depot, resumable: string[] = []): Promise<void> {
   const edition = await readRecord(depot.database, 'edition');
-  const announced = await readRecord(depot.database, 'announced');
   const selection = await readSelection(depot.database);
 
   for (const kind of ARCHIVE_KINDS) {
-    const kept = [folderInUse(edition, kind), ...(announced?.folders ?? [])];
+    const kept = [folderInUse(edition, kind), ...resumable];
     for (const folder of await versionFolders(depot, kind)) {
       // With no pointers, any folder may be what a lost database is recovered from.
       const isKept = wantsArchive(selection, kind) && (!edition || kept.includes(folder));

@@ -8,7 +8,7 @@ type Row = Record<string, string>;
 /** Metres east and north of the test parking, the height, and seconds since the start. */
 type TestPoint = [eastM: number, northM: number, altitudeM?: number | null, seconds?: number];
 
-interface FolderContents {
+export interface FolderContents {
   /** Entries of guidebook.json. */
   settings?: object;
   /** Cells by column. Whatever is left out has a sound default. */

@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 import { LANDMARK_KINDS, type Landmark } from '@core/content/landmark';
 import { geoPointSchema, isInside, type Bounds } from '@core/geo/coordinates';
 import { GuideError } from '../problem';
+import { oneLineFrom, visibleText } from './cells/text';
 import { readJsonFile } from './jsonFile';
 import { LIMITS } from './limits';
 import { requireInRegion } from './regionBounds';
@@ -14,7 +15,10 @@ const collectionSchema = z.object({ features: z.array(z.unknown()) });
 
 const placeSchema = z.object({
   properties: z.object({
-    name: z.string().check(z.trim(), z.normalize('NFC'), z.minLength(1)),
+    name: z.string().check(
+      z.overwrite((name) => oneLineFrom(visibleText(name))),
+      z.minLength(1),
+    ),
     kind: z.pipe(z.string().check(z.trim(), z.toLowerCase()), z.enum(LANDMARK_KINDS)),
     // OpenStreetMap's exports give heights as text.
     ele: z.nullish(z.union([z.number(), z.string().check(z.regex(/^(\d{2,4}(\.\d+)?)?$/))])),

@@ -1,6 +1,7 @@
 import { pointOf } from '@core/geo/coordinates';
 import { measured } from '@core/geo/measuredLine';
 import { greatCircleM } from '@core/geo/sphere';
+import { hoursAndMinutes } from '@core/time/duration';
 import type { Words } from '../problem';
 import type { SourceTour } from './guidebook';
 import type { RowOf, TOURS_LAYOUT } from './layouts';
@@ -50,7 +51,7 @@ const timeUnlikeLine: Doubt = ({ ascentM, durationH, ascentLine }) => {
   const isShort = durationH < Math.max(ascentM / FASTEST.upMPerH, lengthM / FASTEST.alongMPerH);
   const isLong = durationH > ascentM / SLOWEST.upMPerH + lengthM / SLOWEST.alongMPerH;
   if (!isShort && !isLong) return null;
-  const [time, km] = [clockText(durationH), (lengthM / 1000).toFixed(1)];
+  const [time, km] = [hoursAndMinutes(durationH), (lengthM / 1000).toFixed(1)];
   return {
     de: `${time} Std. sind sehr ${isShort ? 'knapp' : 'viel'} für einen Aufstieg von ${ascentM} Höhenmetern auf ${km.replace('.', ',')} km.`,
     en: `${time} h is very ${isShort ? 'fast' : 'slow'} for an ascent of ${ascentM} m over ${km} km.`,
@@ -59,7 +60,7 @@ const timeUnlikeLine: Doubt = ({ ascentM, durationH, ascentLine }) => {
 
 /** A spreadsheet shortens a typed "3,30" to 3.3. */
 const timeMeantAsMinutes: Doubt = ({ durationH }) => {
-  const [time, hours] = [clockText(durationH), Math.floor(durationH)];
+  const [time, hours] = [hoursAndMinutes(durationH), Math.floor(durationH)];
   if (!time.endsWith(':18')) return null;
   return {
     de: `Die Zeit wird als ${time} Std. gelesen. Falls ${hours}:30 gemeint ist, schreibe sie mit Doppelpunkt.`,
@@ -81,11 +82,6 @@ const photoUncredited: Doubt = ({ photo }) =>
   photo && !photo.credit
     ? { de: 'Zum Foto fehlt der Bildnachweis.', en: 'The photo has no credit.' }
     : null;
-
-function clockText(hours: number): string {
-  const minutes = Math.round(hours * 60);
-  return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
-}
 
 const DOUBTS = [
   ['summit_altitude_m', endFarFromSummit],

@@ -36,19 +36,19 @@ async function readContents(
   settings: BookSettings,
   report: Reporter,
   progress: ReportProgress,
-): Promise<Guidebook> {
-  const { region } = settings;
-  const { bounds, language } = region;
+): Promise<Guidebook | null> {
+  const { region, bounds, language } = settings;
   const source = { folder, language, report };
   const terrain = await openTerrain(folder, settings, report);
   const ground = terrain?.ground ?? null;
   const parkings = await readParkings(source, bounds);
   const tours = await readTours({ ...source, bounds, ground, parkings }, progress);
-  const today = dayAt(Date.now(), region.timeZone);
+  const today = dayAt(Date.now(), region?.timeZone);
   const notices = await readNotices({ ...source, tours, parkings, today });
   const placesReport = report.at({ file: PLACES_FILE });
   const landmarks = placesReport.attempt(() => readPlaces(folder, bounds, placesReport)) ?? [];
   warnOfStrayTables(folder, report);
+  if (!region) return null;
   return {
     region,
     tours: tours.sound,

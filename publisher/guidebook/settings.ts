@@ -1,6 +1,7 @@
 import type { JSONPath } from 'jsonc-parser';
 import * as z from 'zod/mini';
 import { regionSchema, type Region } from '@core/content/region';
+import type { Bounds } from '@core/geo/coordinates';
 import { METRES_PER_LATITUDE, metresPerLongitude } from '@core/geo/sphere';
 import { GuideError } from '../problem';
 import { readJsonFile, type JsonFile } from './jsonFile';
@@ -43,28 +44,42 @@ const settingsSchema = z.extend(regionSchema, {
   ),
 });
 
-export interface BookSettings {
-  region: Region;
-  elevationModels: z.infer<typeof settingsSchema>['elevationModels'];
+/** All that the other files need, so that they are checked whatever else is wrong here. */
+const basicsSchema = z.pick(settingsSchema, {
+  language: true,
+  bounds: true,
+  elevationModels: true,
+});
+
+export interface BookSettings extends z.infer<typeof basicsSchema> {
+  region: Region | null;
   at: JsonFile['at'];
 }
 
 export function readBookSettings(folder: SourceFolder, report: Reporter): BookSettings | undefined {
   const json = readJsonFile(folder.file(SETTINGS_FILE, LIMITS.settingsMb), report);
   if (!json) return undefined;
+  const region = regionIn(json);
+  const basics = basicsSchema.safeParse(json.value).data;
+  if (!basics || !json.at(['bounds']).attempt(() => soundBounds(basics.bounds))) return undefined;
+  if (region) {
+    const centre = { de: 'Der Mittelpunkt', en: 'The centre' };
+    json.at(['name']).attempt(() => requireName(region));
+    json.at(['centre']).attempt(() => requireInRegion(region.centre, region.bounds, centre));
+    json.at(['publisher']).attempt(() => requireImprint(region));
+  }
+  return { ...basics, region, at: json.at };
+}
+
+function regionIn(json: JsonFile): Region | null {
   const result = settingsSchema.safeParse(json.value, { reportInput: true });
   if (!result.success) {
     for (const issue of result.error.issues) reportIssue(json, issue);
-    return undefined;
+    return null;
   }
   reportUnknownEntries(json, json.value, result.data, []);
   const { elevationModels, ...region } = result.data;
-  json.at(['name']).attempt(() => requireName(region));
-  json.at(['publisher']).attempt(() => requireImprint(region));
-  if (!json.at(['bounds']).attempt(() => soundBounds(region))) return undefined;
-  const centre = { de: 'Der Mittelpunkt', en: 'The centre' };
-  json.at(['centre']).attempt(() => requireInRegion(region.centre, region.bounds, centre));
-  return { region, elevationModels, at: json.at };
+  return region;
 }
 
 function reportIssue(json: JsonFile, issue: z.core.$ZodIssue): void {
@@ -113,7 +128,7 @@ function requireImprint({ sample, publisher }: Region): void {
   });
 }
 
-function soundBounds({ bounds }: Region): Region['bounds'] {
+function soundBounds(bounds: Bounds): Bounds {
   const widthM = (bounds.east - bounds.west) * metresPerLongitude(bounds.south);
   const heightM = (bounds.north - bounds.south) * METRES_PER_LATITUDE;
   if (widthM <= 0 || heightM <= 0) {

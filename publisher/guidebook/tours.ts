@@ -1,5 +1,6 @@
 import type { Language } from '@core/content/language';
 import type { Parking } from '@core/content/tour';
+import type { Words } from '../problem';
 import type { ReportProgress } from '../progress';
 import { aspectFrom, ratingFrom } from './cells/choices';
 import { seasonFrom } from './cells/months';
@@ -33,13 +34,23 @@ export async function readTours(
     en: `Unknown tour: "${id}" is not in the tours table.`,
   }));
   if (!rows) return tours;
+  const withoutHeights: Row[] = [];
   for (const [index, row] of rows.entries()) {
     const id = row.required('id', (text) => tours.claim(text, row.number));
-    tours.keep(await tourOf(row.ofTour(id), id, source));
+    const tour = await tourOf(row.ofTour(id), id, source);
+    tours.keep(tour);
+    if (tour && !tour.trackAltitudesM && !source.ground) withoutHeights.push(row.ofTour(id));
     progress(READING, index + 1, rows.length);
   }
+  withoutHeights[0]?.at('track').warn(noHeights(withoutHeights.length));
   return tours;
 }
+
+/** Said once: it may be true of every tour in a book. */
+const noHeights = (count: number): Words => ({
+  de: `Touren ohne Höhen im Track: ${count}, zuerst diese. Ohne Höhenmodell bekommen sie kein Höhenprofil, und ob ihr Aufstieg am Gipfel endet, lässt sich nicht prüfen.`,
+  en: `Tours with no heights in their track: ${count}, this one first. Without an elevation model they get no profile, and it cannot be checked that their ascent ends at the summit.`,
+});
 
 async function tourOf(
   row: Row,

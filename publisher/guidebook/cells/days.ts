@@ -36,6 +36,12 @@ export const yearlyDayFrom = (text: string): Day => readDay(text, ANY_YEAR);
 
 function readDay(text: string, defaultYear: string | undefined): Day {
   const plain = plainSpelling(text).replace(/\s+/g, ' ').replace(WEEKDAY, '').replace(TIME, '');
+  if (/^\d{5}$/.test(plain)) {
+    throw unreadableCell(text, {
+      de: 'So zählt Excel Tage intern. Formatiere die Spalte als Datum.',
+      en: 'That is how Excel counts days internally. Format the column as a date.',
+    });
+  }
   const readings = SPELLINGS.flatMap((spelling) => {
     const { year = defaultYear, month, day } = spelling.exec(plain)?.groups ?? {};
     return (year && month && day && calendarDay(year, month, day)) || [];

@@ -37,10 +37,15 @@ export function seasonFrom(text: string): number[] {
     .replace(/\.(?!\w)/g, '')
     .replace(/ ?[-‐‑–—−] ?| (bis|to) /g, '-')
     .split(/ (?:und|and) |[,;+& ]+/)
-    .filter(Boolean)
-    .map((span) => (span.includes('/') ? neighbouringMonths(span) : rangeOfMonths(span)));
-  if (spans.length > 0 && spans.every((months) => months.length > 0)) {
-    return [...new Set(spans.flat())];
+    .filter(Boolean);
+  // All in one notation, since "04-Dec" and "12. Apr" are the dates that Excel makes of "12-4".
+  for (const notation of NOTATIONS) {
+    const months = spans.map((span) =>
+      span.includes('/')
+        ? neighbouringMonths(span.split('/').map(notation))
+        : rangeOfMonths(span.split('-').map(notation)),
+    );
+    if (months.length > 0 && months.every((some) => some[0])) return [...new Set(months.flat())];
   }
   throw unreadableCell(text, {
     de: 'Nenne ganze Monate mit Namen, etwa „Dez–Apr“ oder „Jän, Feb“. Aus Zahlen macht Excel ein Datum.',
@@ -48,19 +53,12 @@ export function seasonFrom(text: string): number[] {
   });
 }
 
-/** All in one notation, since "04-Dec" is the date that Excel makes of "12-4". */
-const monthsOf = (words: string[]): number[] =>
-  NOTATIONS.map((month) => words.map(month)).find((months) => !months.includes(0)) ?? [];
-
-function rangeOfMonths(span: string): number[] {
-  const [first, last = first, ...more] = monthsOf(span.split('-'));
+function rangeOfMonths([first, last = first, ...more]: number[]): number[] {
   if (!first || !last || more.length > 0) return [];
   const length = ((last - first + 12) % 12) + 1;
   return Array.from({ length }, (_, passed) => ((first + passed - 1) % 12) + 1);
 }
 
 /** "März/April" is clear; "Dez/Apr" could be two months or five. */
-function neighbouringMonths(span: string): number[] {
-  const months = monthsOf(span.split('/'));
-  return months.slice(1).every((month, at) => month === (months[at]! % 12) + 1) ? months : [];
-}
+const neighbouringMonths = (months: number[]): number[] =>
+  months.slice(1).every((month, at) => month === (months[at]! % 12) + 1) ? months : [];

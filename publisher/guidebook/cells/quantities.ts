@@ -7,7 +7,7 @@ const LONGEST_H = 24;
 
 const METRE_UNIT = / ?(h?m\.?|meter|metres|meters|höhenmeter|m ?ü\.? ?[ma]\.?)$/i;
 /** Exactly three digits after a mark are thousands: no tour climbs a metre and a quarter. */
-const GROUPED_METRES = /^(\d)([.,'’‘`´ ])(\d{3})(?:(?!\2)[.,](\d+))?$/;
+const GROUPED_METRES = /^(\d{1,3})([.,'’‘`´ ])(\d{3})(?:(?!\2)[.,](\d+))?$/;
 const DECIMAL = /^\d+([.,]\d+)?$/;
 
 const HOUR_UNIT = String.raw`(?:h|hrs?|hours?|std|stunden?)\.?`;

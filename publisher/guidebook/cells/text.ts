@@ -6,6 +6,7 @@ import { excerpt, plainSpelling } from '../spelling';
 /** What is left of umlauts and dashes once UTF-8 was opened as Windows-1252, or the other way. */
 const GARBLED = /Ã[¤¶¼„–œŸ©¨]|â€|\ufffd/;
 const FORMULA_ERROR = /^(#(REF|BEZUG|VALUE|WERT|DIV\/0|NUM|ZAHL|NULL|ERROR)!|#NAME\?|#N\/?[AV])$/;
+const SCIENTIFIC = /^-?\d([.,]\d+)?E[+-]\d+$/;
 
 export const unreadableCell = (text: string, advice: Words): GuideError =>
   new GuideError({
@@ -27,6 +28,12 @@ export function requireIntact(text: string): void {
       en: "It is a formula's error message.",
     });
   }
+  if (SCIENTIFIC.test(text)) {
+    throw unreadableCell(text, {
+      de: 'Das Zahlenformat „Wissenschaft“ schneidet Stellen ab. Stelle die Spalte auf „Standard“ um.',
+      en: 'The number format "Scientific" cuts digits off. Change the column to "General".',
+    });
+  }
   const garbledAt = text.search(GARBLED);
   if (garbledAt >= 0) {
     const sample = excerpt(text.slice(Math.max(0, garbledAt - 10), garbledAt + 10));
@@ -36,6 +43,14 @@ export function requireIntact(text: string): void {
     });
   }
 }
+
+/** Without the invisible characters that come along when text is pasted from a layout program. */
+export const visibleText = (raw: string): string =>
+  raw
+    .normalize('NFC')
+    .replace(/\r\n?|[\v\u2028\u2029]/g, '\n')
+    .replace(/[^\P{Cc}\n\t]|[\u00ad\u200b\u200e\u200f\ufeff]/gu, '')
+    .trim();
 
 export const oneLineFrom = (text: string): string => text.replace(/\s+/g, ' ');
 

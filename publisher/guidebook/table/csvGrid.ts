@@ -67,6 +67,7 @@ const isClosedEarly = (cell: string, text: string): boolean =>
 /** Two stray marks can enclose whole rows. In prose, a space or a decimal follows a delimiter. */
 function holdsRows(cell: string, delimiter: string, columns: number): boolean {
   if (!cell.includes('\n')) return false;
-  const bare = cell.match(new RegExp(`[${delimiter}](?![ \\n-]|(?<=\\d,)\\d)`, 'g')) ?? [];
+  const bare =
+    cell.match(new RegExp(`[${delimiter}](?![ \\n-]|(?<=\\d,)\\d+(?!\\.?\\d))`, 'g')) ?? [];
   return bare.length >= Math.max(4, columns / 2);
 }

@@ -1,4 +1,5 @@
 import { GuideError } from '../../problem';
+import { visibleText } from '../cells/text';
 import { LIMITS } from '../limits';
 
 export interface Cell {
@@ -10,14 +11,7 @@ export interface Cell {
 /** The rows of a sheet from its first, empty ones included. */
 export type Grid = Cell[][];
 
-/** Without the invisible characters that come along when text is pasted from a layout program. */
-export const textCell = (raw: string): Cell => ({
-  text: raw
-    .normalize('NFC')
-    .replace(/\r\n?|[\v\u2028\u2029]/g, '\n')
-    .replace(/[^\P{Cc}\n\t]|[\u00ad\u200b\u200e\u200f\ufeff]/gu, '')
-    .trim(),
-});
+export const textCell = (raw: string): Cell => ({ text: visibleText(raw) });
 
 export const filledCount = (cells: Cell[]): number => cells.filter(({ text }) => text).length;
 

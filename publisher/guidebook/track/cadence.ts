@@ -2,7 +2,9 @@ import { greatCircleM } from '@core/geo/sphere';
 import { median, quantile, secondsBetween, type TrackPoint } from './trackPoint';
 
 const FEWEST_STEPS = 10;
-const DENSE_STEP_M = 12;
+/** Nobody draws a line so densely, or so evenly in steps of this size. */
+const DENSE_STEP_M = 6;
+const EVEN_STEP_M = 50;
 
 /** How a device sampled a recording: nine steps in ten stay within these. */
 export interface Cadence {
@@ -23,7 +25,8 @@ export function cadenceOf(points: TrackPoint[]): Cadence | null {
   if (steps.length < FEWEST_STEPS) return null;
   const lengthsM = steps.map(({ lengthM }) => lengthM);
   const stepM = quantile(lengthsM, 0.9);
-  const isEven = stepM <= DENSE_STEP_M || stepM < 1.4 * median(lengthsM);
+  const usualM = median(lengthsM);
+  const isEven = usualM <= DENSE_STEP_M || stepM < Math.min(EVEN_STEP_M, 1.5 * usualM);
 
   const timed = steps.filter(({ seconds }) => seconds > 0);
   if (timed.length < steps.length / 2) return isEven ? { stepM, intervalS: null } : null;

@@ -5,7 +5,7 @@ import { bytesOf, type SourceFile } from '../sourceFolder';
 import type { TrackPoint } from './trackPoint';
 
 const OTHER_FORMATS = /\.(fit|kml|kmz|tcx|geojson|zip|gz)$/i;
-const POINT_OR_COMMENT = /<(?:\w+:)?(trk|rte)pt\s|<!--.*?(?:-->|$)|<!\[CDATA\[.*?(?:\]\]>|$)/gs;
+const POINT_OR_COMMENT = /(trk|rte)pt\s+[^\s>]|<!--.*?(?:-->|$)|<!\[CDATA\[.*?(?:\]\]>|$)/gs;
 
 const parser = new XMLParser({
   ignoreAttributes: false,
@@ -14,6 +14,7 @@ const parser = new XMLParser({
   processEntities: false,
   parseTagValue: false,
   jPath: false,
+  stopNodes: ['..extensions'],
 });
 
 const DAMAGED = {

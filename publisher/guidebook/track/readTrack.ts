@@ -10,7 +10,7 @@ import { checkGaps } from './gaps';
 import { readGpxPoints } from './gpx';
 import { onGround, withOwnHeights } from './heights';
 import { withoutJitter, withoutPauses } from './pauses';
-import { withoutSpikes } from './spikes';
+import { settleSpikes } from './spikes';
 import type { TrackPoint } from './trackPoint';
 
 const SHORTEST_LINE_M = 20;
@@ -29,7 +29,8 @@ export function readTrack(
 ): TrackPoint[] {
   const raw = partsOf(file);
   const cadence = cadenceOf(raw.flat());
-  const clean = cadence ? raw.map(withoutSpikes).map(withoutJitter).map(withoutPauses) : raw;
+  const settled = raw.map((part) => settleSpikes(part, cadence, report));
+  const clean = cadence ? settled.map(withoutJitter).map(withoutPauses) : settled;
   const parts = clean.filter((part) => part.length > 0);
   const points = parts.flat();
   if (!points.some((point) => greatCircleM(points[0]!, point) >= SHORTEST_LINE_M)) {

@@ -1,4 +1,7 @@
 import { greatCircleM } from '@core/geo/sphere';
+import { positionText } from '../regionBounds';
+import type { Reporter } from '../reporter';
+import type { Cadence } from './cadence';
 import { median, secondsBetween, type TrackPoint } from './trackPoint';
 
 const SHORTEST_LEAP_M = 30;
@@ -9,9 +12,34 @@ const LONGEST_SPIKE_POINTS = 10;
 const THERE_AND_BACK_MPS = 2;
 /** Faster than anyone skis. */
 export const IMPOSSIBLE_MPS = 45;
+const NOTABLE_SPIKE_M = 100;
 
-/** A recording without the fixes that leap away from it and straight back. */
-export function withoutSpikes(points: TrackPoint[]): TrackPoint[] {
+/**
+ * Takes the spikes out of a recording. Only times prove a spike: without them it could be a drawn
+ * detour to a summit, so a long one is reported, and in a planned line it stays.
+ */
+export function settleSpikes(
+  points: TrackPoint[],
+  cadence: Cadence | null,
+  report: Reporter,
+): TrackPoint[] {
+  const kept = withoutSpikes(points);
+  if (cadence?.intervalS) return kept;
+  const sound = new Set(kept);
+  const spike = points
+    .slice(1)
+    .find((point, at) => !sound.has(point) && greatCircleM(points[at]!, point) > NOTABLE_SPIKE_M);
+  if (spike) {
+    report.warn({
+      de: `Der Track springt nach ${positionText(spike)} und gleich wieder zurück. Der Ausreißer ${cadence ? 'wird weggelassen' : 'bleibt wie gezeichnet'}. Prüfe, ob das stimmt.`,
+      en: `The track leaps to ${positionText(spike)} and straight back. The spike ${cadence ? 'is left out' : 'stays as drawn'}. Check that this is right.`,
+    });
+  }
+  return cadence ? kept : points;
+}
+
+/** Without the fixes that leap away from the line and straight back. */
+function withoutSpikes(points: TrackPoint[]): TrackPoint[] {
   const stepsM = points.slice(1).map((point, at) => greatCircleM(points[at]!, point));
   const leapsFrom = (at: number): boolean =>
     (stepsM[at] ?? 0) > SHORTEST_LEAP_M &&

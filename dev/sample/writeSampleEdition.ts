@@ -6,7 +6,8 @@ import { bookFiles } from './files/bookFiles';
 import { elevationTiff } from './files/elevationTiff';
 import { mapLayerFiles } from './files/mapLayers';
 import { placedAround } from './files/placement';
-import { MODEL_FILE, settingsFile } from './files/settings';
+import { BACKDROP_MODEL, GROUND_MODEL, settingsFile } from './files/settings';
+import { backdropAround } from './land/backdrop';
 import { growForest } from './land/forest';
 import { shapeMassif } from './land/massif';
 import { settleMassif } from './places/places';
@@ -35,7 +36,8 @@ export async function writeSampleEdition(folder: string, progress: ReportProgres
   await writeAll(folder, {
     ...bookFiles(book, heights, place),
     ...mapLayerFiles(country, massif.streams, network, place),
-    [`terrain/${MODEL_FILE}`]: elevationTiff(heights, place),
+    [`terrain/${GROUND_MODEL.file}`]: elevationTiff(heights, place),
+    [`terrain/${BACKDROP_MODEL.file}`]: elevationTiff(backdropAround(massif.overview), place),
     'guidebook.json': settingsFile(book.home, heights, place),
   });
   progress(STEP, STAGES, STAGES);

@@ -3,7 +3,7 @@ type Stop = [at: number, red: number, green: number, blue: number];
 const RAMP_STEPS = 1024;
 
 /** Colours along a scale from 0 to 1, as red, green and blue for each step. */
-export type ColourRamp = Float32Array;
+type ColourRamp = Float32Array;
 
 function ramp(...stops: Stop[]): ColourRamp {
   return Float32Array.from({ length: (RAMP_STEPS + 1) * 3 }, (_, index) => {
@@ -20,17 +20,17 @@ function ramp(...stops: Stop[]): ColourRamp {
 /** From the blue of the sky's light alone to a low, warm sun full on. */
 export const MATERIALS = {
   snow: ramp(
-    [0, 104, 134, 188],
-    [0.2, 152, 178, 219],
-    [0.34, 198, 206, 231],
-    [0.5, 237, 232, 234],
-    [0.68, 253, 245, 234],
-    [1, 255, 253, 245],
+    [0, 98, 128, 184],
+    [0.2, 146, 173, 216],
+    [0.36, 186, 199, 228],
+    [0.54, 222, 222, 234],
+    [0.74, 246, 237, 229],
+    [1, 255, 251, 238],
   ),
-  rock: ramp([0, 40, 50, 76], [0.2, 68, 78, 106], [0.5, 112, 104, 108], [1, 190, 166, 140]),
-  needles: ramp([0, 20, 38, 54], [0.3, 34, 58, 66], [0.7, 72, 94, 74], [1, 168, 172, 146]),
+  rock: ramp([0, 34, 44, 70], [0.2, 60, 70, 98], [0.6, 92, 88, 98], [1, 158, 140, 126]),
+  needles: ramp([0, 30, 50, 74], [0.3, 44, 68, 84], [0.65, 74, 98, 92], [1, 160, 168, 150]),
   /** What shows through the snow in woods, on ice and on roads. */
-  underlay: ramp([0, 48, 72, 108], [1, 124, 142, 160]),
+  underlay: ramp([0, 40, 62, 96], [1, 122, 142, 164]),
   /** From the top of the picture to its foot. */
   sky: ramp(
     [0, 52, 110, 190],
@@ -57,10 +57,3 @@ export class Brush {
     this.blue += (colours[index + 2]! - this.blue) * share;
   }
 }
-
-/** How much air veils each depth. It thickens behind the summit, which sets the mountain off. */
-export const hazeAlong = (depthsM: Float32Array, summitDepthM: number): Float32Array =>
-  depthsM.map((depthM) => {
-    const before = 0.13 * (Math.min(depthM, summitDepthM) / summitDepthM) ** 2;
-    return 1 - Math.exp(-before - Math.max(0, depthM - summitDepthM) / 9000);
-  });

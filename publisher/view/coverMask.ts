@@ -10,7 +10,12 @@ const MOST_CELLS_ACROSS = 4096;
 const LINE_WIDTH_M = 13;
 
 /** Red says that trees stand there, and green how much darker than open snow the ground is. */
-const INKS = { forest: 'rgb(255, 95, 0)', water: 'rgb(0, 70, 0)', roads: 'rgb(0, 140, 0)' };
+const INKS = { forest: 'rgb(255, 170, 0)', water: 'rgb(0, 70, 0)', roads: 'rgb(0, 150, 0)' };
+/** Woods thin out at their edges. */
+const FRINGES = [
+  { ink: 'rgb(24, 0, 0)', widthM: 110 },
+  { ink: 'rgb(110, 35, 0)', widthM: 40 },
+];
 
 /** Forest, water and roads on a grid in shared memory, row by row from the north-west. */
 export interface CoverMask {
@@ -22,23 +27,23 @@ export interface CoverMask {
 }
 
 export async function drawCoverMask(files: TerrainSource['cover']): Promise<CoverMask> {
-  const layers = await Promise.all(
-    (['forest', 'water', 'roads'] as const).map(async (layer) => ({
-      ink: INKS[layer],
-      features: files[layer] ? await readCover(files[layer]) : [],
-    })),
-  );
-  const mask = blankMaskOver(layers.flatMap(({ features }) => features));
+  const coats = await coatsOf(files);
+  const mask = blankMaskOver(coats.flatMap(({ features }) => features));
   if (mask.trees.length === 0) return mask;
 
   const canvas = createCanvas(mask.width, mask.height);
   const pen = canvas.getContext('2d');
   pen.fillRect(0, 0, mask.width, mask.height);
-  pen.lineWidth =
-    (LINE_WIDTH_M * mask.height) / ((mask.bounds.north - mask.bounds.south) * METRES_PER_LATITUDE);
-  for (const { ink, features } of layers) {
+  const cellsPerM = mask.height / ((mask.bounds.north - mask.bounds.south) * METRES_PER_LATITUDE);
+  pen.lineJoin = 'round';
+  for (const { ink, widthM, features, isOutline } of coats) {
     pen.fillStyle = pen.strokeStyle = ink;
-    for (const feature of features) if (!feature.properties.tunnel) drawFeature(pen, feature, mask);
+    pen.lineWidth = widthM * cellsPerM;
+    for (const feature of features) {
+      trace(pen, feature, mask);
+      if (isOutline || feature.geometry.type === 'LineString') pen.stroke();
+      else pen.fill('evenodd');
+    }
   }
   const rgba = canvas.data();
   for (let cell = 0; cell < mask.trees.length; cell++) {
@@ -46,6 +51,18 @@ export async function drawCoverMask(files: TerrainSource['cover']): Promise<Cove
     mask.darkness[cell] = rgba[cell * 4 + 1]!;
   }
   return mask;
+}
+
+/** What is drawn with which ink, from the bottom up. */
+async function coatsOf(files: TerrainSource['cover']) {
+  const coat = async (layer: keyof typeof INKS) => {
+    const all = files[layer] ? await readCover(files[layer]) : [];
+    const features = all.filter(({ properties }) => !properties.tunnel);
+    return { ink: INKS[layer], widthM: LINE_WIDTH_M, features, isOutline: false };
+  };
+  const forest = await coat('forest');
+  const fringes = FRINGES.map((fringe) => ({ ...forest, ...fringe, isOutline: true }));
+  return [...fringes, forest, await coat('water'), await coat('roads')];
 }
 
 const pathsOf = ({ geometry }: CoverFeature): Position[][] =>
@@ -66,7 +83,7 @@ function blankMaskOver(features: CoverFeature[]): CoverMask {
   return { bounds, width, height, trees: layer(), darkness: layer() };
 }
 
-function drawFeature(
+function trace(
   pen: SKRSContext2D,
   feature: CoverFeature,
   { bounds, width, height }: CoverMask,
@@ -81,6 +98,4 @@ function drawFeature(
       ),
     );
   }
-  if (feature.geometry.type === 'Polygon') pen.fill('evenodd');
-  else pen.stroke();
 }

@@ -4,8 +4,8 @@ import type { Viewpoint } from './viewpoint';
 
 export const RAY_SPACING_PX = 3;
 /** Each node of a ray is this many times as far from the eye as the one before. */
-export const DEPTH_GROWTH = 1.002;
-const BACKGROUND_M = 22_000;
+export const DEPTH_GROWTH = 1.0022;
+const BACKGROUND_M = 15_000;
 const NEAREST_M = 600;
 
 /** The ground in view, as nodes along rays that fan out from the eye. Values run ray by ray. */
@@ -16,7 +16,7 @@ export interface Fan {
   /** The same for every ray, from near to far. */
   depthsM: Float32Array;
   altitudesM: Float32Array;
-  /** 1 beyond the models, where the altitude is only a filler, and otherwise 0. */
+  /** 1 beyond the models, where sea level stands in for the altitude, and otherwise 0. */
   unknown: Float32Array;
 }
 
@@ -29,12 +29,11 @@ export function spreadFan(subject: Subject, viewpoint: Viewpoint): Fan {
   const rays = VIEW_WIDTH / RAY_SPACING_PX + 1;
   const altitudesM = new Float32Array(rays * steps);
   const unknown = new Float32Array(rays * steps);
-  const fillerM = subject.ascent[0]!.altitudeM;
   for (let ray = 0, node = 0; ray < rays; ray++) {
     for (let step = 0; step < steps; step++, node++) {
       const altitudeM = viewpoint.groundInColumn(subject, ray * RAY_SPACING_PX, depthsM[step]!);
       unknown[node] = Number.isNaN(altitudeM) ? 1 : 0;
-      altitudesM[node] = Number.isNaN(altitudeM) ? fillerM : altitudeM;
+      altitudesM[node] = Number.isNaN(altitudeM) ? 0 : altitudeM;
     }
   }
   return { subject, viewpoint, rays, depthsM, altitudesM, unknown };

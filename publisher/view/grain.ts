@@ -1,7 +1,8 @@
 import { easedStep } from './easing';
+import { VIEW_HEIGHT } from './sheet';
 
 /** The side of the square of grain, which repeats. A power of two. */
-export const GRAIN_SIDE = 512;
+const GRAIN_SIDE = 512;
 
 /** Always the same value from 0 to 1 for the same two integers. */
 export function scatter(a: number, b: number): number {
@@ -26,10 +27,20 @@ function bumps(x: number, y: number, size: number): number {
   return 2 * (upper + (lower - upper) * down) - 1;
 }
 
-/** The craggy texture that no elevation model resolves: heights about 0, row by row. */
-export const GRAIN = new Float32Array(GRAIN_SIDE ** 2).map((_, texel) => {
-  const [x, y] = [texel % GRAIN_SIDE, Math.floor(texel / GRAIN_SIDE)];
+const GRAIN = new Float32Array(GRAIN_SIDE ** 2).map((_, texel) => {
+  const [x, y] = [Math.floor(texel / GRAIN_SIDE), texel % GRAIN_SIDE];
   const ribs =
-    0.4 - Math.abs(bumps(x * 2 + y, y, 32)) + 0.7 * (0.4 - Math.abs(bumps(x * 2, y + x, 16)));
-  return ribs + 0.4 * bumps(x + 3, y + x, 8) + 0.35 * bumps(x + 1, y + 2, 4) + 0.2 * bumps(x, y, 2);
+    0.55 -
+    0.7 * Math.abs(bumps(x * 3 + y, y, 64)) -
+    0.8 * Math.abs(bumps(x * 4 + GRAIN_SIDE - y, y + x, 32));
+  const ledges = 0.42 * bumps(x + 3, 3 * y + x, 16);
+  return ribs + ledges + 0.36 * bumps(x + 1, y + 2, 4) + 0.12 * bumps(x, y, 2);
 });
+
+/** The craggy texture that no elevation model resolves, down one column: heights about 0. */
+export function grainDown(x: number): Float32Array {
+  const first = (x & (GRAIN_SIDE - 1)) * GRAIN_SIDE;
+  const column = new Float32Array(VIEW_HEIGHT);
+  for (let y = 0; y < column.length; y++) column[y] = GRAIN[first + (y & (GRAIN_SIDE - 1))]!;
+  return column;
+}

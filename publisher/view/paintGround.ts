@@ -1,14 +1,13 @@
 import { Brush, MATERIALS } from './colours';
-import { RAY_SPACING_PX } from './fan';
-import { groundColourer, type GroundColourer } from './groundColour';
+import { grainDown } from './grain';
+import { PixelColumn } from './pixelColumn';
 import { VIEW_HEIGHT, VIEW_WIDTH, type PaintedSheet } from './sheet';
 import type { GroundSurface } from './surface';
 
-/** One column of pixels. Colours are weighted by how much of the pixel they cover. */
-interface Column {
-  rgb: Float32Array;
-  depthsM: Float32Array;
-}
+/** Even a wall keeps snow on its ledges, so bareness counts only up to `mostBare`. */
+const CRAGS = { mostBare: 0.17, raggedness: 0.36, crispness: 11, fromBareness: -0.42 };
+/** How strongly the grain catches the light. */
+const FACETS = { onRock: 1.9, onSnow: 0.5 };
 
 /** Paints the land and the sky behind it. */
 export function paintGround(surface: GroundSurface): PaintedSheet {
@@ -16,69 +15,45 @@ export function paintGround(surface: GroundSurface): PaintedSheet {
     rgba: new Uint8ClampedArray(VIEW_WIDTH * VIEW_HEIGHT * 4).fill(255),
     depthsM: new Float32Array(VIEW_WIDTH * VIEW_HEIGHT),
   };
-  const column = { rgb: new Float32Array(VIEW_HEIGHT * 3), depthsM: new Float32Array(VIEW_HEIGHT) };
+  const column = new PixelColumn(surface);
   const brush = new Brush();
-  const colourGround = groundColourer(surface, brush);
   for (let x = 0; x < VIEW_WIDTH; x++) {
-    column.rgb.fill(0);
-    column.depthsM.fill(Infinity);
-    const skylineY = paintLand(column, x, surface, colourGround, brush);
-    paintSky(column, skylineY, brush);
-    transfer(column, x, sheet);
+    column.moveTo(x);
+    paintColumn(sheet, x, column, brush);
   }
   return sheet;
 }
 
-/** Works from near to far, painting only what rises above all that came before. */
-function paintLand(
-  column: Column,
+function paintColumn(
+  { rgba, depthsM }: PaintedSheet,
   x: number,
-  { fan }: GroundSurface,
-  colourGround: GroundColourer,
+  column: PixelColumn,
   brush: Brush,
-): number {
-  const { viewpoint, depthsM, altitudesM } = fan;
-  const steps = depthsM.length;
-  const ray = Math.floor(x / RAY_SPACING_PX);
-  const across = (x + 0.5) / RAY_SPACING_PX - ray;
-  let skylineY = column.depthsM.length;
-  let nearY = skylineY;
-  for (let step = 1, node = ray * steps + 1; step < steps && skylineY > 0; step++, node++) {
-    const altitudeM = altitudesM[node]! + (altitudesM[node + steps]! - altitudesM[node]!) * across;
-    const farY = viewpoint.yOf(altitudeM, depthsM[step]!);
-    while (farY < skylineY && skylineY > 0) {
-      const y = Math.ceil(skylineY) - 1;
-      const topY = farY > y ? farY : y;
-      colourGround(x, y, node - 1, across, (nearY - (topY + skylineY) / 2) / (nearY - farY));
-      dab(column, y, brush, skylineY - topY);
-      column.depthsM[y] = depthsM[step]!;
-      skylineY = topY;
+): void {
+  const { snow, rock, underlay, haze, sky } = MATERIALS;
+  const [width, height] = [VIEW_WIDTH, VIEW_HEIGHT];
+  const [grain, sunwardGrain] = [grainDown(x), grainDown(x + Math.sign(column.surface.sun.right))];
+  for (let y = 0, pixel = x; y < height; y++, pixel += width) {
+    const coverage = column.coverage[y]!;
+    if (coverage > 0) {
+      const light = column.light[y]! / coverage;
+      const darkness = column.darkness[y]! / coverage;
+      const bareness = Math.min(CRAGS.mostBare, column.bareness[y]! / coverage - darkness);
+      if (bareness > CRAGS.fromBareness) {
+        const facet = (grain[y]! - sunwardGrain[y]!) * (0.2 + light);
+        const bared = 0.5 + (bareness + CRAGS.raggedness * grain[y]!) * CRAGS.crispness;
+        brush.mix(snow, light + FACETS.onSnow * facet * (bareness - CRAGS.fromBareness), 1);
+        if (bared > 0) brush.mix(rock, light + FACETS.onRock * facet, Math.min(1, bared));
+      } else {
+        brush.mix(snow, light, 1);
+      }
+      if (darkness > 0) brush.mix(underlay, light, darkness);
+      brush.mix(haze, column.haze[y]! / coverage, column.haze[y]! / coverage);
     }
-    nearY = farY;
-  }
-  return skylineY;
-}
-
-function paintSky(column: Column, skylineY: number, brush: Brush): void {
-  const { sky } = MATERIALS;
-  for (let y = 0; y < skylineY; y++) {
-    brush.mix(sky, y / column.depthsM.length, 1);
-    dab(column, y, brush, Math.min(1, skylineY - y));
-  }
-}
-
-function dab({ rgb }: Column, y: number, brush: Brush, coverage: number): void {
-  rgb[y * 3]! += brush.red * coverage;
-  rgb[y * 3 + 1]! += brush.green * coverage;
-  rgb[y * 3 + 2]! += brush.blue * coverage;
-}
-
-function transfer({ rgb, depthsM }: Column, x: number, sheet: PaintedSheet): void {
-  const width = sheet.depthsM.length / depthsM.length;
-  for (let y = 0, pixel = x; y < depthsM.length; y++, pixel += width) {
-    sheet.rgba[pixel * 4] = rgb[y * 3]!;
-    sheet.rgba[pixel * 4 + 1] = rgb[y * 3 + 1]!;
-    sheet.rgba[pixel * 4 + 2] = rgb[y * 3 + 2]!;
-    sheet.depthsM[pixel] = depthsM[y]!;
+    brush.mix(sky, y / height, 1 - coverage + column.mist[y]!);
+    rgba[pixel * 4] = brush.red;
+    rgba[pixel * 4 + 1] = brush.green;
+    rgba[pixel * 4 + 2] = brush.blue;
+    depthsM[pixel] = column.depthsM[y]!;
   }
 }

@@ -1,11 +1,11 @@
-import { Brush, hazeAlong, MATERIALS } from './colours';
+import { Brush, MATERIALS } from './colours';
 import { DEPTH_GROWTH, RAY_SPACING_PX } from './fan';
 import { scatter } from './grain';
 import { VIEW_HEIGHT, VIEW_WIDTH, type PaintedSheet } from './sheet';
 import type { GroundSurface } from './surface';
 
 /** Taller and sparser than in life, so that single trees still read on a phone. */
-const TREE = { leastM: 22, mostM: 40, groundM2: 430, slenderness: 0.24 };
+const TREE = { leastM: 22, mostM: 40, groundM2: 400, slenderness: 0.24 };
 /** The ground at a tree's own foot must not hide it. */
 const FOOTING = 0.99;
 
@@ -18,29 +18,27 @@ interface Tree {
   light: number;
   sideLight: number;
   haze: number;
+  opacity: number;
 }
 
 /** Plants the forest with spruces, from the farthest to the nearest. */
 export function paintTrees(sheet: PaintedSheet, surface: GroundSurface): void {
   const { viewpoint, rays, depthsM } = surface.fan;
-  const hazes = hazeAlong(depthsM, viewpoint.summitDepthM);
   const brush = new Brush();
   for (let step = depthsM.length - 1; step >= 0; step--) {
     const nodeM2 = (depthsM[step]! ** 2 * (DEPTH_GROWTH - 1) * RAY_SPACING_PX) / viewpoint.focalPx;
     for (let ray = 0, node = step; ray < rays; ray++, node += depthsM.length) {
       if (surface.trees[node] === 0) continue;
-      const density = surface.trees[node]! - 6 * surface.mist[node]!;
-      if (scatter(node, 0) >= (density * nodeM2) / TREE.groundM2) continue;
-      paintTree(sheet, treeAt(surface, ray, step, hazes[step]!), brush);
+      if (scatter(node, 0) >= (surface.trees[node]! * nodeM2) / TREE.groundM2) continue;
+      paintTree(sheet, treeAt(surface, ray, step), brush);
     }
   }
 }
 
 function treeAt(
-  { fan, sun, sunshine }: GroundSurface,
+  { fan, sun, sunshine, hazes, mist }: GroundSurface,
   ray: number,
   step: number,
-  haze: number,
 ): Tree {
   const node = ray * fan.depthsM.length + step;
   const depthM = fan.depthsM[step]!;
@@ -50,9 +48,10 @@ function treeAt(
     footY: fan.viewpoint.yOf(fan.altitudesM[node]!, depthM),
     heightPx: (heightM * fan.viewpoint.focalPx) / depthM,
     depthM,
-    light: 0.25 * scatter(node, 3) + 0.42 * sunshine[node]!,
+    light: 0.2 * scatter(node, 3) + 0.5 * sunshine[node]!,
     sideLight: sun.right * (0.08 + 0.4 * sunshine[node]!),
-    haze,
+    haze: hazes[step]!,
+    opacity: (1 - mist[node]!) ** 2,
   };
 }
 
@@ -67,7 +66,8 @@ function paintTree({ rgba, depthsM }: PaintedSheet, tree: Tree, brush: Brush): v
     for (let x = Math.floor(left); x < right; x++) {
       const pixel = y * width + x;
       if (depthsM[pixel]! < tree.depthM * FOOTING) continue;
-      const coverage = (Math.min(x + 1, right) - Math.max(x, left)) * Math.min(1, endY - y);
+      const coverage =
+        (Math.min(x + 1, right) - Math.max(x, left)) * Math.min(1, endY - y) * tree.opacity;
       brush.mix(needles, tree.light + (tree.sideLight * (x + 0.5 - tree.x)) / (reach + 0.5), 1);
       brush.mix(haze, tree.haze, tree.haze);
       rgba[pixel * 4]! += (brush.red - rgba[pixel * 4]!) * coverage;

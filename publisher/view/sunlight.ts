@@ -5,9 +5,9 @@ import type { Viewpoint } from './viewpoint';
 
 /** Side light models the ground best. These are turns from the line of sight, to the right. */
 const BEARINGS_DEG = [-100, 100, -125, 125];
-const HEIGHTS_DEG = [17, 24];
+const HEIGHTS_DEG = [14, 21];
 /** With this share of the mountain in the sun, there is shadow enough to give it shape. */
-const IDEAL_SUNLIT_SHARE = 0.7;
+const IDEAL_SUNLIT_SHARE = 0.65;
 const PENUMBRA_M = 14;
 const LONGEST_SHADOW_M = 5000;
 

@@ -21,6 +21,7 @@ export function writeAscent(survey: RouteSurvey, chance: Chance): Words {
   const stages = [
     ...(treeLineM ? [{ altitudeM: treeLineM, choices: throughForest(treeLineM) }] : []),
     ...waymarks.map((waymark) => ({ altitudeM: waymark.altitudeM, choices: passing(waymark) })),
+    { altitudeM: survey.midway.altitudeM, choices: midway(survey) },
     { altitudeM: steepest.altitudeM, choices: steepStep(survey) },
   ]
     .sort((a, b) => a.altitudeM - b.altitudeM)
@@ -118,6 +119,26 @@ function passing({ place, kind, altitudeM, onwards }: Waymark): Words[] {
     {
       de: `${am(place)} ${height} zeigt sich der Weiterweg nach ${de}en.`,
       en: `At ${named} the way on to the ${en} comes into view.`,
+    },
+  ];
+}
+
+function midway({ midway: { altitudeM, heading, shape } }: RouteSurvey): Words[] {
+  const { de, en } = COMPASS_WORDS[heading];
+  const altitude = `${roughly(altitudeM, 50)} m`;
+  const guide = {
+    spur: { de: 'ein Rücken', en: 'a spur' },
+    hollow: { de: 'eine Mulde', en: 'a hollow' },
+    slope: { de: 'ein weiter Hang', en: 'a wide slope' },
+  }[shape];
+  return [
+    {
+      de: `Auf etwa ${altitude} leitet ${guide.de} nach ${de}en.`,
+      en: `At about ${altitude} ${guide.en} leads ${en}.`,
+    },
+    {
+      de: `${guide.de} gibt ab ${altitude} die Richtung vor: nach ${de}en.`,
+      en: `From ${altitude} ${guide.en} shows the way to the ${en}.`,
     },
   ];
 }

@@ -56,7 +56,7 @@ function droppingIn({ down, onFootM, aspect }: RouteSurvey): Words[] {
     },
     {
       de: `Abfahrt wie Aufstieg; die ${de}hänge bieten neben der Spur genug Platz.`,
-      en: `Descend the way you came; the ${en}-facing slopes leave plenty of room beside the track.`,
+      en: `Descend the way you came; the ${en} slopes leave plenty of room beside the track.`,
     },
     {
       de: `Man fährt ab dem ${top.de} über die Hänge ab, die man vom Aufstieg kennt.`,

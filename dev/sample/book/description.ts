@@ -38,8 +38,8 @@ function outlines({ start, climbM, lengthM, up, summitM, down }: RouteSurvey): W
   };
   return [
     {
-      de: `Die Tour beginnt in ${start.name} im ${start.valley.name} und verteilt ${climbM} Höhenmeter auf ${length.de}.`,
-      en: `The tour starts at ${start.name} in the ${start.valley.name} and spreads ${climbM} m of ascent over ${length.en}.`,
+      de: `Die Tour beginnt in ${start.name} im ${start.valley} und verteilt ${climbM} Höhenmeter auf ${length.de}.`,
+      en: `The tour starts at ${start.name} in the ${start.valley} and spreads ${climbM} m of ascent over ${length.en}.`,
     },
     {
       de: `Von ${start.name} bis zum Gipfel sind es ${length.de} und ${climbM} Höhenmeter.`,
@@ -71,8 +71,8 @@ function views({ neighbour, start }: RouteSurvey): Words[] {
       en: `From the top, the ${summit.name} to the ${en} seems close enough to touch.`,
     },
     {
-      de: `Der Blick reicht über das ${start.valley.name} und nach ${de}en ${zum(summit)}.`,
-      en: `The view takes in the ${start.valley.name} and, to the ${en}, the ${summit.name}.`,
+      de: `Der Blick reicht über das ${start.valley} und nach ${de}en ${zum(summit)}.`,
+      en: `The view takes in the ${start.valley} and, to the ${en}, the ${summit.name}.`,
     },
     {
       de: `Bei der Gipfelrast lässt sich im ${de}en schon das nächste Ziel studieren: ${der(summit)}.`,

@@ -3,13 +3,14 @@ import { RADIANS } from '@core/geo/sphere';
 import type { Raster } from '../land/raster';
 import type { NamedSpot, Places } from '../places/places';
 import { closestTo, courseDeg, gapM, trailLengthM, type Spot } from '../plane';
+import { steepestStretch } from '../routes/pitch';
 import type { SampleRoute } from '../routes/routes';
 
 const PASSING_M = 170;
 const LAKESIDE_M = 330;
-/** Over how many points of a line a slope must last to count as a pitch. */
-const PITCH_POINTS = 12;
-const RIDGE_FLANK_M = 60;
+const FLANK_M = 60;
+const RIDGE_BULGE_M = 16;
+const MIDWAY_SHARE = 0.6;
 
 export interface Pitch {
   slopeDeg: number;
@@ -47,6 +48,7 @@ export interface RouteSurvey extends Pick<SampleRoute, 'start' | 'summit'> {
   kickTurns: number;
   /** How far the ascent keeps to the valley floor. */
   walkInM: number;
+  midway: { altitudeM: number; heading: Aspect; shape: 'spur' | 'hollow' | 'slope' };
   finish: { side: Aspect; isRidge: boolean };
   neighbour: { summit: NamedSpot; towards: Aspect };
   up: LineSurvey;
@@ -83,9 +85,10 @@ export function surveyRoute(route: SampleRoute, country: Country): RouteSurvey {
     aspect: facing(ascent.slice(ascent.length / 2), heights),
     kickTurns: skinTrack.kickTurns.length,
     walkInM: trailLengthM(valleyFloor),
+    midway: midwayOf(ascent, heights),
     finish: {
       side: towards(summit, lastStretch),
-      isRidge: isOnRidge(lastStretch, summit, heights),
+      isRidge: bulgeM(lastStretch, summit, heights) > RIDGE_BULGE_M,
     },
     neighbour: { summit: neighbour, towards: towards(summit, neighbour) },
     up: surveyLine(skinTrack.trail, country),
@@ -128,15 +131,17 @@ function surveyLine(line: Spot[], { heights, forest, places }: Country): LineSur
 }
 
 function steepestPitch(line: Spot[], heights: Raster): Pitch {
-  const slopes = line.map((spot) => heights.slopeDeg(spot));
-  const sums = slopes.map((_, at) => slopes.slice(at, at + PITCH_POINTS).reduce((a, b) => a + b));
-  const first = sums.indexOf(Math.max(...sums));
-  const pitch = line.slice(first, first + PITCH_POINTS);
-  return {
-    slopeDeg: sums[first]! / PITCH_POINTS,
-    altitudeM: Math.floor(heights.on(pitch[pitch.length >> 1]!) / 50) * 50,
-    aspect: facing(pitch, heights),
-  };
+  const { spots, slopeDeg } = steepestStretch(line, heights);
+  const altitudeM = Math.floor(heights.on(spots[spots.length >> 1]!) / 50) * 50;
+  return { slopeDeg, altitudeM, aspect: facing(spots, heights) };
+}
+
+function midwayOf(ascent: Spot[], heights: Raster): RouteSurvey['midway'] {
+  const at = Math.floor(ascent.length * MIDWAY_SHARE);
+  const spot = ascent[at]!;
+  const bulge = bulgeM(spot, ascent[at + 20]!, heights);
+  const shape = bulge > 3 ? 'spur' : bulge < -3 ? 'hollow' : 'slope';
+  return { altitudeM: heights.on(spot), heading: headingAt(ascent, at), shape };
 }
 
 function facing(spots: Spot[], heights: Raster): Aspect {
@@ -146,11 +151,10 @@ function facing(spots: Spot[], heights: Raster): Aspect {
   return aspectOf(Math.atan2(sumOf(Math.sin), sumOf(Math.cos)) / RADIANS);
 }
 
-/** Whether the ground falls away on both sides of the way to the summit. */
-function isOnRidge(spot: Spot, summit: Spot, heights: Raster): boolean {
-  const scale = RIDGE_FLANK_M / gapM(spot, summit);
-  const [acrossX, acrossY] = [(summit.y - spot.y) * scale, (spot.x - summit.x) * scale];
-  return [1, -1].every(
-    (side) => heights.at(spot.x + side * acrossX, spot.y + side * acrossY) < heights.on(spot) - 8,
-  );
+/** How far a spot stands above the ground to both sides of the way: negative in a hollow. */
+function bulgeM(spot: Spot, ahead: Spot, heights: Raster): number {
+  const scale = FLANK_M / gapM(spot, ahead);
+  const [acrossX, acrossY] = [(ahead.y - spot.y) * scale, (spot.x - ahead.x) * scale];
+  const besideM = (side: number) => heights.at(spot.x + side * acrossX, spot.y + side * acrossY);
+  return heights.on(spot) - (besideM(1) + besideM(-1)) / 2;
 }

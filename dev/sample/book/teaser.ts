@@ -17,8 +17,8 @@ function openings(survey: RouteSurvey): Words[] {
 
 const steepOpenings = ({ summit, start, climbM }: RouteSurvey): Words[] => [
   {
-    de: `${der(summit)} gehört zu den ernsten Zielen über dem ${start.valley.name}: ${climbM} Höhenmeter, die saubere Technik und einen kühlen Kopf verlangen.`,
-    en: `The ${summit.name} is one of the serious objectives above the ${start.valley.name}: ${climbM} m that call for clean technique and a cool head.`,
+    de: `${der(summit)} gehört zu den ernsten Zielen über dem ${start.valley}: ${climbM} Höhenmeter, die saubere Technik und einen kühlen Kopf verlangen.`,
+    en: `The ${summit.name} is one of the serious objectives above the ${start.valley}: ${climbM} m that call for clean technique and a cool head.`,
   },
   {
     de: `Von ${start.name} aus wirkt ${der(summit)} abweisend. Aus der Nähe zeigt sich eine logische, wenn auch steile Linie.`,
@@ -51,7 +51,7 @@ const longOpenings = ({ summit, start, climbM }: RouteSurvey): Words[] => [
 
 const gentleOpenings = ({ summit, start, climbM }: RouteSurvey): Words[] => [
   {
-    de: `Sanfte Böden, weite Hänge, viel Aussicht: ${der(summit)} ist wie geschaffen für die ersten Touren des Lebens.`,
+    de: `Sanfte Böden, weite Hänge, viel Aussicht: Für die ersten Touren ist ${der(summit)} wie geschaffen.`,
     en: `Gentle basins, wide slopes and a big view: the ${summit.name} is made for anyone's first tours.`,
   },
   {
@@ -59,8 +59,8 @@ const gentleOpenings = ({ summit, start, climbM }: RouteSurvey): Words[] => [
     en: `The children of ${start.name} learn to tour on the ${summit.name}. Its ${climbM} m pass almost unnoticed.`,
   },
   {
-    de: `Eine Genusstour ohne Hast. In angenehmer Neigung zieht die Spur aus dem ${start.valley.name} auf ${den(summit)}.`,
-    en: `A tour to take slowly. The track rises at a comfortable angle from the ${start.valley.name} to the ${summit.name}.`,
+    de: `Eine Genusstour ohne Hast. In angenehmer Neigung zieht die Spur aus dem ${start.valley} auf ${den(summit)}.`,
+    en: `A tour to take slowly. The track rises at a comfortable angle from the ${start.valley} to the ${summit.name}.`,
   },
 ];
 
@@ -77,8 +77,8 @@ const shortOpenings = ({ summit, start, climbM }: RouteSurvey): Words[] => [
 
 const classicOpenings = ({ summit, start, climbM, summitM }: RouteSurvey): Words[] => [
   {
-    de: `${der(summit)} ist ein Klassiker im ${start.valley.name}: ${climbM} Höhenmeter, von denen sich fast jeder in der Abfahrt auszahlt.`,
-    en: `The ${summit.name} is a classic of the ${start.valley.name}: ${climbM} m, nearly all of which pay off on the way down.`,
+    de: `${der(summit)} ist ein Klassiker im ${start.valley}: ${climbM} Höhenmeter, von denen sich fast jeder in der Abfahrt auszahlt.`,
+    en: `The ${summit.name} is a classic of the ${start.valley}: ${climbM} m, nearly all of which pay off on the way down.`,
   },
   {
     de: `Wer in ${start.name} nach der Lieblingstour fragt, wird oft auf ${den(summit)} geschickt. Nach den ersten Schwüngen weiß man, warum.`,
@@ -104,7 +104,7 @@ function snowRemarks(survey: RouteSurvey): Words[] {
     return [
       {
         de: `In den ${de}hängen hält sich der Pulver oft noch Tage nach dem Schneefall.`,
-        en: `Powder often lasts for days on the ${en}-facing slopes.`,
+        en: `Powder often lasts for days on the ${en} slopes.`,
       },
       {
         de: `Die ${de}seite sieht wenig Sonne: kalte Finger, guter Schnee.`,
@@ -120,7 +120,7 @@ function snowRemarks(survey: RouteSurvey): Words[] {
     return [
       {
         de: `Die ${de}hänge firnen früh auf und belohnen einen zeitigen Start.`,
-        en: `The ${en}-facing slopes turn to spring snow early and reward an early start.`,
+        en: `The ${en} slopes turn to spring snow early and reward an early start.`,
       },
       {
         de: `Auf der ${de}seite steigt man auch an kurzen Tagen in der Sonne auf.`,
@@ -139,7 +139,7 @@ function snowRemarks(survey: RouteSurvey): Words[] {
   return [
     {
       de: `Die ${de}hänge liegen in der ${sun.de}sonne.`,
-      en: `The ${en}-facing slopes catch the ${sun.en} sun.`,
+      en: `The ${en} slopes catch the ${sun.en} sun.`,
     },
     {
       de: `Auf der ${de}seite liegen Pulver und Firn oft nur eine Geländerippe auseinander.`,

@@ -1,4 +1,4 @@
-import type { Raster } from '../land/raster';
+import type { HeightSquare } from '../land/backdrop';
 import { SIDE_M } from '../plane';
 import type { Placement } from './placement';
 
@@ -24,8 +24,12 @@ const GEO_KEYS = [
  * An uncompressed GeoTIFF of 32-bit heights. The writer of geotiff.js allocates a buffer for each
  * value, which takes seconds for a model of this size.
  */
-export function elevationTiff({ side, values }: Raster, place: Placement): Uint8Array {
-  const [first, last] = [place({ x: 0, y: 0 }), place({ x: SIDE_M, y: SIDE_M })];
+export function elevationTiff(
+  { side, values, marginM = 0 }: HeightSquare,
+  place: Placement,
+): Uint8Array {
+  const first = place({ x: -marginM, y: -marginM });
+  const last = place({ x: SIDE_M + marginM, y: SIDE_M + marginM });
   const lonStep = (last.lon - first.lon) / (side - 1);
   const latStep = (first.lat - last.lat) / (side - 1);
   const header = tiffHeader({

@@ -2,7 +2,8 @@ import type { Raster } from '../land/raster';
 import { SIDE_M, type Spot } from '../plane';
 import type { Placement } from './placement';
 
-export const MODEL_FILE = 'ground-10m.tif';
+export const GROUND_MODEL = { file: 'ground-10m.tif', resolutionM: 10, bareEarth: true };
+export const BACKDROP_MODEL = { file: 'backdrop-40m.tif', resolutionM: 40, bareEarth: true };
 
 /** The text of guidebook.json. */
 export function settingsFile(centre: Spot, heights: Raster, place: Placement): string {
@@ -24,7 +25,7 @@ export function settingsFile(centre: Spot, heights: Raster, place: Placement): s
       { number: '140', label: { de: 'Bergrettung', en: 'Mountain rescue' } },
       { number: '112', label: { de: 'Europäischer Notruf', en: 'European emergency number' } },
     ],
-    elevationModels: [{ file: MODEL_FILE, resolutionM: heights.cellM, bareEarth: true }],
+    elevationModels: [GROUND_MODEL, BACKDROP_MODEL],
     credits: ['Invented terrain, names and tours'],
     publisher: {
       name: 'Firnspur sample edition',

@@ -21,7 +21,7 @@ export function raiseFlanks(floors: FloorPoint[], ruggedness: Raster): Raster {
   const { side, values } = heights;
   const strata = chanceFor('flanks').noise(1500, 3);
   const hardness = new Raster(CELL_M).fill(
-    (x, y) => (0.78 + 0.24 * ruggedness.at(x, y)) * Math.exp(0.42 * strata(x, y)),
+    (x, y) => (0.84 + 0.18 * ruggedness.at(x, y)) * Math.exp(0.42 * strata(x, y)),
   ).values;
   /** The index of the floor point that each cell's flank rises from. */
   const feet = new Int32Array(values.length);

@@ -6,7 +6,7 @@ import { gapM, ironed, type Spot } from '../plane';
 import type { Massif } from './massif';
 import { Raster } from './raster';
 
-const TREE_LINE_M = 1960;
+const TREE_LINE_M = 1840;
 /** How much higher trees climb on a south face than on level ground. */
 const SUNNY_SIDE_M = 50;
 const CLEARING_M = 260;
@@ -22,7 +22,7 @@ export function growForest({ overview, lakes, streams }: Massif, clearings: Spot
     const slopeDeg = overview.slopeDeg({ x, y });
     const warmthM = -SUNNY_SIDE_M * Math.cos(overview.aspectDeg({ x, y }) * RADIANS);
     const climate = (belowLineM + warmthM + 75 * raggedness(x, y)) / 150;
-    const soil = easedStep(5, 19, slopeDeg) * easedStep(54, 42, slopeDeg) * 1.6 - 0.9;
+    const soil = easedStep(5, 19, slopeDeg) * easedStep(54, 42, slopeDeg) * 1.3 - 0.9;
     return Math.min(climate, soil + 0.7 * glades(x, y));
   });
   for (const clearing of [...clearings, ...lakes, ...lakes.flatMap(({ shore }) => shore)]) {

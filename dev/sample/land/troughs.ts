@@ -15,18 +15,18 @@ interface TroughPlan {
   headM: number;
 }
 
-const MAIN_MOUTH = { x: SIDE_M, y: SIDE_M * 0.35, altitudeM: 1080, catchmentKm2: 260 };
+const MAIN_MOUTH = { x: SIDE_M, y: SIDE_M * 0.35, altitudeM: 980, catchmentKm2: 260 };
 const SIDE_CATCHMENT_KM2 = 45;
 
 // prettier-ignore
 const [MAIN_PLAN, ...SIDE_PLANS]: [TroughPlan, ...TroughPlan[]] = [
-  { course: [[0.8, 0.45], [0.62, 0.39], [0.42, 0.47], [0.2, 0.41], [0, 0.48]], headM: 1620 },
-  { course: [[0.8, 0.5], [0.84, 0.6], [0.8, 0.73], [0.85, 0.82]], headM: 1700 },
-  { course: [[0.56, 0.48], [0.58, 0.6], [0.5, 0.74], [0.54, 0.83]], headM: 1850 },
-  { course: [[0.31, 0.5], [0.3, 0.6], [0.17, 0.73], [0.19, 0.82]], headM: 2000 },
-  { course: [[0.69, 0.34], [0.72, 0.23], [0.82, 0.17]], headM: 1560 },
-  { course: [[0.45, 0.39], [0.43, 0.27], [0.49, 0.17]], headM: 1780 },
-  { course: [[0.19, 0.35], [0.2, 0.24], [0.15, 0.17]], headM: 1900 },
+  { course: [[0.8, 0.45], [0.62, 0.39], [0.42, 0.47], [0.2, 0.41], [0, 0.48]], headM: 1500 },
+  { course: [[0.8, 0.5], [0.84, 0.6], [0.8, 0.73], [0.85, 0.82]], headM: 1600 },
+  { course: [[0.56, 0.48], [0.58, 0.6], [0.5, 0.74], [0.54, 0.83]], headM: 1720 },
+  { course: [[0.31, 0.5], [0.3, 0.6], [0.17, 0.73], [0.19, 0.82]], headM: 1850 },
+  { course: [[0.69, 0.34], [0.72, 0.23], [0.82, 0.17]], headM: 1520 },
+  { course: [[0.45, 0.39], [0.43, 0.27], [0.49, 0.17]], headM: 1680 },
+  { course: [[0.19, 0.35], [0.2, 0.24], [0.15, 0.17]], headM: 1780 },
 ];
 
 /** The floors of the main valley and of its long side valleys, each from its mouth upwards. */

@@ -41,7 +41,7 @@ function balance(heights: Raster, drainage: Drainage, hardness: Raster): void {
     const below = drainage.receivers[cell]!;
     const belowM = heights.values[below]!;
     const catchmentKm2 = drainage.catchmentsKm2[cell]!;
-    const inTrough = Math.min(0.55, 0.44 * catchmentKm2 ** -0.45);
+    const inTrough = Math.min(0.55, 0.5 * catchmentKm2 ** -0.45);
     const hanging = Math.min(0.55, 0.2 * catchmentKm2 ** -0.45);
     const gradient =
       inTrough + (hanging - inTrough) * easedStep(TROUGH_RIM.fromM, TROUGH_RIM.toM, belowM);

@@ -16,13 +16,18 @@ export function weathered(flanks: Raster, ruggedness: Raster, mouths: Spot[]): R
     cellM: 40,
     wavelengthM: 900,
     cragM: 62,
-    humpM: 13,
+    humpM: 24,
   });
-  const spurs = roughened(coarse, ruggedness, { cellM: 40, wavelengthM: 380, cragM: 24, humpM: 7 });
+  const spurs = roughened(coarse, ruggedness, {
+    cellM: 40,
+    wavelengthM: 380,
+    cragM: 32,
+    humpM: 12,
+  });
   for (let round = 0; round < GULLY_ROUNDS; round++) cutGullies(spurs, mouths, chance);
-  const ribs = roughened(spurs, ruggedness, { cellM: 20, wavelengthM: 170, cragM: 10, humpM: 2.6 });
+  const ribs = roughened(spurs, ruggedness, { cellM: 20, wavelengthM: 170, cragM: 15, humpM: 4.2 });
   cutGullies(ribs, mouths, chance);
-  return roughened(ribs, ruggedness, { cellM: 10, wavelengthM: 70, cragM: 4.5, humpM: 0.6 }).soften(
+  return roughened(ribs, ruggedness, { cellM: 10, wavelengthM: 70, cragM: 6, humpM: 1.1 }).soften(
     0.5,
   );
 }
@@ -47,7 +52,7 @@ function roughened(
   );
   const rocky = new Raster(maskCellM)
     .fill(
-      (x, y) => easedStep(0.45, 0.85, heights.gradient(x, y)) * (0.55 + 0.45 * ruggedness.at(x, y)),
+      (x, y) => easedStep(0.42, 0.82, heights.gradient(x, y)) * (0.55 + 0.45 * ruggedness.at(x, y)),
     )
     .soften(0.8)
     .soften(0.8);

@@ -2,10 +2,12 @@ import type { Massif } from '../land/massif';
 import type { Raster } from '../land/raster';
 import { edgeGapM, isWithin, spacedOut, type Spot } from '../plane';
 
-const LOWEST_M = 1950;
+const LOWEST_M = 2000;
 const EDGE_MARGIN_M = 600;
 /** A summit is the highest ground within this distance. */
-const DOMINANCE_M = 110;
+const DOMINANCE_M = 170;
+const RING_M = 200;
+const HORN_DROP_M = 150;
 const RING = Array.from({ length: 16 }, (_, at) => (at * Math.PI) / 8);
 
 const isHighAndInside = (overview: Raster, cell: number) =>
@@ -53,10 +55,18 @@ export function findPasses({ overview }: Massif, summits: Spot[]): Spot[] {
   );
 }
 
-function saddleDepthM(heights: Raster, { x, y }: Spot): number {
-  const rises = RING.map(
-    (angle) => heights.at(x + 200 * Math.cos(angle), y + 200 * Math.sin(angle)) - heights.at(x, y),
+/** How much higher than a spot the ground is, all round it. */
+const risesAround = ({ x, y }: Spot, heights: Raster): number[] =>
+  RING.map(
+    (angle) =>
+      heights.at(x + RING_M * Math.cos(angle), y + RING_M * Math.sin(angle)) - heights.at(x, y),
   );
+
+export const summitShape = (summit: Spot, { overview }: Massif): 'horn' | 'dome' =>
+  Math.min(...risesAround(summit, overview)) < -HORN_DROP_M ? 'horn' : 'dome';
+
+function saddleDepthM(heights: Raster, spot: Spot): number {
+  const rises = risesAround(spot, heights);
   const quarterOn = (at: number, quarters: number) => rises[(at + quarters * 4) % RING.length]!;
   return Math.max(
     ...rises.map((riseM, at) =>

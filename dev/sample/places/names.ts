@@ -1,6 +1,6 @@
 import type { Chance } from '../chance';
 
-export type Gender = 'm' | 'f' | 'n';
+type Gender = 'm' | 'f' | 'n';
 
 /** A name with what German needs to decline it: "Hoher Säumerkogel" is Hoh, Säumerkogel, m. */
 export interface PlaceName {
@@ -24,7 +24,7 @@ const GERMAN_STEMS = words(`
   Ofenloch Dengler Hafner Löffelkraut Tannhäher Schmölzer
 `);
 const ROMANCE_HEADS = words('Val Ver Gal Tar Pla Mar Lar Sal Fal Kal Ra Tru Al Is Or Cam Pra Na');
-const ROMANCE_TAILS = words('zun fein mül döß trüll gätsch neid lönn ziel fruz');
+const ROMANCE_TAILS = words('zun fein mül döß tell gätsch neid vön ziel sur');
 
 export const VILLAGE_NAMES = [
   'Außerlärchen',
@@ -38,27 +38,27 @@ export const VILLAGE_NAMES = [
   'Innerlärchen',
 ];
 
+/** The main valley first. */
+export const VALLEY_NAMES = words(
+  'Tarnölltal Säumertal Valzuntal Grießlahntal Köhlertal Larfeintal Hähertal',
+);
+
 export const HAMLET_NAMES = words(`
   Mühlgschwend Häherbrugg Pradöll Süßenreit Valtrein Kößlehen Zirmösl Gfällach Lodenmühl Rauhnest
   Marzöll Weißgand Ötschlehn Stöcklrain Bärmahd Tiefenlöß Salfrein Hüttgrün
 `);
 
 const ENDINGS = {
-  summit: {
-    m: words('kogel kogel kopf stein turm'),
-    f: words('spitze spitze spitze schneid'),
-    n: words('horn egg köpfl'),
-  },
+  horn: { m: words('kogel kogel turm stein'), f: words('spitze spitze spitze'), n: ['horn'] },
+  dome: { m: words('kogel kogel kopf kopf berg'), f: words('spitze höhe'), n: words('egg köpfl') },
   pass: { m: ['sattel'], f: ['scharte', 'scharte'], n: ['joch', 'törl'] },
   pasture: { f: ['alm'] },
   hut: { f: ['hütte'] },
   lake: { m: ['see'] },
-  cirque: { n: ['kar'] },
-  valley: { n: ['tal'] },
 } satisfies Record<string, Partial<Record<Gender, string[]>>>;
 
 const ADJECTIVES = words('Hoh Groß Hinter Vorder Äußer Weiß Schwarz Mittler');
-const ADJECTIVE_SHARE = 0.2;
+const ADJECTIVE_SHARE = 0.35;
 const STRONG_ENDINGS = { m: 'er', f: 'e', n: 'es' };
 
 /** All different, German and Romance by turns as in the real valleys. */
@@ -73,8 +73,7 @@ export function nameAfter(stem: string, kind: keyof typeof ENDINGS, chance: Chan
   const { noun, gender } = chance.pick(
     endings.flatMap(([gender, list]) => list.map((ending) => ({ noun: stem + ending, gender }))),
   );
-  if (kind !== 'summit' || chance.next() > ADJECTIVE_SHARE)
-    return { name: noun, noun, gender, stem };
+  if (kind !== 'horn' || chance.next() > ADJECTIVE_SHARE) return { name: noun, noun, gender, stem };
   const adjective = chance.pick(ADJECTIVES);
   return { name: `${adjective}${STRONG_ENDINGS[gender]} ${noun}`, noun, gender, adjective, stem };
 }

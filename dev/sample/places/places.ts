@@ -2,8 +2,15 @@ import { chanceFor, type Chance } from '../chance';
 import type { Lake } from '../land/lakes';
 import type { Massif } from '../land/massif';
 import { closestTo, edgeGapM, isWithin, spacedOut, type Spot } from '../plane';
-import { findPasses, findSummits } from './crests';
-import { HAMLET_NAMES, inventStems, nameAfter, VILLAGE_NAMES, type PlaceName } from './names';
+import { findPasses, findSummits, summitShape } from './crests';
+import {
+  HAMLET_NAMES,
+  inventStems,
+  nameAfter,
+  VALLEY_NAMES,
+  VILLAGE_NAMES,
+  type PlaceName,
+} from './names';
 import { layRoads, villageLanes } from './roads';
 
 const SETTLEMENT_SPACING_M = 2300;
@@ -16,7 +23,7 @@ export type NamedSpot = Spot & PlaceName;
 export interface Settlement extends Spot {
   name: string;
   kind: 'village' | 'hamlet';
-  valley: PlaceName;
+  valley: string;
   parking: Spot;
   isRoadEnd: boolean;
 }
@@ -39,7 +46,7 @@ export function settleMassif(massif: Massif): Places {
   const stems = inventStems(chance);
   const summits = findSummits(massif).map((spot) => ({
     ...spot,
-    ...nameAfter(stems.shift()!, 'summit', chance),
+    ...nameAfter(stems.shift()!, summitShape(spot, massif), chance),
   }));
   const afterSummits = <T extends Spot>(spots: T[], kind: Parameters<typeof nameAfter>[1]) => {
     const unused = new Set(summits);
@@ -51,11 +58,7 @@ export function settleMassif(massif: Massif): Places {
   };
 
   const roads = layRoads(massif.troughs);
-  const valleys = afterSummits(
-    massif.troughs.map((floor) => floor.at(-1)!),
-    'valley',
-  );
-  const settlements = settleRoads(roads, valleys);
+  const settlements = settleRoads(roads);
   const huts = sitesIn(HUT_BAND, massif, [], chance);
   const pastures = sitesIn(PASTURE_BAND, massif, [...huts, ...settlements], chance);
   const through = roads[0]!;
@@ -75,7 +78,7 @@ export function settleMassif(massif: Massif): Places {
   };
 }
 
-function settleRoads(roads: Spot[][], valleys: PlaceName[]): Settlement[] {
+function settleRoads(roads: Spot[][]): Settlement[] {
   const names = { village: [...VILLAGE_NAMES], hamlet: [...HAMLET_NAMES] };
   return roads.flatMap((road, at) => {
     const kind = at === 0 ? 'village' : 'hamlet';
@@ -84,7 +87,7 @@ function settleRoads(roads: Spot[][], valleys: PlaceName[]): Settlement[] {
       ...road[road.indexOf(parking) - 3]!,
       name: names[kind].pop()!,
       kind,
-      valley: valleys[at]!,
+      valley: VALLEY_NAMES[at]!,
       parking,
       isRoadEnd: parking === road.at(-1),
     }));

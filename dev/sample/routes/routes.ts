@@ -4,6 +4,7 @@ import type { Raster } from '../land/raster';
 import type { NamedSpot, Places, Settlement } from '../places/places';
 import { ironed, isWithin, subdivided, trailLengthM, type Spot } from '../plane';
 import { awayFrom, climbingEffort, skiingEffort } from './efforts';
+import { steepestStretch } from './pitch';
 import { laySkinTrack, STRIDE_M, type SkinTrack } from './skinTrack';
 import { waysFrom, type Effort, type Ways } from './wayfinder';
 
@@ -13,8 +14,11 @@ const APPROACHES = 3;
 const DESCENT_ATTEMPTS = 36;
 const LEAST_CLIMB_M = 400;
 const MOST_HEIGHT_LOST_M = 70;
+const STEEPEST_DEG = 44;
+/** A descent of its own shares little with the ascent, and hardly climbs. */
+const OWN_DESCENT = { mostShared: 0.6, mostClimbM: 15 };
 /** Skis stay behind where the last stretch climbs more steeply than this. */
-const ON_FOOT_GRADIENT = 0.62;
+const ON_FOOT_GRADIENT = 0.55;
 
 export interface SampleRoute {
   start: Settlement;
@@ -74,8 +78,12 @@ function approachesTo(goal: NamedSpot, starts: Map<Settlement, Ways>, count: num
 
 function isWorthClimbing(way: Spot[], heights: Raster): boolean {
   const netM = heights.on(way.at(-1)!) - heights.on(way[0]!);
-  return netM > LEAST_CLIMB_M && heights.gainAlong(way) - netM < MOST_HEIGHT_LOST_M;
+  const lostM = heights.gainAlong(way) - netM;
+  return netM > LEAST_CLIMB_M && lostM < MOST_HEIGHT_LOST_M && isSkiable(way, heights);
 }
+
+const isSkiable = (way: Spot[], heights: Raster) =>
+  steepestStretch(way, heights).slopeDeg < STEEPEST_DEG;
 
 /** Every summit's normal route, then the routes that share least with an easier one. */
 function mostDistinct(bySummit: Approach[][]): Approach[] {
@@ -117,6 +125,7 @@ function ownDescent(route: SampleRoute, heights: Raster, skiing: Effort): Spot[]
   const ways = waysFrom(skinTrack.trail.at(-1)!, heights, awayFrom(ascent, skiing), start.parking);
   if (ways.costTo(start.parking) === Infinity) return null;
   const run = subdivided(ironed(ways.wayTo(start.parking), 8), STRIDE_M * 2);
-  if (sharedWith(ascent, run) > 0.6 || heights.gainAlong(run) > 15) return null;
+  if (sharedWith(ascent, run) > OWN_DESCENT.mostShared) return null;
+  if (heights.gainAlong(run) > OWN_DESCENT.mostClimbM || !isSkiable(run, heights)) return null;
   return [...ascent.slice(skinTrack.trail.length).reverse(), ...run];
 }

@@ -18,7 +18,7 @@ const MERITS = {
   startInSight: 0.4,
   skyline: 1.5,
   height: 2.2,
-  groundAround: 3,
+  groundAround: 5,
   lowEye: 1.8,
 };
 

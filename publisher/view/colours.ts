@@ -30,7 +30,7 @@ export const MATERIALS = {
   rock: ramp([0, 34, 44, 70], [0.2, 60, 70, 98], [0.6, 92, 88, 98], [1, 158, 140, 126]),
   needles: ramp([0, 30, 50, 74], [0.3, 44, 68, 84], [0.65, 74, 98, 92], [1, 160, 168, 150]),
   /** What shows through the snow in woods, on ice and on roads. */
-  underlay: ramp([0, 40, 62, 96], [1, 122, 142, 164]),
+  underlay: ramp([0, 40, 62, 96], [1, 118, 140, 154]),
   /** From the top of the picture to its foot. */
   sky: ramp(
     [0, 52, 110, 190],

@@ -10,7 +10,7 @@ const MOST_CELLS_ACROSS = 4096;
 const LINE_WIDTH_M = 13;
 
 /** Red says that trees stand there, and green how much darker than open snow the ground is. */
-const INKS = { forest: 'rgb(255, 170, 0)', water: 'rgb(0, 70, 0)', roads: 'rgb(0, 150, 0)' };
+const INKS = { forest: 'rgb(255, 185, 0)', water: 'rgb(0, 70, 0)', roads: 'rgb(0, 150, 0)' };
 /** Woods thin out at their edges. */
 const FRINGES = [
   { ink: 'rgb(24, 0, 0)', widthM: 110 },

@@ -5,7 +5,8 @@ import type { Viewpoint } from './viewpoint';
 export const RAY_SPACING_PX = 3;
 /** Each node of a ray is this many times as far from the eye as the one before. */
 export const DEPTH_GROWTH = 1.0022;
-const BACKGROUND_M = 15_000;
+/** Distances behind the summit. Haze hides the detail there, so fewer nodes are looked up. */
+const BACKGROUND = { fromM: 1200, toM: 15_000, stride: 3 };
 const NEAREST_M = 600;
 
 /** The ground in view, as nodes along rays that fan out from the eye. Values run ray by ray. */
@@ -23,20 +24,37 @@ export interface Fan {
 export function spreadFan(subject: Subject, viewpoint: Viewpoint): Fan {
   const nearM = nearestInViewM(subject, viewpoint);
   const steps = Math.ceil(
-    Math.log((viewpoint.summitDepthM + BACKGROUND_M) / nearM) / Math.log(DEPTH_GROWTH),
+    Math.log((viewpoint.summitDepthM + BACKGROUND.toM) / nearM) / Math.log(DEPTH_GROWTH),
   );
   const depthsM = Float32Array.from({ length: steps }, (_, step) => nearM * DEPTH_GROWTH ** step);
   const rays = VIEW_WIDTH / RAY_SPACING_PX + 1;
   const altitudesM = new Float32Array(rays * steps);
   const unknown = new Float32Array(rays * steps);
-  for (let ray = 0, node = 0; ray < rays; ray++) {
-    for (let step = 0; step < steps; step++, node++) {
-      const altitudeM = viewpoint.groundInColumn(subject, ray * RAY_SPACING_PX, depthsM[step]!);
-      unknown[node] = Number.isNaN(altitudeM) ? 1 : 0;
-      altitudesM[node] = Number.isNaN(altitudeM) ? 0 : altitudeM;
-    }
+  const fan = { subject, viewpoint, rays, depthsM, altitudesM, unknown };
+  for (let ray = 0; ray < rays; ray++) sampleRay(fan, ray);
+  for (let node = 0; node < altitudesM.length; node++) {
+    if (!Number.isNaN(altitudesM[node])) continue;
+    unknown[node] = 1;
+    altitudesM[node] = 0;
   }
-  return { subject, viewpoint, rays, depthsM, altitudesM, unknown };
+  return fan;
+}
+
+function sampleRay({ subject, viewpoint, depthsM, altitudesM }: Fan, ray: number): void {
+  const first = ray * depthsM.length;
+  const x = ray * RAY_SPACING_PX;
+  altitudesM[first] = viewpoint.groundInColumn(subject, x, depthsM[0]!);
+  for (let step = 0; step < depthsM.length - 1;) {
+    const isBackground = depthsM[step]! > viewpoint.summitDepthM + BACKGROUND.fromM;
+    const stride = Math.min(isBackground ? BACKGROUND.stride : 1, depthsM.length - 1 - step);
+    const nearM = altitudesM[first + step]!;
+    const farM = viewpoint.groundInColumn(subject, x, depthsM[step + stride]!);
+    for (let skipped = 1; skipped < stride; skipped++) {
+      altitudesM[first + step + skipped] = nearM + ((farM - nearM) * skipped) / stride;
+    }
+    step += stride;
+    altitudesM[first + step] = farM;
+  }
 }
 
 /** A depth before which all ground lies below the picture's lower edge. */

@@ -27,20 +27,18 @@ function bumps(x: number, y: number, size: number): number {
   return 2 * (upper + (lower - upper) * down) - 1;
 }
 
-const GRAIN = new Float32Array(GRAIN_SIDE ** 2).map((_, texel) => {
-  const [x, y] = [Math.floor(texel / GRAIN_SIDE), texel % GRAIN_SIDE];
+const GRAIN = new Float32Array(GRAIN_SIDE * VIEW_HEIGHT).map((_, texel) => {
+  const [x, y] = [Math.floor(texel / VIEW_HEIGHT), texel % VIEW_HEIGHT];
   const ribs =
     0.55 -
     0.7 * Math.abs(bumps(x * 3 + y, y, 64)) -
-    0.8 * Math.abs(bumps(x * 4 + GRAIN_SIDE - y, y + x, 32));
+    0.8 * Math.abs(bumps(x * 4 + VIEW_HEIGHT - y, y + x, 32));
   const ledges = 0.42 * bumps(x + 3, 3 * y + x, 16);
   return ribs + ledges + 0.36 * bumps(x + 1, y + 2, 4) + 0.12 * bumps(x, y, 2);
 });
 
 /** The craggy texture that no elevation model resolves, down one column: heights about 0. */
 export function grainDown(x: number): Float32Array {
-  const first = (x & (GRAIN_SIDE - 1)) * GRAIN_SIDE;
-  const column = new Float32Array(VIEW_HEIGHT);
-  for (let y = 0; y < column.length; y++) column[y] = GRAIN[first + (y & (GRAIN_SIDE - 1))]!;
-  return column;
+  const first = (x & (GRAIN_SIDE - 1)) * VIEW_HEIGHT;
+  return GRAIN.subarray(first, first + VIEW_HEIGHT);
 }

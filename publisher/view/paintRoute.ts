@@ -7,14 +7,18 @@ import type { Pixel, Viewpoint } from './viewpoint';
 const ORANGE = '#E8612C';
 const EDGE = '#5A1E0B';
 const WHITE = '#FFFFFF';
+/** Lifts the lines off dark forest and rock. */
+const GLOW = 'rgba(255, 255, 255, 0.4)';
+const GLOW_PX = 4;
 const EDGE_PX = 1.5;
+const MARK_RIM_PX = 3;
 const START_RADIUS_PX = 11;
 const SUMMIT_MARK_PX = 26;
 
 const STROKES = {
-  ascent: { widthPx: 5, dashes: [], opacity: 1 },
-  descent: { widthPx: 4.5, dashes: [14, 14], opacity: 1 },
-  hidden: { widthPx: 3, dashes: [0.1, 11], opacity: 0.65 },
+  ascent: { widthPx: 5.5, dashes: [] },
+  descent: { widthPx: 4.5, dashes: [14, 15] },
+  hidden: { widthPx: 3, dashes: [0.1, 12] },
 };
 type Stroke = (typeof STROKES)[keyof typeof STROKES];
 
@@ -45,25 +49,23 @@ export function withRoute(
   return new Uint8Array(canvas.data());
 }
 
-function drawStretch(
-  pen: SKRSContext2D,
-  pixels: Pixel[],
-  { widthPx, dashes, opacity }: Stroke,
-): void {
+function drawStretch(pen: SKRSContext2D, pixels: Pixel[], { widthPx, dashes }: Stroke): void {
   pen.save();
-  pen.globalAlpha = opacity;
-  pen.setLineDash(dashes);
   pen.beginPath();
   for (const { x, y } of pixels) pen.lineTo(x, y);
+  strokeWith(pen, GLOW, widthPx + 2 * GLOW_PX);
+  pen.setLineDash(dashes);
   strokeEdged(pen, widthPx);
   pen.restore();
 }
 
 function strokeEdged(pen: SKRSContext2D, widthPx: number): void {
-  pen.strokeStyle = EDGE;
-  pen.lineWidth = widthPx + 2 * EDGE_PX;
-  pen.stroke();
-  pen.strokeStyle = ORANGE;
+  strokeWith(pen, EDGE, widthPx + 2 * EDGE_PX);
+  strokeWith(pen, ORANGE, widthPx);
+}
+
+function strokeWith(pen: SKRSContext2D, colour: string, widthPx: number): void {
+  pen.strokeStyle = colour;
   pen.lineWidth = widthPx;
   pen.stroke();
 }
@@ -86,5 +88,5 @@ function finishMark(pen: SKRSContext2D): void {
   pen.closePath();
   pen.fillStyle = WHITE;
   pen.fill();
-  strokeEdged(pen, STROKES.hidden.widthPx);
+  strokeEdged(pen, MARK_RIM_PX);
 }

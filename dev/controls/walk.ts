@@ -3,6 +3,7 @@ import { measured, pointAlong } from '@core/geo/measuredLine';
 import { azimuthDeg, movedBy, RADIANS } from '@core/geo/sphere';
 import { altitudeAtShare } from '@core/tour/legProfile';
 import { create } from 'zustand';
+import { bellCurve } from './bellCurve';
 import { useControls } from './controls';
 
 interface Walk {
@@ -23,9 +24,6 @@ export const useWalk = create<Walk>(() => ({
   noiseM: 0,
   detourM: 0,
 }));
-
-const bellCurve = () =>
-  Math.sqrt(-2 * Math.log(1 - Math.random())) * Math.cos(2 * Math.PI * Math.random());
 
 /** Moves the simulated position on by one second. */
 function step(): void {

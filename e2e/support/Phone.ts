@@ -144,6 +144,7 @@ async function openBrowser(profile: string, settings: PhoneSettings): Promise<Br
     executablePath: chromiumPath(),
     args: [
       '--enable-unsafe-swiftshader',
+      '--font-render-hinting=none',
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
     ],
     permissions: ['local-network-access'],

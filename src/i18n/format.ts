@@ -1,5 +1,6 @@
 import { chooseText, type BookText, type Language } from '@core/content/language';
 import { DAY_MS, HOUR_MS, MINUTE_MS, type Day } from '@core/time/calendar';
+import { hoursAndMinutes } from '@core/time/duration';
 import type { i18n } from 'i18next';
 
 /** Stands for a value that is not known. */
@@ -51,16 +52,10 @@ export function formatsFor(translator: i18n) {
   const quantity = (value: number | null, unit: string, digits = 0): string =>
     value === null ? DASH : `${number(value, digits)}\u00a0${unit}`;
 
-  function hoursAndMinutes(hours: number): string {
-    const minutes = Math.round(hours * 60);
-    return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
-  }
-
   return {
     language,
     number,
     quantity,
-    hoursAndMinutes,
     metres: (metres: number | null) => quantity(metres, 'm'),
     metresBetween: (fromM: number, toM: number) => `${number(fromM)}–${quantity(toM, 'm')}`,
     /** To 10 m below a kilometre, to 100 m above. */

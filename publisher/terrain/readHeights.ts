@@ -52,10 +52,7 @@ async function decode(file: string, sizeBytes: number): Promise<Heights> {
   const tiff = await fromFile(file);
   try {
     const image = await tiff.getImage();
-    if (image.getBitsPerSample() < 16 || image.getSamplesPerPixel() > 2) {
-      throw terrainErrors.picture(file);
-    }
-    if ((await lastByteOf(image)) > sizeBytes) throw terrainErrors.unreadableModel(file);
+    await refuseUnusable(image, file, sizeBytes);
     const lattice = await placeImage(image, file);
     const factor = Math.max(1, Math.floor(MERGE_UP_TO_M / cellSizeM(lattice)));
     if ((image.getWidth() * image.getHeight()) / factor ** 2 > MODEL_LIMIT_CELLS) {
@@ -67,6 +64,17 @@ async function decode(file: string, sizeBytes: number): Promise<Heights> {
   } finally {
     await tiff.close();
   }
+}
+
+async function refuseUnusable(image: GeoTIFFImage, file: string, sizeBytes: number) {
+  if (image.getBitsPerSample() < 16 || image.getSamplesPerPixel() > 2) {
+    throw terrainErrors.picture(file);
+  }
+  const endsEarly = (await lastByteOf(image)) > sizeBytes;
+  const hasPredictor = ((await image.fileDirectory.loadValue('Predictor')) ?? 1) > 1;
+  // geotiff.js takes predictors and long tables of offsets to be little-endian in every file.
+  if (!image.littleEndian && (endsEarly || hasPredictor)) throw terrainErrors.bigEndian(file);
+  if (endsEarly) throw terrainErrors.unreadableModel(file);
 }
 
 /** geotiff.js reads zeros past the end of a half-downloaded file, which would pass for heights. */

@@ -21,6 +21,12 @@ export const terrainErrors = {
       ),
       { cause },
     ),
+  bigEndian: (file: string) =>
+    about(
+      file,
+      'lässt sich nicht als GeoTIFF lesen: Die Datei ist unvollständig oder im Big-Endian-Format gespeichert. Bitte neu exportieren, etwa mit QGIS.',
+      'cannot be read as a GeoTIFF: it is incomplete, or saved in big-endian byte order. Export it again, with QGIS for example.',
+    ),
   picture: (file: string) =>
     about(
       file,

@@ -7,7 +7,7 @@ import { boxAround, overlapOf } from './boxes';
 import { drawnFeature, settable, type DrawnFeature, type DrawnProperties } from './drawnFeature';
 
 type CoverLayer = (typeof COVER_LAYERS)[number];
-export type Cover = Record<CoverLayer, CoverFeature[]>;
+type Cover = Record<CoverLayer, CoverFeature[]>;
 
 export async function readAllCover(files: TerrainSource['cover']): Promise<Cover> {
   const cover: Cover = { forest: [], water: [], roads: [], paths: [] };

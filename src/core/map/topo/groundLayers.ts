@@ -57,7 +57,7 @@ function slopeLayer({ colours }: TopoLook): LayerSpecification {
 function reliefOpacity({ slope, terrain, dark }: TopoLook) {
   if (slope) return terrain ? 0.46 : 0.38;
   if (!terrain) return 0.25;
-  return dark ? 0.68 : byZoom({ 13: 1, 16: 0.62 });
+  return dark ? 0.5 : byZoom({ 13: 1, 16: 0.62 });
 }
 
 function reliefLayer(look: TopoLook): LayerSpecification {
@@ -68,7 +68,11 @@ function reliefLayer(look: TopoLook): LayerSpecification {
     paint: {
       'raster-opacity': reliefOpacity(look),
       'raster-fade-duration': 0,
-      ...(look.dark && { 'raster-contrast': 0.75, 'raster-brightness-max': 0.16 }),
+      ...(look.dark && {
+        'raster-contrast': 0.75,
+        'raster-brightness-max': 0.2,
+        'raster-saturation': -0.6,
+      }),
     },
   };
 }

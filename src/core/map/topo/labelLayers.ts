@@ -84,7 +84,8 @@ function lineLabels({ colours, terrain }: TopoLook): SymbolLayerSpecification[] 
         'symbol-placement': 'line',
         'symbol-spacing': 250,
         'text-offset': [0, at === 0 ? -0.9 : 0.9],
-        'text-ignore-placement': true,
+        // Both follow one line, so the one that is placed first must leave room for the other.
+        'text-ignore-placement': at > 0,
       },
       paint: ink(colours, 'minorName'),
     })),

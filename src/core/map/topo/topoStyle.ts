@@ -6,14 +6,11 @@ import { backdropLayers, groundLayers } from './groundLayers';
 import { labelLayers } from './labelLayers';
 import { landLayers } from './landLayers';
 import { topoPalettes } from './palette';
-import { GLYPHS_PATH, MAP_TILE_PIXELS, TILE_SETS, type MapFont, type TileSet } from './tileFormat';
+import { GLYPHS_PATH, MAP_TILE_PIXELS, TILE_SETS, type TileSet } from './tileFormat';
 import { wayLayers } from './wayLayers';
 
 /** Every style has this layer. What is inserted before it lies over the map and under its names. */
 export const TOPO_LABELS_LAYER = 'topo-labels';
-
-/** A `text-font` for other layers. Without an archive the style has no fonts. */
-export const TOPO_BOLD_FONT: MapFont[] = ['bold'];
 
 interface MapArchive {
   /** The URL of the archive's folder. */

@@ -3,12 +3,12 @@ import { checkReport } from '../guidebook/checkReport';
 import type { Reading } from '../guidebook/readGuidebook';
 import { isError, type Words } from '../problem';
 import type { Terminal } from '../terminal';
+import { GUIDEBOOK_FOLDER } from './sharedOptions';
 
 const ABOUT: Words = {
-  de: 'Prüft einen Führer und nennt alle Fehler und Warnungen. Ändert nichts.',
-  en: 'Checks a guidebook and lists every error and warning. Changes nothing.',
+  de: 'Prüft den Führer und nennt alle Fehler und Warnungen. Ändert nichts',
+  en: 'List every error and warning in the guidebook. Changes nothing',
 };
-const FOLDER: Words = { de: 'Ordner des Führers', en: 'The guidebook folder' };
 const AS_JSON: Words = {
   de: 'Gibt Touren, Parkplätze und Meldungen als JSON aus',
   en: 'Print tours, parkings and problems as JSON',
@@ -17,7 +17,7 @@ const AS_JSON: Words = {
 export const checkCommand = (terminal: Terminal): Command =>
   new Command('check')
     .description(ABOUT[terminal.language])
-    .argument('<folder>', FOLDER[terminal.language])
+    .argument('<folder>', GUIDEBOOK_FOLDER[terminal.language])
     .option('--json', AS_JSON[terminal.language])
     .action(async (folder: string, { json }: { json?: boolean }) => {
       const { checkGuidebook } = await import('../guidebook/checkGuidebook');

@@ -4,8 +4,8 @@ import type { Words } from '../problem';
 import type { Terminal } from '../terminal';
 
 const ABOUT: Words = {
-  de: 'Legt einen kleinen Führer mit einer Beispieltour zum Ausfüllen an.',
-  en: 'Writes a small guidebook with one example tour, to fill in.',
+  de: 'Legt einen kleinen Führer mit einer Beispieltour zum Ausfüllen an',
+  en: 'Write a small guidebook with one example tour, to fill in',
 };
 const FOLDER: Words = { de: 'Ein neuer oder leerer Ordner', en: 'A new or empty folder' };
 

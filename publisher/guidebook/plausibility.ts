@@ -8,6 +8,7 @@ import type { RowOf, TOURS_LAYOUT } from './layouts';
 import type { TourLines } from './tourLines';
 
 const FAR_M = 500;
+const AT_PARKING_M = 100;
 /** Coarse models put summits too low, and many lines end where the skis are left. */
 const BELOW_SUMMIT_M = 200;
 const ABOVE_SUMMIT_M = 100;
@@ -78,6 +79,17 @@ const descentFarFromAscent: Doubt = ({ ascentLine, descentLine }) => {
   };
 };
 
+/** A watch that was left running records the drive home. */
+const descentRunsOn: Doubt = ({ descentLine, parking }) => {
+  const distancesM = descentLine.map((vertex) => greatCircleM(pointOf(vertex), parking));
+  const endM = Math.round(distancesM.at(-1)!);
+  if (endM <= FAR_M || distancesM.every((distanceM) => distanceM > AT_PARKING_M)) return null;
+  return {
+    de: `Die Abfahrt führt am Parkplatz vorbei und endet ${endM} m entfernt. Falls die Heimfahrt mit aufgezeichnet ist, kürze den Track.`,
+    en: `The descent passes the parking and ends ${endM} m away. If the drive home was recorded too, trim the track.`,
+  };
+};
+
 const photoUncredited: Doubt = ({ photo }) =>
   photo && !photo.credit
     ? { de: 'Zum Foto fehlt der Bildnachweis.', en: 'The photo has no credit.' }
@@ -90,6 +102,7 @@ const DOUBTS = [
   ['duration_h', timeMeantAsMinutes],
   ['parking_id', startFarFromParking],
   ['descent_track', descentFarFromAscent],
+  ['track', descentRunsOn],
   ['photo_credit', photoUncredited],
 ] as const;
 

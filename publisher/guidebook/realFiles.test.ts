@@ -25,7 +25,7 @@ testWithRealData.each([
   ['strava-route', 113, 0, []],
   ['garmin-basecamp', 10, 7, ['warning']],
   ['locus-rte', 0, 1796, []],
-  ['gpx10-mojstrovka', 184, 0, []],
+  ['gpx10-mojstrovka', 184, 0, ['warning']],
   ['gpx10-multitrack', 871, 0, ['error']],
   ['gpx10-rte-alpine', 0, 120, []],
   ['alpinequest-9-segments', 73, 0, []],

@@ -9,7 +9,7 @@ const EVEN_STEP_M = 50;
 /** How a device sampled a recording: nine steps in ten stay within these. */
 export interface Cadence {
   stepM: number;
-  /** Null where the times were removed. */
+  /** Null where the times were removed or are useless. */
   intervalS: number | null;
 }
 
@@ -29,7 +29,10 @@ export function cadenceOf(points: TrackPoint[]): Cadence | null {
   const isEven = usualM <= DENSE_STEP_M || stepM < Math.min(EVEN_STEP_M, 1.5 * usualM);
 
   const timed = steps.filter(({ seconds }) => seconds > 0);
-  if (timed.length < steps.length / 2) return isEven ? { stepM, intervalS: null } : null;
+  if (timed.length < steps.length / 2) {
+    const hasStuckClock = points.every(({ timeMs }) => timeMs !== null);
+    return isEven || hasStuckClock ? { stepM, intervalS: null } : null;
+  }
   // Some planners make up times from one steady speed.
   const speeds = timed.map(({ lengthM, seconds }) => lengthM / seconds);
   if (!isEven && quantile(speeds, 0.8) < 1.1 * quantile(speeds, 0.2)) return null;

@@ -4,7 +4,7 @@ import { greatCircleM } from '@core/geo/sphere';
 import { GuideError } from '../../problem';
 import type { Reporter } from '../reporter';
 import { heightsOf, withSmoothHeights } from './heights';
-import { distancesAlongM, type TrackPoint } from './trackPoint';
+import { distancesAlongM, secondsBetween, type TrackPoint } from './trackPoint';
 
 /** A coarse model can put the highest point this far above the real summit beside it. */
 const MODEL_ERROR_M = 150;
@@ -30,13 +30,7 @@ export function legsOfTrack(
   if (!startsAtTop(shape, clues.statedAscentM)) {
     return { ascent: points.slice(0, top + 1), descent: points.slice(top) };
   }
-  if (climbM > NO_CLIMB_M) {
-    const [upM, downM] = [Math.round(climbM), Math.round(lossM)];
-    report.warn({
-      de: `Der Track steigt ${upM} m und fällt dann ${downM} m. Er gilt als von oben gezeichnet und wird umgedreht. Falls das falsch ist, trage die Höhenmeter des Aufstiegs ein.`,
-      en: `The track climbs ${upM} m and then drops ${downM} m. It is taken as drawn from the top and turned round. If that is wrong, state the metres of ascent.`,
-    });
-  }
+  warnOfDoubtfulTurn(points, shape, report);
   return upAndBack(points.toReversed());
 }
 
@@ -87,6 +81,21 @@ function startsAtTop({ climbM, lossM }: Shape, statedAscentM: number | null): bo
   if (climbM <= NO_CLIMB_M) return true;
   if (statedAscentM === null) return climbM <= MODEL_ERROR_M;
   return Math.abs(statedAscentM - lossM) < Math.abs(statedAscentM - climbM);
+}
+
+function warnOfDoubtfulTurn(points: TrackPoint[], { climbM, lossM }: Shape, report: Reporter) {
+  if (climbM > NO_CLIMB_M) {
+    const [upM, downM] = [Math.round(climbM), Math.round(lossM)];
+    report.warn({
+      de: `Der Track steigt ${upM} m und fällt dann ${downM} m. Er gilt als von oben gezeichnet und wird umgedreht. Falls das falsch ist, trage die Höhenmeter des Aufstiegs ein.`,
+      en: `The track climbs ${upM} m and then drops ${downM} m. It is taken as drawn from the top and turned round. If that is wrong, state the metres of ascent.`,
+    });
+  } else if (secondsBetween(points[0]!, points.at(-1)!) > 0) {
+    report.warn({
+      de: 'Der Track wurde nur bergab aufgezeichnet und dient umgedreht als Aufstieg. Falls der Aufstieg anders verläuft, gehört diese Datei in die Spalte descent_track.',
+      en: 'The track was recorded only on the way down, and is turned round to serve as the ascent. If the ascent runs elsewhere, this file belongs in the column descent_track.',
+    });
+  }
 }
 
 const upAndBack = (ascent: TrackPoint[]) => ({ ascent, descent: ascent.toReversed() });

@@ -210,6 +210,12 @@ describe('a recording', () => {
     ['a jump', [timed(fixes.toSpliced(300, 300))], /^Error.*gap of 7\d\d m/],
     ['a hole where there are no times', [fixes.toSpliced(300, 300)], /^Warning.*gap of 7\d\d m/],
     ['a watch left paused', [fixes.slice(0, 300), fixes.slice(330)], /^Warning.*gap of 9\d m/],
+    ['a way down alone', [timed(fixes.toReversed())], /^Warning.*only on the way down/],
+    [
+      'the drive home',
+      [timed(recorded([...TEST_ASCENT, ...OTHER_WAY_DOWN, [3000, 0, 1300]]))],
+      /^Warning.*passes the parking and ends 3000 m away/,
+    ],
     ['a second tour in the file', [TEST_ASCENT, TEST_ASCENT], /^Error.*gap of 3000 m/],
   ])('reports %s', async (_, segments, problem) => {
     expect((await readGpx(testGpx(...segments))).problems).toEqual(like(problem));

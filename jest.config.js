@@ -19,6 +19,10 @@ const moduleOnlyPackages = [
   'pbf',
   'quick-lru',
   'tinyqueue',
+  'flatqueue',
+  'd3-array',
+  'd3-contour',
+  'internmap',
 ];
 
 module.exports = {

@@ -5,7 +5,9 @@ import { VIEW_HEIGHT, VIEW_WIDTH, type PaintedSheet } from './sheet';
 import type { GroundSurface } from './surface';
 
 /** Taller and sparser than in life, so that single trees still read on a phone. */
-const TREE = { leastM: 22, mostM: 40, groundM2: 400, slenderness: 0.24 };
+const TREE = { leastM: 20, mostM: 36, groundM2: 360, slenderness: 0.24 };
+/** Near trees show tiers of boughs, each wider at its foot and lighter with snow on top. */
+const BOUGHS = { fromPx: 12, tiers: 4, spread: 0.6, snow: 0.35 };
 /** The ground at a tree's own foot must not hide it. */
 const FOOTING = 0.99;
 
@@ -59,16 +61,20 @@ function paintTree({ rgba, depthsM }: PaintedSheet, tree: Tree, brush: Brush): v
   const { needles, haze } = MATERIALS;
   const width = VIEW_WIDTH;
   const tipY = tree.footY - tree.heightPx;
+  const tiered = tree.heightPx > BOUGHS.fromPx ? 1 : 0;
   const endY = Math.min(VIEW_HEIGHT, tree.footY);
   for (let y = Math.max(0, Math.round(tipY)); y < endY; y++) {
-    const reach = (y + 0.6 - tipY) * TREE.slenderness;
-    const [left, right] = [Math.max(0, tree.x - reach), Math.min(width, tree.x + reach)];
+    const bough = tiered * (((((y + 0.5 - tipY) / tree.heightPx) * BOUGHS.tiers) % 1) - 0.5);
+    const reach = (y + 0.6 - tipY) * TREE.slenderness * (1 + BOUGHS.spread * bough);
+    const light = tree.light - BOUGHS.snow * bough;
+    const left = Math.max(0, tree.x - reach);
+    const right = Math.min(width, tree.x + reach);
     for (let x = Math.floor(left); x < right; x++) {
       const pixel = y * width + x;
       if (depthsM[pixel]! < tree.depthM * FOOTING) continue;
       const coverage =
         (Math.min(x + 1, right) - Math.max(x, left)) * Math.min(1, endY - y) * tree.opacity;
-      brush.mix(needles, tree.light + (tree.sideLight * (x + 0.5 - tree.x)) / (reach + 0.5), 1);
+      brush.mix(needles, light + (tree.sideLight * (x + 0.5 - tree.x)) / (reach + 0.5), 1);
       brush.mix(haze, tree.haze, tree.haze);
       rgba[pixel * 4]! += (brush.red - rgba[pixel * 4]!) * coverage;
       rgba[pixel * 4 + 1]! += (brush.green - rgba[pixel * 4 + 1]!) * coverage;

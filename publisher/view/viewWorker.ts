@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 import type { ElevationModel } from '../terrain/elevationModel';
-import { blendedAt } from '../terrain/sampling';
 import type { StartWorker } from '../workers';
 import type { CoverMask } from './coverMask';
+import { HeightPatches } from './heightPatches';
 import { paintView } from './paintView';
 import { VIEW_HEIGHT, VIEW_WIDTH } from './sheet';
 import { subjectOf, type ViewInputs } from './subject';
@@ -14,10 +14,11 @@ export interface Landscape {
   cover: CoverMask;
 }
 
-export const startWorker: StartWorker<Landscape, ViewInputs, Uint8Array> =
-  ({ models, cover }) =>
-  (lines) => {
-    const subject = subjectOf(lines, (lat, lon) => blendedAt(models, lat, lon));
-    const raw = { width: VIEW_WIDTH, height: VIEW_HEIGHT, channels: 4 } as const;
+export const startWorker: StartWorker<Landscape, ViewInputs, Uint8Array> = ({ models, cover }) => {
+  const heights = new HeightPatches(models);
+  const raw = { width: VIEW_WIDTH, height: VIEW_HEIGHT, channels: 4 } as const;
+  return (lines) => {
+    const subject = subjectOf(lines, (lat, lon) => heights.altitudeM(lat, lon));
     return sharp(paintView(subject, cover), { raw }).removeAlpha().webp(ENCODING).toBuffer();
   };
+};

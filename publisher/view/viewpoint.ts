@@ -5,7 +5,7 @@ import type { ScenePoint, Subject } from './subject';
 const ROUTE_AREA = { left: 0.1, right: 0.9, top: 0.25, bottom: 0.86 };
 const SUMMIT_AREA = { left: 0.28, right: 0.68 };
 /** Even the shortest tour is shown with this much of its mountain. */
-const LEAST_WIDTH_M = 2600;
+const LEAST_WIDTH_M = 3000;
 /** How far the background sinks below the line of sight to the summit, for each metre behind it. */
 const BACKGROUND_DIP = 0.055;
 const BEND_M = 350;

@@ -11,7 +11,7 @@ export const emptyDisk = () => ({
   freeBytes: 8e9 as number | null,
   root: 'file:///documents',
 });
-export type MemoryDisk = ReturnType<typeof emptyDisk>;
+type MemoryDisk = ReturnType<typeof emptyDisk>;
 
 /** SQLite and the key-value store write wholly or not at all. */
 const leaveNothing = () => {};

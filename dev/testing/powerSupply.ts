@@ -1,4 +1,4 @@
-export type WriteFault = 'kill' | 'diskFull';
+type WriteFault = 'kill' | 'diskFull';
 
 /** Stands between one run of the app and the phone's storage, and can end either at any write. */
 export function powerSupply() {

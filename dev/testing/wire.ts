@@ -10,7 +10,7 @@ export interface WireReply {
 const CHUNK_BYTES = 16 * 1024;
 
 /** Waits for ever, as on a server that accepts and never answers. */
-export const silenceUntilAborted = (signal: AbortSignal) =>
+const silenceUntilAborted = (signal: AbortSignal) =>
   new Promise<never>((_, reject) => {
     const fail = () => reject(new Error('fetch failed: aborted'));
     if (signal.aborted) fail();

@@ -9,7 +9,7 @@ import { depotOf } from './database';
 import { useServices } from './services';
 import { useOfflineState } from './sync';
 
-export type FileVerdict = 'checking' | 'verified' | 'absent' | 'damaged';
+type FileVerdict = 'checking' | 'verified' | 'absent' | 'damaged';
 
 interface TourFiles {
   tourId: string;

@@ -7,7 +7,7 @@ export type ArchiveKind = (typeof ARCHIVE_KINDS)[number];
 export const RECEIPT_HEADER = 'x-entitlement-receipt';
 
 /** An entry is held in memory whole while it is verified. */
-export const ENTRY_LIMIT_BYTES = 8 * 1024 * 1024;
+const ENTRY_LIMIT_BYTES = 8 * 1024 * 1024;
 
 /** A relative path whose parts never start with a dot, so it cannot leave its folder. */
 export const entryNameSchema = z

@@ -6,7 +6,7 @@ import { sha256 } from '../../../publisher/release/sha256';
 import { SyncError } from '../sync/failure';
 import { checkCoverage } from './coverage';
 import { parseSummary, summaryOf } from './listedTour';
-import { parseCard, parseIndex, parseManifest, parseTour } from './readers';
+import { parseCard, parseIndex, parseCatalogueManifest, parseTour } from './readers';
 import { unpackEntry } from './unpackEntry';
 
 fc.configureGlobal({ seed: 1, numRuns: 150 });
@@ -26,7 +26,8 @@ const manifest = {
   region: aRegion(),
   notices: [],
 };
-const manifestWith = (changes) => parseManifest(JSON.stringify({ ...manifest, ...changes }));
+const manifestWith = (changes) =>
+  parseCatalogueManifest(JSON.stringify({ ...manifest, ...changes }));
 const indexOf = (...entries) => parseIndex(JSON.stringify(entries), seal);
 
 /** Null for a refusal. Any other error fails the test. */
@@ -66,7 +67,7 @@ describe('a manifest', () => {
     const text = JSON.stringify(manifest);
     return fc.assert(
       fc.asyncProperty(fc.nat(text.length - 1), async (length) => {
-        expect(await unlessRefused(() => parseManifest(text.slice(0, length)))).toBeNull();
+        expect(await unlessRefused(() => parseCatalogueManifest(text.slice(0, length)))).toBeNull();
       }),
     );
   });

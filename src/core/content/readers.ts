@@ -43,7 +43,7 @@ async function parseLongList<Item>(
   return items;
 }
 
-export function parseManifest(text: string): CatalogueManifest {
+export function parseCatalogueManifest(text: string): CatalogueManifest {
   const value = jsonOrUndefined(text);
   const schema = (value as { schema?: unknown } | null | undefined)?.schema;
   if (typeof schema === 'number' && schema > CONTENT_SCHEMA) {
@@ -105,3 +105,4 @@ export function parseTour(name: string, text: string): Tour {
 
 export const parseLandmarks = (text: string, giveWay = neverGiveWay): Promise<Landmark[]> =>
   parseLongList(entryNames.places, landmarkSchema, text, giveWay);
+export const parseManifest = parseCatalogueManifest;

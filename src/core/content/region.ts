@@ -1,12 +1,13 @@
 import * as z from 'zod/mini';
 import { boundsSchema, geoPointSchema } from '../geo/coordinates';
+import { dayAt } from '../time/calendar';
 import { bookTextSchema, LANGUAGES } from './language';
 
 const httpsSchema = z.string().check(z.regex(/^https:\/\/[^\s/?#@]+([/?#]\S*)?$/));
 
 function isTimeZone(timeZone: string): boolean {
   try {
-    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+    return Boolean(dayAt(0, timeZone));
   } catch {
     return false;
   }

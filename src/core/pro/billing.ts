@@ -17,7 +17,7 @@ export interface Product {
   localisedPrice: string;
 }
 
-export type PurchaseAnswer =
+type PurchaseAnswer =
   | { status: 'purchased'; entitlement: StoreEntitlement }
   | { status: 'cancelled' }
   /** Awaits approval or payment. `onChange` reports the result. */

@@ -1,6 +1,7 @@
 import { ARCHIVE_KINDS, type ArchiveKind } from '@core/content/archive';
 import type { CatalogueManifest } from '@core/content/manifest';
-import { parseManifest } from '@core/content/readers';
+import { parseCatalogueManifest } from '@core/content/readers';
+import { jsonOrUndefined } from '@core/json';
 import { editionFrom, folderInUse, foldersNamedBy } from '@core/sync/installedEdition';
 import { wantsArchive, wantsEntry, type Selection } from '@core/sync/selection';
 import { bytesOnPhone } from '@core/sync/space';
@@ -16,13 +17,14 @@ const manifestCopyIn = (folder: string) => `${folder}/.manifest.json`;
 const readManifestCopy = ({ files }: Depot, folder: string) =>
   files
     .readText(manifestCopyIn(folder))
-    .then(parseManifest)
+    .then(parseCatalogueManifest)
     .catch(() => null);
 
 /** Marks a folder as once installed, and lets it be read without the database. */
 export async function keepManifestCopy(depot: Depot, folder: string, manifest: CatalogueManifest) {
   await depot.giveWay();
-  if (await readManifestCopy(depot, folder)) return;
+  const held = await depot.files.readText(manifestCopyIn(folder)).catch(() => null);
+  if (jsonOrUndefined(held)) return;
   const bytes = new TextEncoder().encode(JSON.stringify(manifest));
   await depot.files.write(manifestCopyIn(folder), bytes);
 }

@@ -18,11 +18,16 @@ const rescueSchema = z.record(
   z.array(z.array(z.catch(z.nullable(z.union([z.string(), z.number()])), null))),
 );
 
+/** SQLite's own words, since the drivers pass on no result code. */
+const SIGNS_OF_DAMAGE = [
+  /disk image is malformed|malformed database schema/,
+  /not a database|unsupported file format/,
+  /no such (table|column)|has no column|table \w+ already exists/,
+];
+
 /** A busy, full or unreachable database is not damaged, and must never be replaced. */
 export const isDatabaseDamage = (error: unknown): boolean =>
-  /malformed|not a database|unsupported file format|no such (table|column)|has no column|table \w+ already exists/i.test(
-    String(error),
-  );
+  SIGNS_OF_DAMAGE.some((sign) => sign.test(String(error)));
 
 async function readableRows(connection: SqlConnection, select: string): Promise<unknown[][]> {
   const rows: unknown[][] = [];

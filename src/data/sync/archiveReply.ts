@@ -11,7 +11,7 @@ export interface ArchiveRequest {
   receipt: string | null;
 }
 
-export interface ArchiveReply {
+interface ArchiveReply {
   /** The server ignored or refused the range, and is sending the file from its start. */
   isWholeFile: boolean;
   /** Spans must be read in the order of the file. */

@@ -1,5 +1,5 @@
 import type { CatalogueManifest } from '@core/content/manifest';
-import { parseManifest } from '@core/content/readers';
+import { parseCatalogueManifest } from '@core/content/readers';
 import { awaitNetwork, requireContent, type ServerLink } from './serverLink';
 
 const MANIFEST_LIMIT_MS = 10_000;
@@ -11,5 +11,5 @@ export async function requestManifest(link: ServerLink): Promise<CatalogueManife
     requireContent(response, false);
     return response.text();
   });
-  return parseManifest(text);
+  return parseCatalogueManifest(text);
 }

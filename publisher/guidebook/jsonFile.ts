@@ -15,7 +15,7 @@ export function readJsonFile(file: SourceFile, reporter: Reporter): JsonFile | u
   const text = textOf(file);
   const lineOf = (offset: number) => text.slice(0, offset).split(/\r\n?|\n/).length;
   const faults: ParseError[] = [];
-  const tree = parseTree(text, faults, { allowTrailingComma: true });
+  const tree = treeOf(text, faults);
   if (!tree || faults.length > 0) {
     reporter.at({ row: lineOf(faults[0]?.offset ?? 0) }).error({
       de: 'Das ist kein gültiges JSON. Prüfe in dieser Zeile und davor Kommas, Klammern und Anführungszeichen (nur gerade: "). Zahlen brauchen einen Dezimalpunkt.',
@@ -37,6 +37,15 @@ export function readJsonFile(file: SourceFile, reporter: Reporter): JsonFile | u
       return reporter.at({ row: node && lineOf(node.offset), column: path.join('.') || undefined });
     },
   };
+}
+
+function treeOf(text: string, faults: ParseError[]): Node | undefined {
+  try {
+    return parseTree(text, faults, { allowTrailingComma: true });
+  } catch {
+    // Endless nesting overflows the parser's stack.
+    return undefined;
+  }
 }
 
 function repeatedKeys({ type, children = [] }: Node): Node[] {

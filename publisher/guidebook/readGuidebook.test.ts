@@ -137,6 +137,10 @@ describe('guidebook.json', () => {
     expect((await read({ settings })).problems).toEqual(like(problem));
   });
 
+  test('with endless nesting is refused', async () => {
+    expect((await readJson('['.repeat(500_000))).problems).toEqual(like(/not valid JSON/));
+  });
+
   test('with a faulty entry does not hide the problems of the tables', async () => {
     const { problems } = await read({ settings: { timeZone: '?' }, tours: [{ aspect: '?' }] });
     expect(problems).toEqual(like(/column timeZone/, /column aspect/));

@@ -21,6 +21,7 @@ export function csvGrid(
   // Excel hides a first line such as "sep=;", so it counts as no row.
   const text = source.replace(/\r\n?/g, '\n').replace(/^sep=.\n/i, '');
   const delimiter = delimiterOf(text, countHeadings);
+  requireCellCount(text, delimiter);
   const records = recordsOf(text, delimiter, report);
   if (!records) return undefined;
   requireGridSize(records.length, Math.max(0, ...records.map((record) => record.length)));
@@ -39,6 +40,13 @@ function delimiterOf(text: string, countHeadings: CountHeadings): string {
     Math.max(...lines.map((line) => countHeadings(line.split(delimiter, LIMITS.tableColumns)))),
   );
   return DELIMITERS[counts.indexOf(Math.max(...counts))]!;
+}
+
+/** Parsing stops at the limit for rows, but would work through one endless row. */
+function requireCellCount(text: string, delimiter: string): void {
+  const { tableRows, tableColumns } = LIMITS;
+  const cells = text.split(delimiter, tableRows * tableColumns + 1).length;
+  requireGridSize(tableRows, cells / tableRows);
 }
 
 function recordsOf(text: string, delimiter: string, report: Reporter): string[][] | undefined {

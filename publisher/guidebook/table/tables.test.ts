@@ -146,6 +146,11 @@ describe('CSV', () => {
     expect((await readParkings(text)).problems).toEqual(like(problem));
   });
 
+  test('refuses an endless row without parsing it', async () => {
+    const { problems } = await readParkings(HEADINGS, `${','.repeat(2e6)}"never closed`);
+    expect(problems).toEqual(like(/200 columns/));
+  });
+
   test('refuses more rows or longer cells than the limits', async () => {
     const long = await readParkings(HEADINGS, 'p,P,47.2,11.1,\n'.repeat(LIMITS.tableRows));
     const wide = await read({ tours: [{ name: 'x'.repeat(LIMITS.cellCharacters + 1) }] });

@@ -23,9 +23,11 @@ export const consoleHandle = (starting: Promise<AppServices>) => ({
   /** Resolves once all that the user may read is installed and no sync is running. */
   async downloaded(): Promise<void> {
     const services = await starting;
-    const isDone = () =>
-      syncControlOf(services).store.getState().phase === 'idle' &&
-      offlineStateOf(contentOf(services).store.getState()).complete;
+    function isDone(): boolean {
+      const content = contentOf(services).store.getState();
+      const { complete } = offlineStateOf({ ...content, mapOpens: content.mapArchive !== null });
+      return complete && syncControlOf(services).store.getState().phase === 'idle';
+    }
     while (!isDone()) await new Promise((resolve) => setTimeout(resolve, 50));
   },
 });

@@ -1,5 +1,5 @@
 import type { AppServices } from '@state/services';
-import { fakeStore } from '../store/fakeStore';
+import { fakeStore, useStoreSwitches } from '../store/fakeStore';
 import { simulatedClock } from './clock';
 import { controls, useControls } from './controls';
 import { switchableLocator } from './locator';
@@ -10,7 +10,7 @@ export async function underControl(
   device: Omit<AppServices, 'billing'>,
   serverHost: string,
 ): Promise<AppServices> {
-  await useControls.persist.rehydrate();
+  await Promise.all([useControls.persist.rehydrate(), useStoreSwitches.persist.rehydrate()]);
   const serverUrl = controls().serverUrl ?? device.setup.serverUrl.replace('localhost', serverHost);
   const weatherUrl = `${serverUrl}/v1/forecast`;
   return {

@@ -16,6 +16,7 @@ const moduleOnlyPackages = [
   '@mapbox',
   '@maplibre',
   'geojson-vt',
+  'maplibre-contour',
   'pbf',
   'quick-lru',
   'tinyqueue',

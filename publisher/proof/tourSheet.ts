@@ -1,5 +1,6 @@
 import type { Language } from '@core/content/language';
 import type { Tour } from '@core/content/tour';
+import { hoursAndMinutes } from '@core/time/duration';
 import type { Guidebook } from '../guidebook/guidebook';
 import type { Problem } from '../problem';
 import { html } from './html';
@@ -80,14 +81,10 @@ export function tourSheet(tour: Tour, { guidebook, problems, language }: Proof) 
 
 function keyFigures(tour: Tour, language: Language) {
   const words = proofWords[language];
-  const minutes = Math.round(tour.durationH * 60);
   return figureTiles([
     [words.summit, inMetres(tour.summitAltitudeM, language)],
     [words.climb, inMetres(tour.ascentM, language)],
-    [
-      words.ascentTime,
-      `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}\u00a0h`,
-    ],
+    [words.ascentTime, `${hoursAndMinutes(tour.durationH)}\u00a0h`],
     [
       words.difficulty,
       words.difficulties[tour.difficulty] + (tour.grade ? ` (${tour.grade})` : ''),

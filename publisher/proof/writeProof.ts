@@ -3,7 +3,7 @@ import path from 'node:path';
 import type { Language } from '@core/content/language';
 import type { Tour } from '@core/content/tour';
 import { readGuidebook } from '../guidebook/readGuidebook';
-import type { Problem } from '../problem';
+import { isError, type Problem } from '../problem';
 import type { ReportProgress } from '../progress';
 import { buildTours, openWorkshop, type Workshop } from '../release/buildEdition';
 import { codeFingerprint } from '../release/fingerprints';
@@ -49,7 +49,8 @@ export async function writeProof(
     await write(tourFile(tour), tourPage(proof, at, sheets[at]!));
   await write(PROOF_FILES.book, bookPage(proof, sheets));
   await write(PROOF_FILES.index, indexPage(proof));
-  await workshop.cache.sweep();
+  // A tour that an error kept out will want its picture again once it is fixed.
+  if (!problems.some(isError)) await workshop.cache.sweep();
   return { problems, index: path.join(out, PROOF_FILES.index) };
 }
 
@@ -58,7 +59,7 @@ async function baseMaps(
   { guidebook: { terrain }, terrainKey, cache, progress }: Workshop,
 ) {
   if (!terrain) return [];
-  const code = await codeFingerprint('publisher/proof/baseMap.ts', 'publisher/tours');
+  const code = await codeFingerprint('proof/baseMap');
   const inputsOf = (tour: Tour) => [code, terrainKey, mapFrameOf(tour)];
   return cache.resultsFor(tours, inputsOf, async (missing) => {
     const paint = await baseMapPainter(terrain);

@@ -10,8 +10,9 @@ import {
   wholeTour,
   type TourPicture,
 } from '../tours/wholeTour';
+import { drawWinterViews, viewInputs } from '../view/drawWinterViews';
 import type { Edition } from './edition';
-import { codeFingerprint, filesFingerprint, terrainFingerprint } from './fingerprints';
+import { codeFingerprint, fileFingerprint, terrainFingerprint } from './fingerprints';
 import type { ResultCache } from './resultCache';
 
 export interface Workshop {
@@ -30,7 +31,7 @@ export async function openWorkshop(
   cache: ResultCache,
   progress: ReportProgress,
 ) {
-  const terrainKey = await terrainFingerprint(guidebook.terrain ?? { models: [], cover: {} });
+  const terrainKey = guidebook.terrain && (await terrainFingerprint(guidebook.terrain));
   return { guidebook, terrainKey, cache, progress };
 }
 
@@ -43,7 +44,7 @@ export async function buildEdition(workshop: Workshop): Promise<Edition> {
 
 export async function buildTours(workshop: Workshop): Promise<Edition['tours']> {
   const facts = await terrainFacts(workshop);
-  const pictures = await photos(workshop);
+  const pictures = new Map([...(await photos(workshop)), ...(await drawnViews(workshop))]);
   return workshop.guidebook.tours.map((tour) =>
     wholeTour(tour, facts.get(tour)!, pictures.get(tour)),
   );
@@ -55,7 +56,7 @@ async function terrainFacts({
   cache,
   progress,
 }: Workshop) {
-  const code = await codeFingerprint('publisher/tours');
+  const code = await codeFingerprint('tours/wholeTour');
   const inputsOf = (tour: SourceTour) => [code, terrainKey, shapeOf(tour)];
   return cache.resultsFor(tours, inputsOf, async (missing) => {
     const ground = terrain ? await openGround(terrain.models) : UNKNOWN_GROUND;
@@ -67,9 +68,9 @@ async function terrainFacts({
 }
 
 async function photos({ guidebook, cache, progress }: Workshop) {
-  const code = await codeFingerprint('publisher/guidebook/photo.ts');
+  const code = await codeFingerprint('guidebook/photo');
   const tours = guidebook.tours.filter(({ photo }) => photo);
-  const inputsOf = async ({ photo }: SourceTour) => [code, await filesFingerprint([photo!.path])];
+  const inputsOf = async ({ photo }: SourceTour) => [code, await fileFingerprint(photo!.path)];
   return cache.resultsFor(tours, inputsOf, async (missing) => {
     const prepared: TourPicture[] = [];
     while (prepared.length < missing.length) {
@@ -81,10 +82,25 @@ async function photos({ guidebook, cache, progress }: Workshop) {
   });
 }
 
+async function drawnViews({
+  guidebook: { tours, terrain },
+  terrainKey,
+  cache,
+  progress,
+}: Workshop) {
+  if (!terrain) return [];
+  const code = await codeFingerprint('view/drawWinterViews');
+  return cache.resultsFor(
+    tours.filter(({ photo }) => !photo),
+    (tour) => [code, terrainKey, viewInputs(tour)],
+    (missing): Promise<TourPicture[]> => drawWinterViews(terrain, missing, progress),
+  );
+}
+
 async function regionMap({ guidebook, terrainKey, cache, progress }: Workshop) {
   const { terrain, landmarks, region } = guidebook;
   if (!terrain) return null;
-  const code = await codeFingerprint('publisher/map', 'src/core/map/mapInfo.ts');
+  const code = await codeFingerprint('map/buildMapEntries');
   const maps = await cache.resultsFor(
     [region.bounds],
     (bounds) => [code, terrainKey, bounds, landmarks],

@@ -1,41 +1,38 @@
 import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { readdir } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { COVER_LAYERS, type TerrainSource } from '../terrain/ground';
 
-const PROJECT = path.join(__dirname, '..', '..');
+const PUBLISHER = path.join(__dirname, '..');
+const CORE = path.join(PUBLISHER, '..', 'src', 'core');
+/** An import of our own code, or the file of a worker. Types have no effect on results. */
+const OWN_MODULE = /(?:^import (?!type )[^']*|require\.resolve\(\s*)'(@core\/|(?=\.))([^']+)'/gm;
 
-export async function filesFingerprint(files: string[]): Promise<string> {
+export async function fileFingerprint(file: string): Promise<string> {
   const hash = createHash('sha256');
-  for (const file of files) {
-    for await (const chunk of createReadStream(file)) hash.update(chunk);
+  for await (const chunk of createReadStream(file)) hash.update(chunk);
+  return hash.digest('hex');
+}
+
+/** Of a module and all that it uses, so that an updated tool never serves an older one's work. */
+export async function codeFingerprint(publisherModule: string): Promise<string> {
+  const hash = createHash('sha256');
+  const modules = new Set([path.join(PUBLISHER, publisherModule)]);
+  for (const name of modules) {
+    const source = await readFile(path.extname(name) ? name : `${name}.ts`, 'utf8');
+    hash.update(source);
+    for (const [, isCore, used = ''] of source.matchAll(OWN_MODULE)) {
+      modules.add(path.join(isCore ? CORE : path.dirname(name), used));
+    }
   }
   return hash.digest('hex');
 }
 
-/** Of source files and folders, so that an update of the tool never serves an older one's work. */
-export async function codeFingerprint(...sources: string[]): Promise<string> {
-  const files: string[] = [];
-  for (const source of sources.map((name) => path.join(PROJECT, name))) {
-    const names = source.endsWith('.ts') ? [''] : await readdir(source, { recursive: true });
-    files.push(...names.sort().map((name) => path.join(source, name)));
-  }
-  return filesFingerprint(files.filter((file) => /(?<!\.test)\.ts$/.test(file)));
-}
-
 /** By content, so that moving or copying a guidebook redraws nothing. */
-export async function terrainFingerprint({ models, cover }: TerrainSource) {
-  const contentOf = async (file: string | undefined) => file && filesFingerprint([file]);
-  return {
-    code: await codeFingerprint(
-      'publisher/terrain',
-      'src/core/geo',
-      'src/core/map/slopeClasses.ts',
-    ),
-    models: await Promise.all(
-      models.map(async (model) => ({ ...model, path: await contentOf(model.path) })),
-    ),
-    cover: await Promise.all(COVER_LAYERS.map((layer) => contentOf(cover[layer]))),
-  };
-}
+export const terrainFingerprint = ({ models, cover }: TerrainSource) =>
+  Promise.all([
+    codeFingerprint('terrain/openGround'),
+    ...models.map(async (model) => ({ ...model, path: await fileFingerprint(model.path) })),
+    ...COVER_LAYERS.map((layer) => cover[layer] && fileFingerprint(cover[layer])),
+  ]);

@@ -1,7 +1,8 @@
 import path from 'node:path';
 import { contentPaths } from '@core/content/contentFolder';
 import type { CatalogueManifest } from '@core/content/manifest';
-import { parseManifest } from '@core/content/readers';
+import { parseCatalogueManifest } from '@core/content/readers';
+import type { SyncError } from '@core/sync/failure';
 import { GuideError } from '../problem';
 import { namesIn, readIfPresent, replaceFile } from './files';
 
@@ -20,9 +21,13 @@ const textOf = async (file: string) => (await readIfPresent(file))?.toString();
 
 function manifestOrNone(text = ''): CatalogueManifest[] {
   try {
-    return [parseManifest(text)];
-  } catch {
-    return [];
+    return [parseCatalogueManifest(text)];
+  } catch (error) {
+    if ((error as SyncError).failure.kind !== 'appTooOld') return [];
+    throw new GuideError({
+      de: 'Der Inhaltsordner stammt von einer neueren Fassung dieses Programms. Aktualisiere es.',
+      en: 'The content folder was written by a newer release of this tool. Update the tool.',
+    });
   }
 }
 
@@ -38,8 +43,8 @@ export async function readHistory(out: string): Promise<VersionHistory> {
   }
   if (servedText !== undefined && versions.length === 0) {
     throw new GuideError({
-      de: `${servedFile(out)} ist beschädigt oder stammt von einer neueren Fassung dieses Programms.`,
-      en: `${servedFile(out)} is damaged, or was written by a newer release of this tool.`,
+      de: `${servedFile(out)} ist beschädigt. Stell den Inhaltsordner aus einer Sicherung wieder her.`,
+      en: `${servedFile(out)} is damaged. Restore the content folder from a backup.`,
     });
   }
   return { versions: versions.sort((one, other) => other.version - one.version), servedText };

@@ -5,7 +5,7 @@ import {
   parseCard,
   parseContentFile,
   parseLandmarks,
-  parseManifest,
+  parseCatalogueManifest,
   parseTour,
 } from '@core/content/readers';
 import { mapInfoSchema } from '@core/map/mapInfo';
@@ -27,7 +27,7 @@ export async function asTheAppReads<Result>(read: () => Promise<Result>): Promis
 
 export const verifiedManifest = (draft: CatalogueManifest, { free, pro }: ArchiveSet) =>
   asTheAppReads(async () => {
-    const manifest = parseManifest(JSON.stringify(draft));
+    const manifest = parseCatalogueManifest(JSON.stringify(draft));
     checkCoverage(manifest, [...free.entries.values()], [...pro.entries.values()]);
     return manifest;
   });

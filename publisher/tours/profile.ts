@@ -17,7 +17,7 @@ const MOST_STEPS = 300;
 const SLOPE_READING_EVERY_M = 5;
 
 /** How far a model or a watch can miss a summit's height. A line that ends lower ends elsewhere. */
-const SUMMIT_ERROR_M = { fine: 30, coarse: 160 };
+const SUMMIT_ERROR_M = { fineModel: 30, track: 60, model: 160 };
 
 /** Heights come from the terrain where it covers both lines, or else from the track. */
 export function profileOf(tour: TourShape, ground: Ground): TourProfile | null {
@@ -27,7 +27,12 @@ export function profileOf(tour: TourShape, ground: Ground): TourProfile | null {
   const [upM, downM] = [ascent.heightsM[source], descent.heightsM[source]];
   if (!upM || !downM) return null;
 
-  const corrected = towardsStatedSummit(tour, upM.at(-1)!, ground);
+  const isFine = source === 'model' && ascent.slopesDeg.at(-1) !== null;
+  const corrected = towardsStatedSummit(
+    tour,
+    upM.at(-1)!,
+    SUMMIT_ERROR_M[isFine ? 'fineModel' : source],
+  );
   const legProfile = ({ points, slopesDeg }: typeof ascent, heightsM: number[]): LegProfile => ({
     altitudesM: heightsM.map((heightM, at) => Math.round(corrected(heightM, points[at]!))),
     slopesDeg,
@@ -80,11 +85,10 @@ function resampled(atVertices: number[], { alongM }: MeasuredLine, stationsM: nu
 function towardsStatedSummit(
   { ascentLine, summitAltitudeM }: TourShape,
   topM: number,
-  ground: Ground,
+  errorM: number,
 ) {
   const top = pointOf(ascentLine.at(-1)!);
   const missingM = summitAltitudeM - topM;
-  const errorM = SUMMIT_ERROR_M[ground.steepness(top.lat, top.lon) ? 'fine' : 'coarse'];
   const reachM = 100 + 5 * Math.abs(missingM);
   return (heightM: number, point: GeoPoint): number => {
     if (Math.abs(missingM) > errorM) return heightM;

@@ -33,6 +33,7 @@ const light = {
   /** Figures on the colours of the slope classes, which are the same in both themes. */
   onSlope: '#14181C',
   onDarkSlope: '#FFFFFF',
+  snow: '#FBF8F2',
   cold: '#22649B',
   scrim: '#14181C99',
 };

@@ -1,3 +1,4 @@
+import { DESCENT_TIME_SHARE } from '../follow/pace';
 import { dayAt, dayPlus, MINUTE_MS, type Day } from '../time/calendar';
 
 const STEP_MIN = 30;
@@ -5,7 +6,6 @@ const DAY_MIN = 24 * 60;
 const USUAL_START_MIN = 8 * 60;
 const NIGHT_ENDS_MIN = 4 * 60;
 const LAST_USUAL_START_MIN = 13 * 60;
-const DESCENT_SHARE = 0.5;
 const RESTS_MIN = 60;
 
 /** As clocks in the region show it. */
@@ -31,7 +31,7 @@ function minutesSinceMidnight(now: number, timeZone: string): number {
 export function proposedPlan(ascentH: number, now: number, timeZone: string): DayPlan {
   const day = dayAt(now, timeZone);
   const soonMin = upToStep(minutesSinceMidnight(now, timeZone));
-  const outMin = upToStep(ascentH * 60 * (1 + DESCENT_SHARE) + RESTS_MIN);
+  const outMin = upToStep(ascentH * 60 * (1 + DESCENT_TIME_SHARE) + RESTS_MIN);
   if (soonMin > LAST_USUAL_START_MIN) {
     return { day: dayPlus(day, 1), startMin: USUAL_START_MIN, outMin };
   }

@@ -54,6 +54,7 @@ export function AscentSlider(props: { range: AscentRange; onChange(range: Ascent
   const ends = endsOn(scale, range);
   const [size, onLayout] = useSize();
   const pointsPerM = ((size?.width ?? THUMB) - THUMB) / (scale.toM - scale.fromM);
+  const xOf = (end: RangeEnd) => (ends[end] - scale.fromM) * pointsPerM;
   const held = useRef<RangeEnd>(null);
 
   function move(end: RangeEnd, metres: number) {
@@ -78,10 +79,13 @@ export function AscentSlider(props: { range: AscentRange; onChange(range: Ascent
       <Scrubber onScrub={scrub} onRelease={() => (held.current = null)}>
         <View onLayout={onLayout} style={styles.track}>
           <Bars scale={scale} range={range} />
+          <View style={styles.rail}>
+            <View style={[styles.span, { left: xOf('fromM'), width: xOf('toM') - xOf('fromM') }]} />
+          </View>
           {ENDS.map((end) => (
             <View
               key={end}
-              style={[styles.thumb, { left: (ends[end] - scale.fromM) * pointsPerM }]}
+              style={[styles.thumb, { left: xOf(end) }]}
               {...sliderRole({
                 label: t(`filter.${end}`),
                 min: scale.fromM,
@@ -111,8 +115,18 @@ const useStyles = themedStyles((colours) => ({
     gap: 2,
     paddingTop: gap.s,
     paddingHorizontal: THUMB / 2,
-    paddingBottom: THUMB / 2 + gap.s,
+    paddingBottom: THUMB + gap.s,
   },
+  rail: {
+    position: 'absolute',
+    left: THUMB / 2,
+    right: THUMB / 2,
+    bottom: THUMB / 2 + gap.s - 2,
+    height: 4,
+    borderRadius: 2,
+    backgroundColor: colours.hairline,
+  },
+  span: { height: 4, backgroundColor: colours.primary },
   bar: {
     flex: 1,
     borderTopLeftRadius: 2,

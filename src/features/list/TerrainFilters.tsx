@@ -13,12 +13,14 @@ import { AscentSlider } from './AscentSlider';
 
 interface GroupProps<Value> {
   title: string;
+  columns: 2 | 4;
   options: { value: Value; label: string; spoken?: string }[];
   chosen: readonly Value[];
   onChange(chosen: Value[]): void;
 }
 
-function ChipGroup<Value extends string>({ title, options, chosen, onChange }: GroupProps<Value>) {
+function ChipGroup<Value extends string>(props: GroupProps<Value>) {
+  const { title, columns, options, chosen, onChange } = props;
   return (
     <View role="group" aria-label={title}>
       <Text kind="label">{title}</Text>
@@ -26,7 +28,11 @@ function ChipGroup<Value extends string>({ title, options, chosen, onChange }: G
         {options.map(({ value, ...words }) => {
           const on = chosen.includes(value);
           const next = on ? chosen.filter((other) => other !== value) : [...chosen, value];
-          return <CountChip key={value} {...words} on={on} onPress={() => onChange(next)} />;
+          return (
+            <View key={value} style={columns === 2 ? styles.half : styles.quarter}>
+              <CountChip {...words} on={on} onPress={() => onChange(next)} />
+            </View>
+          );
         })}
       </View>
     </View>
@@ -75,6 +81,7 @@ export function TerrainFilters(props: Props) {
     >
       <ChipGroup
         title={t('filter.difficulty')}
+        columns={2}
         options={DIFFICULTIES.map((value) => ({ value, label: t(`common:difficulty.${value}`) }))}
         chosen={filter.difficulties}
         onChange={(difficulties) => onChange({ difficulties })}
@@ -82,6 +89,7 @@ export function TerrainFilters(props: Props) {
       <AscentSlider range={filter.ascent} onChange={(ascent) => onChange({ ascent })} />
       <ChipGroup
         title={t('filter.aspect')}
+        columns={4}
         options={ASPECTS.map((value) => ({
           value,
           label: t(`common:aspectShort.${value}`),
@@ -97,6 +105,8 @@ export function TerrainFilters(props: Props) {
 
 const styles = StyleSheet.create({
   wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: gap.s },
+  half: { flexGrow: 1, minWidth: '45%' },
+  quarter: { flexGrow: 1, minWidth: '21%' },
   lesser: { flexGrow: 1 },
   main: { flexGrow: 8 },
 });

@@ -20,9 +20,10 @@ export function ConditionsButton({ tourId }: { tourId: string }) {
   );
 }
 
-/** The buttons share a line as far as their words allow, and otherwise take one each. */
+/** The lesser buttons share a line as far as their words allow, and otherwise take one each. */
 export function TourActions({ tour }: { tour: Tour }) {
   const { t } = useTranslation('tour');
+  const router = useRouter();
   const showOnMap = useShowOnMap(tour.id);
   return (
     <View style={styles.actions}>
@@ -30,14 +31,22 @@ export function TourActions({ tour }: { tour: Tour }) {
         icon="map-outline"
         label={t('showOnMap')}
         onPress={showOnMap}
-        style={styles.action}
+        style={styles.main}
       />
       <ConditionsButton tourId={tour.id} />
+      <PillButton
+        variant="outlined"
+        icon="navigation-variant"
+        label={t('follow')}
+        onPress={() => router.navigate({ pathname: '/follow/[id]', params: { id: tour.id } })}
+        style={styles.action}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: gap.s },
+  main: { width: '100%' },
   action: { flexGrow: 1 },
 });

@@ -54,7 +54,6 @@ export function TourPage({ tourId, name, picture, children }: Props) {
 
   return (
     <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-      {!picture && <Isolines at="header" />}
       <View style={styles.fill}>
         <Bar tourId={tourId} name={name} solid={solid} floating={Boolean(picture) && !solid} />
         <ScrollView
@@ -68,7 +67,7 @@ export function TourPage({ tourId, name, picture, children }: Props) {
           }}
         >
           <View onLayout={onPictureLayout} style={styles.top}>
-            {picture}
+            {picture ?? <Isolines at="header" />}
           </View>
           <View style={[styles.content, { paddingBottom: gap.xxl + bottom }]}>
             <SeenDepthContext value={depth}>{children}</SeenDepthContext>

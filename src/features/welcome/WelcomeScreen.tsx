@@ -38,8 +38,9 @@ function LocationStep() {
       title={t('title')}
       actions={
         <>
-          <PillButton label={t('allow')} busy={asking} onPress={ask} />
-          <PillButton label={t('skip')} variant="outlined" onPress={finish} />
+          {/* Above the main button, so that a double tap on the last step cannot skip this one. */}
+          <PillButton label={t('skip')} variant="plain" onPress={finish} />
+          <PillButton label={t('allow')} disabled={asking} onPress={ask} />
         </>
       }
     >

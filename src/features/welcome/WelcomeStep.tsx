@@ -1,5 +1,3 @@
-import { BrandMark } from '@ui/BrandMark';
-import { Isolines } from '@ui/Isolines';
 import { ScrollColumn } from '@ui/ScrollColumn';
 import { Text } from '@ui/Text';
 import { gap } from '@ui/tokens';
@@ -8,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmergencyLink } from '../common/EmergencyLink';
+import { RidgeBanner } from './RidgeBanner';
 
 interface Props {
   step: 1 | 2;
@@ -21,12 +20,8 @@ export function WelcomeStep({ step, title, actions, children }: Props) {
   const { t } = useTranslation('welcome');
   return (
     <View style={[styles.screen, { paddingTop: useSafeAreaInsets().top }]}>
-      <Isolines at="header" />
       <ScrollColumn>
-        <View style={styles.brand}>
-          <BrandMark size={44} />
-          <Text kind="headline">{t('brand')}</Text>
-        </View>
+        <RidgeBanner />
         <View>
           <Text kind="label">{t('step', { step, steps: 2 })}</Text>
           <Text kind="title" role="heading">
@@ -45,6 +40,5 @@ export function WelcomeStep({ step, title, actions, children }: Props) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  brand: { flexDirection: 'row', alignItems: 'center', gap: gap.s, marginVertical: gap.l },
   actions: { flexGrow: 1, justifyContent: 'flex-end', gap: gap.s },
 });

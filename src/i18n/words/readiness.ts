@@ -2,7 +2,7 @@ import { bilingual } from '../bilingual';
 
 export const readiness = bilingual(
   {
-    title: 'Ready to go',
+    title: 'Ready to go?',
     scope: 'This is about your phone, not about the conditions.',
     ready: 'This phone is set for no signal',
     checking: 'Checking this phone…',
@@ -46,10 +46,10 @@ export const readiness = bilingual(
     needsConnection: 'Needs connection',
     updateFailed: "Couldn't update the forecast.",
     bulletin: 'Read the avalanche bulletin',
-    bulletinDetail: "Before you leave: it isn't saved on the phone.",
+    bulletinDetail: 'It is never saved on the phone.',
   },
   {
-    title: 'Startklar',
+    title: 'Startklar?',
     scope: 'Das betrifft dein Handy, nicht die Verhältnisse.',
     ready: 'Das Handy ist bereit fürs Funkloch',
     checking: 'Das Handy wird geprüft …',
@@ -93,6 +93,6 @@ export const readiness = bilingual(
     needsConnection: 'Braucht Verbindung',
     updateFailed: 'Die Prognose konnte nicht abgerufen werden.',
     bulletin: 'Lawinen\u00adlagebericht lesen',
-    bulletinDetail: 'Vor dem Start: Er wird nicht auf dem Handy gespeichert.',
+    bulletinDetail: 'Er wird nie auf dem Handy gespeichert.',
   },
 );

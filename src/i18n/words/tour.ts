@@ -14,6 +14,7 @@ export const tour = bilingual(
     parking: 'Parking',
     untranslated: 'Shown in German where the guide gave no translation.',
     showOnMap: 'Show on map',
+    follow: 'Follow tour',
     conditions: 'Conditions',
     navigate: 'Navigate to parking',
     picture: {
@@ -23,7 +24,7 @@ export const tour = bilingual(
       drawn: 'Drawn from the terrain model',
     },
     locked: {
-      detail: 'Pro adds the full description, the lines on the map and the parking.',
+      detail: 'Pro adds the full text, the route and the parking.',
       unlock: 'Unlock with Pro',
       unconfirmed: 'Reconnect to confirm subscription',
       unconfirmedDetail: 'The tour opens again once the store has confirmed it.',
@@ -111,6 +112,7 @@ export const tour = bilingual(
     parking: 'Parkplatz',
     untranslated: 'Auf Englisch, wo der Führer keine Übersetzung hat.',
     showOnMap: 'Auf Karte zeigen',
+    follow: 'Tour folgen',
     conditions: 'Verhältnisse',
     navigate: 'Zum Parkplatz navigieren',
     picture: {
@@ -120,8 +122,7 @@ export const tour = bilingual(
       drawn: 'Nach dem Geländemodell gezeichnet',
     },
     locked: {
-      detail:
-        'Mit Pro bekommst du die ganze Beschreibung, die Linien auf der Karte und den Parkplatz.',
+      detail: 'Mit Pro siehst du den ganzen Text, die Route und den Parkplatz.',
       unlock: 'Mit Pro freischalten',
       unconfirmed: 'Geh online, um dein Abo zu bestätigen',
       unconfirmedDetail: 'Die Tour öffnet sich wieder, sobald der Store es bestätigt hat.',

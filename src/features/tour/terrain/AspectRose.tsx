@@ -8,7 +8,7 @@ import type { ColourRole } from '@ui/tokens';
 import { useSize } from '@ui/useSize';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Path, Svg } from 'react-native-svg';
+import { Circle, Path, Svg } from 'react-native-svg';
 import { GroundPatches } from './GroundPatches';
 import { inkOnSlope } from './inkOnSlope';
 
@@ -34,7 +34,9 @@ function Drawing({ rose, width }: { rose: Rose; width: number }) {
   const colours = useColours();
   const half = (width - SCALE_WIDTH) / 2;
   const { cells, circles, place } = rosePlot(rose, half - RIM);
+  const namesAt = half - 9;
   const scaleX = width - half - TAG.width;
+  const amongLeaders = place(ASPECTS.indexOf('SE'), namesAt);
   const leaders = circles.map(({ reach }) => `M0 ${reach}H${scaleX - 2}`).join('');
   return (
     <View aria-hidden>
@@ -47,10 +49,11 @@ function Drawing({ rose, width }: { rose: Rose; width: number }) {
           strokeWidth={1.5}
         />
         <Path d={leaders} stroke={colours.outline} strokeDasharray="1 3" />
+        <Circle cx={amongLeaders.x} cy={amongLeaders.y} r={RIM / 2} fill={colours.card} />
       </Svg>
       <View style={[styles.centre, { left: half, top: half }]}>
         {ASPECTS.map((aspect, sector) => (
-          <Tag key={aspect} {...place(sector, half - 9)} colour="text">
+          <Tag key={aspect} {...place(sector, namesAt)} colour="text">
             {t(`aspectShort.${aspect}`)}
           </Tag>
         ))}

@@ -13,7 +13,7 @@ import { corner } from '@ui/tokens';
 import { Touchable } from '@ui/Touchable';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TourMiniMap } from '../../map/TourMiniMap';
 import { useCameNear } from '../seenDepth';
 import { useShowOnMap } from '../useShowOnMap';
@@ -42,9 +42,14 @@ export function RouteSection({ tour }: { tour: Tour }) {
   return (
     <View onLayout={onLayout}>
       <Section title={t('profile.title')}>
-        <Touchable aria-label={t('profile.enlarge')} onPress={() => showOnMap()} style={styles.map}>
+        <View style={styles.map}>
           {cameNear && <TourMiniMap tour={tour} marker={marker} />}
-        </Touchable>
+          <Touchable
+            aria-label={t('profile.enlarge')}
+            onPress={() => showOnMap()}
+            style={StyleSheet.absoluteFill}
+          />
+        </View>
         <Card>
           {tour.profile ? (
             <ProfileChart

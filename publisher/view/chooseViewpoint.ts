@@ -1,25 +1,29 @@
 import { RADIANS } from '@core/geo/sphere';
 import { easedStep } from './easing';
+import { nearestInViewM } from './foreground';
 import { VIEW_HEIGHT, VIEW_WIDTH } from './sheet';
 import { levelGapM, probesOf, type ScenePoint, type Subject } from './subject';
 import { Viewpoint } from './viewpoint';
 
 /** Turns away from looking along the line from the start to the summit. */
-const TURNS_DEG = [0, -15, 15, -30, 30, -45, 45, -60, 60, -80, 80, -100, 100];
-const TILTS_DEG = [9, 14, 20, 27];
+const TURNS_DEG = [0, -17, 17, -35, 35, -55, 55, -80, 80];
+const TILTS_DEG = [9, 14, 20, 27, 36];
 const DISTANCE_IN_RADII = 3.4;
 const LEAST_DISTANCE_M = 4000;
+/** Ground nearer than this share of the way to the summit looms large and blurred. */
+const CROWDING_SHARE = 0.3;
 const SIGHT_LINE = { firstStepM: 50, growth: 1.3, clearanceM: 6 };
 
 /** What makes a good picture, and how much each counts. */
 const MERITS = {
   lineInSight: 5,
   summitInSight: 3,
-  startInSight: 0.4,
+  startInSight: 0.7,
   skyline: 1.5,
   height: 2.2,
   groundAround: 5,
-  lowEye: 1.8,
+  openForeground: 6,
+  lowEye: 2.4,
 };
 
 /** Tries places all round the front of the mountain, as a photographer in a helicopter would. */
@@ -59,12 +63,14 @@ function middleOf(points: ScenePoint[]): ScenePoint {
 function meritOf(viewpoint: Viewpoint, subject: Subject, probes: ScenePoint[]): number {
   const [start, summit] = [subject.ascent[0]!, subject.ascent.at(-1)!];
   const sees = (point: ScenePoint) => isInSight(point, viewpoint.eye, subject);
+  const nearestM = nearestInViewM(subject, viewpoint, { columns: 5, stride: 1.15 });
   return (
     MERITS.lineInSight * (probes.filter(sees).length / probes.length) +
     MERITS.summitInSight * Number(sees(summit)) +
     MERITS.startInSight * Number(sees(start)) +
     MERITS.skyline * easedStep(-70, 25, skyBehindPx(summit, viewpoint, subject)) +
     MERITS.height * ((viewpoint.pixelOf(start).y - viewpoint.pixelOf(summit).y) / VIEW_HEIGHT) +
+    MERITS.openForeground * easedStep(0, CROWDING_SHARE * viewpoint.summitDepthM, nearestM) +
     MERITS.groundAround * modelledShare(viewpoint, subject)
   );
 }

@@ -1,4 +1,5 @@
-import { VIEW_HEIGHT, VIEW_WIDTH } from './sheet';
+import { nearestInViewM } from './foreground';
+import { VIEW_WIDTH } from './sheet';
 import type { Subject } from './subject';
 import type { Viewpoint } from './viewpoint';
 
@@ -7,7 +8,6 @@ export const RAY_SPACING_PX = 3;
 export const DEPTH_GROWTH = 1.0022;
 /** Distances behind the summit. Haze hides the detail there, so fewer nodes are looked up. */
 const BACKGROUND = { fromM: 1200, toM: 15_000, stride: 3 };
-const NEAREST_M = 600;
 
 /** The ground in view, as nodes along rays that fan out from the eye. Values run ray by ray. */
 export interface Fan {
@@ -22,7 +22,7 @@ export interface Fan {
 }
 
 export function spreadFan(subject: Subject, viewpoint: Viewpoint): Fan {
-  const nearM = nearestInViewM(subject, viewpoint);
+  const nearM = nearestInViewM(subject, viewpoint, { columns: 19, stride: 1.04 });
   const steps = Math.ceil(
     Math.log((viewpoint.summitDepthM + BACKGROUND.toM) / nearM) / Math.log(DEPTH_GROWTH),
   );
@@ -55,19 +55,6 @@ function sampleRay({ subject, viewpoint, depthsM, altitudesM }: Fan, ray: number
     step += stride;
     altitudesM[first + step] = farM;
   }
-}
-
-/** A depth before which all ground lies below the picture's lower edge. */
-function nearestInViewM(subject: Subject, viewpoint: Viewpoint): number {
-  const stride = 1.04;
-  const columns = Array.from({ length: 19 }, (_, at) => (at * VIEW_WIDTH) / 18);
-  const showsGround = (depthM: number) =>
-    columns.some(
-      (x) => viewpoint.yOf(viewpoint.groundInColumn(subject, x, depthM), depthM) < VIEW_HEIGHT,
-    );
-  let depthM = NEAREST_M;
-  while (depthM < viewpoint.summitDepthM && !showsGround(depthM)) depthM *= stride;
-  return depthM / stride ** 2;
 }
 
 /** The mean of each node's neighbourhood, `reach` nodes to every side. */

@@ -5,7 +5,7 @@ import { VIEW_HEIGHT, VIEW_WIDTH, type PaintedSheet } from './sheet';
 import type { GroundSurface } from './surface';
 
 /** Taller and sparser than in life, so that single trees still read on a phone. */
-const TREE = { leastM: 20, mostM: 36, groundM2: 360, slenderness: 0.24 };
+const TREE = { leastM: 22, mostM: 40, groundM2: 420, slenderness: 0.24 };
 /** Near trees show tiers of boughs, each wider at its foot and lighter with snow on top. */
 const BOUGHS = { fromPx: 12, tiers: 4, spread: 0.6, snow: 0.35 };
 /** The ground at a tree's own foot must not hide it. */

@@ -79,6 +79,12 @@ describe('the viewpoint', () => {
     ]);
   });
 
+  test('keeps its distance from a high ridge across the valley', () => {
+    const ridge = (northM) => 3100 - 0.7 * Math.abs(northM + 5200);
+    const subject = subjectOn((eastM, northM) => Math.max(cone(eastM, northM), ridge(northM)));
+    expect(spreadFan(subject, chooseViewpoint(subject)).depthsM[0]).toBeGreaterThan(1500);
+  });
+
   test('sets the summit against the sky, although a plateau as high lies behind it', async () => {
     const subject = subjectOn((eastM, northM) => (northM > 3000 ? 3000 : cone(eastM, northM)));
     const viewpoint = chooseViewpoint(subject);

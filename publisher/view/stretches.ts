@@ -7,7 +7,7 @@ const DEPTH_TOLERANCE = 0.985;
 /** Each point follows the majority of this many to either side, so that the line does not flicker. */
 const VOTE_REACH = 7;
 
-export interface LineStretch {
+interface LineStretch {
   pixels: Pixel[];
   isHidden: boolean;
 }

@@ -7,7 +7,7 @@ import { paintView } from './paintView';
 import { VIEW_HEIGHT, VIEW_WIDTH } from './sheet';
 import { subjectOf, type ViewInputs } from './subject';
 
-const ENCODING = { quality: 64, effort: 2, preset: 'picture' } as const;
+const ENCODING = { quality: 60, effort: 2, preset: 'picture' } as const;
 
 export interface Landscape {
   models: ElevationModel[];

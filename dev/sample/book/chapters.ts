@@ -58,11 +58,13 @@ export function compileBook(routes: SampleRoute[], country: Country): SampleBook
   return { chapters: chapters.sort((a, b) => (a.id < b.id ? -1 : 1)), home };
 }
 
-/** Evenly from the gentlest to the steepest, so that the free tours show the whole range. */
+/** From gentle to steep, with and without a descent of their own: the book's whole range. */
 function crossSection(chapters: Chapter[], count: number): Chapter[] {
   const ranked = [...chapters].sort((a, b) => steepestDeg(a.survey) - steepestDeg(b.survey));
-  return Array.from(
-    { length: count },
-    (_, at) => ranked[Math.floor(((at + 0.5) * ranked.length) / count)]!,
-  );
+  const bandSize = ranked.length / count;
+  return Array.from({ length: count }, (_, at) => {
+    const band = ranked.slice(at * bandSize, (at + 1) * bandSize);
+    const wantsDescent = at % 2 === 1;
+    return band.find(({ route }) => Boolean(route.descent) === wantsDescent) ?? band[0]!;
+  });
 }

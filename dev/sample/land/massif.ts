@@ -10,7 +10,8 @@ import { layTroughs, outerValleyHeads, type FloorPoint } from './troughs';
 import { branchValleys } from './valleys';
 import { weathered } from './weathering';
 
-const STREAM_KM2 = 0.35;
+const STREAM_KM2 = 0.3;
+const SHORTEST_STREAM_CELLS = 9;
 
 export interface Massif {
   /** The elevation model, at 10 m. */
@@ -41,7 +42,7 @@ export function shapeMassif(): Massif {
 }
 
 function streamsOn(heights: Raster, mouths: Spot[]): Spot[][] {
-  return watercourses(drainageOf(heights, mouths, chanceFor('streams')), STREAM_KM2).map((cells) =>
-    ironed(cells.map((cell) => heights.spotOf(cell)).reverse(), 3),
-  );
+  return watercourses(drainageOf(heights, mouths, chanceFor('streams')), STREAM_KM2)
+    .filter((cells) => cells.length >= SHORTEST_STREAM_CELLS)
+    .map((cells) => ironed(cells.map((cell) => heights.spotOf(cell)).reverse(), 3));
 }

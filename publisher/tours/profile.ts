@@ -17,7 +17,7 @@ const MOST_STEPS = 300;
 const SLOPE_READING_EVERY_M = 5;
 
 /** How far a model or a watch can miss a summit's height. A line that ends lower ends elsewhere. */
-const SUMMIT_ERROR_M = { fineModel: 30, track: 60, model: 160 };
+const SUMMIT_ERROR_M = { fineModel: 50, track: 60, model: 160 };
 
 /** Heights come from the terrain where it covers both lines, or else from the track. */
 export function profileOf(tour: TourShape, ground: Ground): TourProfile | null {

@@ -15,7 +15,7 @@ const SUMMIT_ACROSS_M = 1100;
 
 /** Every card is in the list's database, so a sketch may not grow with the ruggedness of the land. */
 const CONTOUR_BYTES = 520;
-const LEVEL_COUNTS = [7, 6, 5, 4, 3, 2];
+const LEVEL_COUNTS = [7, 6, 5, 4, 3];
 
 /** A line through fewer cells than this is a speck. */
 const LEAST_DOTS = 9;
@@ -42,14 +42,18 @@ function contoursIn(frame: Frame, ground: Ground): string {
   if (reliefM < 1) return '';
   const middle = SKETCH_SIDE / CELL / 2;
   const centreM = heightIn(field, middle, middle) || 0;
+  let paths: string[] = [];
   for (const levelCount of LEVEL_COUNTS) {
     const intervalM = reliefM / levelCount;
     // A level just below the centre gives a summit its innermost ring.
-    const path = contourLines(field, intervalM, centreM - intervalM / 3)
+    paths = contourLines(field, intervalM, centreM - intervalM / 3)
       .filter((dots) => dots.length >= LEAST_DOTS)
       .map((dots) => curvedPath(dots, CONTOUR_TOLERANCE))
-      .join('');
-    if (path.length <= CONTOUR_BYTES) return path;
+      .sort((one, other) => other.length - one.length);
+    if (isSmallEnough(paths)) break;
   }
-  return '';
+  while (!isSmallEnough(paths)) paths.pop();
+  return paths.join('');
 }
+
+const isSmallEnough = (paths: string[]) => paths.join('').length <= CONTOUR_BYTES;

@@ -68,7 +68,7 @@ async function relief(field: HeightField, { metresPerUnit }: Frame) {
   const light = new Uint8ClampedArray(width * height).map((_, at) => {
     const [x, y] = [at % width, Math.floor(at / width)];
     const riseM = heightIn(field, x + 1, y + 1) - heightIn(field, x - 1, y - 1);
-    return 200 + 150 * Math.tanh(riseM / (2 * CELL * metresPerUnit) || 0);
+    return 220 + 150 * Math.tanh(riseM / (2 * CELL * metresPerUnit) || 0);
   });
   const jpeg = await sharp(light, { raw: { width, height, channels: 1 } })
     .jpeg()

@@ -10,7 +10,7 @@ svg {
   aspect-ratio: 4 / 3;
   border-radius: var(--corner-l);
   background: var(--well);
-  object-fit: cover;
+  object-fit: contain;
 }
 
 .sketch {
@@ -73,13 +73,35 @@ svg {
   stroke-width: 5;
 }
 
-.profile text {
-  fill: var(--caption);
+#hatch {
+  fill: var(--contour);
+}
+.profile {
+  font-size: 0.875em;
+}
+.profile > b {
+  display: inline-block;
+  margin-left: var(--turn);
+  translate: -50%;
+  white-space: nowrap;
+}
+.profile svg {
+  width: 100%;
+  height: 6.5em;
+}
+.profile p {
+  display: flex;
+  justify-content: space-between;
+  gap: 1em;
+}
+.profile span + span {
+  text-align: right;
 }
 .profile .ridge {
   fill: none;
   stroke: var(--text);
-  stroke-width: 3;
+  stroke-width: 1.5;
+  vector-effect: non-scaling-stroke;
 }
 
 .swatch,

@@ -139,7 +139,6 @@ header > div {
 }
 .remarks small {
   display: inline-block;
-  margin-left: 0.4em;
   color: inherit;
 }
 

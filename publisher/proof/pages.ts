@@ -3,6 +3,7 @@ import { SKETCH_SIDE, type Tour } from '@core/content/tour';
 import { isError, LEVEL_NAMES } from '../problem';
 import { html, type Markup } from './html';
 import { problemRemark } from './remarks';
+import { hatchPattern } from './terrainFigure';
 import { accessChip, figureTiles, type Proof } from './tourSheet';
 import { inMetres, proofWords } from './words';
 
@@ -26,7 +27,7 @@ const wholePage = ({ guidebook, language }: Proof, title: string, body: Markup):
         <link rel="stylesheet" href="${PROOF_FILES.styles}" />
       </head>
       <body>
-        ${body}
+        ${hatchPattern} ${body}
         <footer class="quiet">${guidebook.region.credits.join(' · ')}</footer>
       </body>
     </html>`.source;

@@ -52,9 +52,6 @@
     flex: 0 1 28em;
     max-width: calc(50% - 0.5em);
   }
-  .profile {
-    max-width: 58em;
-  }
   .texts {
     gap: 0.5em 2em;
   }

@@ -7,7 +7,7 @@ import { proofWords } from './words';
 export const problemRemark = (problem: Problem, language: Language, link?: Markup) =>
   html`<li class="${problem.level}">
     <b>${LEVEL_NAMES[problem.level][language]}</b> ${link} ${problem.message[language]}
-    <small>${problemPlace(problem, language)}</small>
+    <small>(${problemPlace(problem, language)})</small>
   </li>`;
 
 export function noticeRemark(
@@ -30,6 +30,6 @@ export function noticeRemark(
   ];
   return html`<li class="notice">
     <b>${words.notices[kind]}</b> ${LANGUAGES.flatMap((written) => text[written] || []).join(' / ')}
-    <small>${terms.filter(Boolean).join(', ')}</small>
+    <small>(${terms.filter(Boolean).join(', ')})</small>
   </li>`;
 }

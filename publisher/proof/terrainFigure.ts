@@ -6,11 +6,25 @@ import { STEEPNESS_CLASSES, steepnessClass } from '@core/map/slopeClasses';
 import { html } from './html';
 import { inKilometres, inMetres, proofWords } from './words';
 
-const [WIDTH, HEIGHT] = [1800, 250];
-const [TOP, LOWEST, FLOOR] = [42, 196, 212];
+const WIDTH = 1800;
+const [TOP, LOWEST, FLOOR] = [3, 154, 170];
 
-const GENTLE = 'var(--selection)';
-const UNKNOWN = 'var(--well)';
+/** The blue of snow in shade: green would turn the classes into a traffic light. */
+const GENTLE = 'color-mix(in srgb, var(--cold) 18%, white)';
+const UNKNOWN = 'url(#hatch)';
+
+/** Once in each page. */
+export const hatchPattern = html`<svg width="0" height="0" aria-hidden="true">
+  <pattern
+    id="hatch"
+    width="9"
+    height="9"
+    patternUnits="userSpaceOnUse"
+    patternTransform="rotate(45)"
+  >
+    <rect width="2" height="9" />
+  </pattern>
+</svg>`;
 
 const fillFor = (slopeDeg: number | null): string =>
   slopeDeg === null ? UNKNOWN : (steepnessClass(slopeDeg)?.colour ?? GENTLE);
@@ -20,7 +34,11 @@ export function terrainFigure(tour: Tour, language: Language) {
   const words = proofWords[language];
   if (!tour.profile) return html`<p class="card quiet">${words.noProfile}</p>`;
   const key = (fill: string, label: string) =>
-    html`<span><i class="swatch" style="background:${fill}"></i>${label}</span>`;
+    html`<span
+      ><svg class="swatch" viewBox="0 0 24 24" aria-hidden="true">
+        <rect width="24" height="24" style="fill:${fill}" /></svg
+      >${label}</span
+    >`;
   return html`<figure class="card">
     ${profileChart(tour, tour.profile, language)}
     <figcaption>
@@ -41,23 +59,27 @@ function profileChart(tour: Tour, { ascent, descent }: TourProfile, language: La
   const [lowM, highM] = [Math.min(...altitudesM), Math.max(...altitudesM)];
   const yOf = (altitudeM: number) =>
     LOWEST - ((LOWEST - TOP) * (altitudeM - lowM)) / (highM - lowM || 1);
-  const label = (x: number, y: number, anchor: string, text: string) =>
-    html`<text x="${x}" y="${y}" text-anchor="${anchor}">${text}</text>`;
-  const foot = HEIGHT - 6;
-  return html`<svg
-    class="profile"
-    viewBox="0 0 ${WIDTH} ${HEIGHT}"
-    font-size="27"
-    role="img"
-    aria-label="${words.profile}"
-  >
-    ${legShapes(ascent, 0, turn, yOf)} ${legShapes(descent, turn, WIDTH, yOf)}
-    ${label(turn, TOP - 14, 'middle', inMetres(ascent.altitudesM.at(-1)!, language))}
-    ${label(0, foot, 'start', inMetres(ascent.altitudesM[0]!, language))}
-    ${label(turn / 2, foot, 'middle', `${words.ascent} ${inKilometres(upM, language)}`)}
-    ${label((turn + WIDTH) / 2, foot, 'middle', `${words.descent} ${inKilometres(downM, language)}`)}
-    ${label(WIDTH, foot, 'end', inMetres(descent.altitudesM.at(-1)!, language))}
-  </svg>`;
+  return html`<div class="profile" style="--turn:${(100 * turn) / WIDTH}%">
+    <b>${inMetres(ascent.altitudesM.at(-1)!, language)}</b>
+    <svg
+      viewBox="0 0 ${WIDTH} ${FLOOR}"
+      preserveAspectRatio="none"
+      role="img"
+      aria-label="${words.profile}"
+    >
+      ${legShapes(ascent, 0, turn, yOf)} ${legShapes(descent, turn, WIDTH, yOf)}
+    </svg>
+    <p>
+      <span
+        ><b>${inMetres(ascent.altitudesM[0]!, language)}</b> · ${words.ascent}
+        ${inKilometres(upM, language)}</span
+      >
+      <span
+        >${words.descent} ${inKilometres(downM, language)} ·
+        <b>${inMetres(descent.altitudesM.at(-1)!, language)}</b></span
+      >
+    </p>
+  </div>`;
 }
 
 function legShapes(

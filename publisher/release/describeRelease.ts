@@ -4,7 +4,7 @@ import { oneLine, type Words } from '../problem';
 import type { Release } from './addVersion';
 import type { TourLabel, VersionChanges } from './changes';
 
-const MOST_NAMES = 8;
+const MOST_NAMES = 5;
 
 const HEADINGS = {
   added: { de: 'Neue Touren', en: 'New tours' },

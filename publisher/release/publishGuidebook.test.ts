@@ -1,5 +1,13 @@
-import { readdirSync } from 'node:fs';
-import { TEST_ASCENT, testGpx, testPhoto, writeGuidebookFolder } from '@testing/guidebookFolder';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { writeElevationFile } from '@testing/elevationFile';
+import {
+  TEST_ASCENT,
+  TEST_PARKING,
+  testGpx,
+  testPhoto,
+  writeGuidebookFolder,
+} from '@testing/guidebookFolder';
 import { unzippedAt } from '@testing/publishedFiles';
 import { scratchFolders } from '@testing/scratchFolders';
 import { publishGuidebook } from './publishGuidebook';
@@ -15,6 +23,7 @@ async function publish(contents, out = newFolder()) {
   return { out, problems, steps: [...steps], ...release };
 }
 
+const costly = (steps) => steps.filter((step) => /Resizing|Measuring|Drawing/.test(step));
 const parsed = (bytes) => JSON.parse(Buffer.from(bytes).toString());
 
 test('the free archive and the manifest hold no text, line or photo of a locked tour', async () => {
@@ -98,7 +107,6 @@ test('a new text is a revision and computes nothing again; a new photo or access
     files: { 'photos/a.jpg': await testPhoto(colour) },
   });
   const { out, steps } = await publish(await book({}));
-  const costly = (all) => all.filter((step) => /Resizing|Measuring/.test(step));
   expect(costly(steps)).toHaveLength(2);
 
   const reworded = await publish(await book({ text: 'Links halten.' }), out);
@@ -110,6 +118,44 @@ test('a new text is a revision and computes nothing again; a new photo or access
     out,
   );
   expect(changes).toMatchObject({ revised: [], touched: [{ id: 'access' }, { id: 'photo' }] });
+});
+
+test('terrain adds a map, a drawn picture and steep ground, which are made only once', async () => {
+  const model = await writeElevationFile(path.join(newFolder(), 'cone.tif'), {
+    centre: TEST_PARKING,
+    cells: 120,
+    heightM: (east, north) => 2500 - 0.7 * Math.hypot(east, north - 300),
+  });
+  const book = (text) => ({
+    settings: {
+      bounds: { west: 11.095, south: 47.196, east: 11.105, north: 47.204 },
+      elevationModels: [{ file: 'cone.tif', resolutionM: 10, bareEarth: true }],
+    },
+    tours: [{ id: 'cone', descent_de: text }],
+    files: {
+      'terrain/cone.tif': readFileSync(model.path),
+      'tracks/cone.gpx': testGpx([
+        [0, 0],
+        [0, 150],
+        [0, 300],
+      ]),
+    },
+  });
+  const { out, manifest, steps } = await publish(book('Rechts halten.'));
+  expect(parsed(unzippedAt(out, manifest.proContentUrl)['tours/cone.json'])).toMatchObject({
+    photo: { isDrawn: true },
+    steepGround: { sections: [{ slopeDeg: 35 }] },
+  });
+  expect(parsed(unzippedAt(out, manifest.freeContentUrl)['cards/cone.json']).sketch).toEqual({
+    contours: expect.stringContaining('z'),
+    route: null,
+  });
+  expect(Object.keys(unzippedAt(out, manifest.mapContentUrl))).toContain('map.json');
+  expect(costly(steps)).toHaveLength(3);
+
+  const again = await publish(book('Links halten.'), out);
+  expect(costly(again.steps)).toEqual([]);
+  expect(again.manifest).toMatchObject({ version: 2, mapContentUrl: manifest.mapContentUrl });
 });
 
 test('an error in the guidebook writes nothing', async () => {

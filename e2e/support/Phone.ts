@@ -11,8 +11,9 @@ import { chromiumPath } from './chromium';
 
 declare const firnspur: ConsoleHandle;
 
-/** Requests that a test cut, software rendering, and a library's remark on reduced motion. */
-const NOT_OURS = /^Failed to load resource|GL Driver Message|^\[Reanimated\] Reduced motion/;
+/** Requests that a test cut, software rendering, and what libraries say of motion in a browser. */
+const NOT_OURS =
+  /^Failed to load resource|GL Driver Message|^\[Reanimated\] Reduced motion|^Animated: `useNativeDriver`/;
 
 type StoreSwitches = Partial<ReturnType<ConsoleHandle['store']['getState']>>;
 

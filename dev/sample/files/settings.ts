@@ -27,13 +27,6 @@ export function settingsFile(centre: Spot, heights: Raster, place: Placement): s
     ],
     elevationModels: [GROUND_MODEL, BACKDROP_MODEL],
     credits: ['Invented terrain, names and tours'],
-    publisher: {
-      name: 'Firnspur sample edition',
-      address: 'No postal address: sample data',
-      email: 'tours@example.org',
-      privacyUrl: 'https://example.org/privacy',
-      termsUrl: 'https://example.org/terms',
-    },
   };
   return `${JSON.stringify(settings, null, 2)}\n`;
 }

@@ -16,12 +16,9 @@ function ValueRow({ row: { label, unit, cell }, days }: { row: DayRow; days: Wea
   const styles = useStyles();
   return (
     <View role="row" style={[styles.row, styles.ruled]}>
-      <View accessible role="rowheader" style={styles.label}>
-        <Text kind="caption">{label}</Text>
-        <Text kind="caption" style={styles.unit}>
-          {unit}
-        </Text>
-      </View>
+      <Text role="rowheader" kind="caption" style={styles.label}>
+        {unit === undefined ? label : `${label} (${unit})`}
+      </Text>
       {days.map((day) => {
         const { first, second, colour } = cell(day);
         // A phone's screen reader knows no tables, so each cell names its day and row.
@@ -86,14 +83,7 @@ const useStyles = themedStyles((colours) => ({
   },
   headings: { paddingVertical: gap.m },
   ruled: { borderTopWidth: 1, borderColor: colours.hairline },
-  label: {
-    width: '100%',
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    gap: gap.s,
-    paddingHorizontal: gap.m,
-  },
-  unit: { flexShrink: 0 },
+  label: { width: '100%', paddingHorizontal: gap.m },
   cell: { flexGrow: 1, flexBasis: '20%' },
   footer: { paddingHorizontal: gap.l, paddingVertical: gap.m },
 }));

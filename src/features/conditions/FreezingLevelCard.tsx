@@ -12,6 +12,7 @@ import { Path, Svg } from 'react-native-svg';
 import type { AltitudeMark } from './useChosenPlace';
 
 const HEIGHT = 156;
+const FROST_OPACITY = 0.2;
 
 /** The start's label hangs below its line and any other stands above, so that two never meet. */
 const labelShift = ({ kind }: AltitudeMark) => (kind === 'start' ? 3 : -3 - textStyles.tag.line);
@@ -45,13 +46,19 @@ export function FreezingLevelCard({ days, marks, footer }: Props) {
   const markLines = marksM.map((altitudeM) => `M0,${chart.yOf(altitudeM)}H${width}`);
   return (
     <Card>
-      <Text kind="name" role="heading">
-        {t('chart.title')}
-      </Text>
+      <View style={styles.head}>
+        <Text kind="name" role="heading">
+          {t('chart.title')}
+        </Text>
+        <View aria-hidden style={styles.key}>
+          <View style={styles.swatch} />
+          <Text kind="caption">{t('chart.frost')}</Text>
+        </View>
+      </View>
       <View accessible role="img" aria-label={[range, ...marks.map(nameOf)].join('. ')}>
         <View onLayout={onLayout} style={styles.plot}>
           <Svg width={width} height={HEIGHT}>
-            <Path d={chart.frost} fill={colours.cold} fillOpacity={0.16} />
+            <Path d={chart.frost} fill={colours.cold} fillOpacity={FROST_OPACITY} />
             <Path d={midnights.join('')} stroke={colours.hairline} />
             <Path d={markLines.join('')} stroke={colours.text} strokeDasharray="4 4" />
             <Path
@@ -86,6 +93,20 @@ export function FreezingLevelCard({ days, marks, footer }: Props) {
 }
 
 const useStyles = themedStyles((colours) => ({
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: gap.m,
+  },
+  key: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  swatch: {
+    width: 14,
+    height: 14,
+    borderRadius: gap.xs,
+    opacity: FROST_OPACITY,
+    backgroundColor: colours.cold,
+  },
   plot: {
     height: HEIGHT,
     borderRadius: corner.s,

@@ -1,36 +1,51 @@
 import { Text } from '@ui/Text';
 import { TextAction } from '@ui/TextAction';
+import { gap } from '@ui/tokens';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { LinkRow } from '../common/LinkRow';
 import { useOpenLink } from '../common/useOpenLink';
 
-/** The licence asks for both links beside the data, and for a word on what was changed. */
-export function WeatherCredit() {
-  const { t } = useTranslation('conditions');
+const SOURCE_URL = 'https://open-meteo.com/';
+const LICENCE_URL = 'https://creativecommons.org/licenses/by/4.0/';
+
+/** The foot of the dark card. The licence wants a link to the source beside the data. */
+export function SourceLine({ fetched }: { fetched: string }) {
+  const openLink = useOpenLink();
   return (
-    <View>
-      <Text kind="caption">{t('caveat')}</Text>
-      <WeatherLinks />
+    <View style={styles.line}>
+      <Text kind="caption" colour="onSlateCaption">
+        {fetched}
+      </Text>
+      <TextAction
+        role="link"
+        label="Open-Meteo"
+        colour="onSlateCaption"
+        onPress={() => openLink(SOURCE_URL)}
+        style={styles.link}
+      />
     </View>
   );
 }
 
-export function WeatherLinks() {
+export function WeatherCredit() {
   const { t } = useTranslation('conditions');
   const openLink = useOpenLink();
   return (
     <LinkRow>
-      <TextAction
-        role="link"
-        label={t('credit')}
-        onPress={() => openLink('https://open-meteo.com/')}
-      />
-      <TextAction
-        role="link"
-        label="CC BY 4.0"
-        onPress={() => openLink('https://creativecommons.org/licenses/by/4.0/')}
-      />
+      <TextAction role="link" label={t('credit')} onPress={() => openLink(SOURCE_URL)} />
+      <TextAction role="link" label="CC BY 4.0" onPress={() => openLink(LICENCE_URL)} />
     </LinkRow>
   );
 }
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: gap.s,
+  },
+  link: { marginVertical: -gap.m },
+});

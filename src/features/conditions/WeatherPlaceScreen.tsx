@@ -32,7 +32,8 @@ function useEntries(query: string): Entry[] {
     const entryOf = ({ card, searchText }: ListedTour) => ({
       id: card.id,
       title: card.name,
-      description: `${card.summit} · ${metres(card.summitAltitudeM)}`,
+      description:
+        (card.name.includes(card.summit) ? '' : `${card.summit} · `) + metres(card.summitAltitudeM),
       searchText,
     });
     return byName(listed).map(entryOf);

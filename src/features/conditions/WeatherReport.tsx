@@ -9,13 +9,14 @@ import { Callout } from '@ui/Callout';
 import { Card } from '@ui/Card';
 import { Text } from '@ui/Text';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Waiting } from '../common/Waiting';
 import { DayTable } from './DayTable';
 import { FreezingLevelCard } from './FreezingLevelCard';
 import { LatestFigures } from './LatestFigures';
 import { PlaceButton } from './PlaceButton';
 import { useChosenPlace } from './useChosenPlace';
-import { WeatherCredit } from './WeatherCredit';
+import { SourceLine, WeatherCredit } from './WeatherCredit';
 
 /** What a forecast says at this minute, with when it was fetched in words. */
 function useOutlook(forecast: WeatherCache | null | undefined, timeZone: string) {
@@ -73,11 +74,11 @@ export function WeatherReport({ region, tourId, inView, onChangePlace }: Props) 
         />
         {outlook && <LatestFigures outlook={outlook} timeZone={timeZone} />}
         {outlook && (
-          <Text kind="caption" colour="onSlateCaption">
-            {[outlook.fetched, outlook.age, isUpdating && t('updating')]
+          <SourceLine
+            fetched={[outlook.fetched, outlook.age, isUpdating && t('updating')]
               .filter(Boolean)
               .join(' · ')}
-          </Text>
+          />
         )}
       </Card>
       {update === 'failed' && <UpdateFailure hasForecast={outlook !== null} onRetry={retry} />}
@@ -89,7 +90,10 @@ export function WeatherReport({ region, tourId, inView, onChangePlace }: Props) 
         <>
           <DayTable outlook={outlook} point={spot} timeZone={timeZone} footer={outlook.fetched} />
           <FreezingLevelCard days={outlook.days} marks={marks} footer={outlook.fetched} />
-          <WeatherCredit />
+          <View>
+            <Text kind="caption">{t('caveat')}</Text>
+            <WeatherCredit />
+          </View>
         </>
       )}
     </>

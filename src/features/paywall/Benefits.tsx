@@ -30,7 +30,7 @@ export function Benefits({ tourCount, freeCount }: { tourCount: number; freeCoun
       {tourCount > 0 && (
         <Benefit
           icon="image-filter-hdr"
-          text={t('benefits.tours', { total: tourCount, pro: tourCount - freeCount })}
+          text={t('benefits.tours', { total: tourCount, free: freeCount })}
         />
       )}
       <Benefit icon="book-open-page-variant-outline" text={t('benefits.texts')} />

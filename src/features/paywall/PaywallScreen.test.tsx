@@ -35,7 +35,7 @@ afterEach(() => jest.useRealTimers());
 
 test('the offer has real counts, and a double tap buys the chosen plan once', async () => {
   const { store } = await openPaywall();
-  shows('All 3 tours, 2 more than without Pro');
+  shows('All 3 tours instead of 1');
   shows(/Renews automatically.*Without Pro, 1 tour,/);
   const bought = [];
   store.subscribe(({ subscription }) => bought.push(subscription.productId));

@@ -13,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SubScreen } from '../common/SubScreen';
 import { useOpenLink } from '../common/useOpenLink';
-import { WeatherLinks } from '../conditions/WeatherCredit';
+import { WeatherCredit } from '../conditions/WeatherCredit';
 import { LegalLinks } from '../paywall/LegalLinks';
 
 function Imprint({ region }: { region: Region | null }) {
@@ -57,7 +57,7 @@ export function AboutScreen() {
             {region?.credits.map((credit) => (
               <Text key={credit}>{credit}</Text>
             ))}
-            <WeatherLinks />
+            <WeatherCredit />
           </View>
           <Text kind="caption">{t('ownCredits')}</Text>
         </Section>

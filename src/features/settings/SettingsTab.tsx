@@ -32,15 +32,13 @@ function PreferenceSections() {
   }
 
   return (
-    <>
-      <Section title={t('language')}>
-        <Segments
-          label={t('language')}
-          options={LANGUAGE_NAMES}
-          value={language}
-          onChange={(next) => save({ language: next })}
-        />
-      </Section>
+    <Section title={t('preferences')}>
+      <Segments
+        label={t('language')}
+        options={LANGUAGE_NAMES}
+        value={language}
+        onChange={(next) => save({ language: next })}
+      />
       <RowGroup>
         <ActionRow icon="ruler" title={t('units')} description={t('metric')} />
         {hasOnlineMap && (
@@ -53,7 +51,7 @@ function PreferenceSections() {
           />
         )}
       </RowGroup>
-    </>
+    </Section>
   );
 }
 

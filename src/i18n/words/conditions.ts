@@ -3,7 +3,7 @@ import { bilingual } from '../bilingual';
 export const conditions = bilingual(
   {
     centre: 'Region centre',
-    forSummit: 'Summit forecast, for {{altitude}}',
+    forSummit: 'Summit forecast for {{altitude}}',
     forCentre: 'Forecast for {{altitude}}',
     changePlace: 'Change the place',
     picker: {

@@ -5,9 +5,9 @@ export const paywall = bilingual(
     title: 'Firnspur Pro',
     headline: 'The whole guidebook',
     benefits: {
-      tours: 'All {{total}} tours, {{pro}} more than without Pro',
+      tours: 'All {{total}} tours instead of {{free}}',
       texts: 'Ascent, descent and parking, as the guide describes them',
-      offline: 'Every line on the map, even with no signal',
+      offline: 'Every line on the map, offline',
     },
     plans: 'Subscription',
     plan: { monthly: 'Monthly', yearly: 'Yearly' },
@@ -61,9 +61,9 @@ export const paywall = bilingual(
     title: 'Firnspur Pro',
     headline: 'Der ganze Führer',
     benefits: {
-      tours: 'Alle {{total}} Touren, {{pro}} mehr als ohne Pro',
+      tours: 'Alle {{total}} Touren statt {{free}}',
       texts: 'Aufstieg, Abfahrt und Parkplatz, vom Bergführer beschrieben',
-      offline: 'Jede Spur auf der Karte, auch ohne Empfang',
+      offline: 'Jede Route auf der Karte, offline',
     },
     plans: 'Abo',
     plan: { monthly: 'Monatlich', yearly: 'Jährlich' },

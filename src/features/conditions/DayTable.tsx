@@ -16,7 +16,7 @@ function ValueRow({ row: { label, unit, cell }, days }: { row: DayRow; days: Wea
   const styles = useStyles();
   return (
     <View role="row" style={[styles.row, styles.ruled]}>
-      <Text role="rowheader" kind="caption" style={styles.label}>
+      <Text role="rowheader" kind="caption" centred={days.length === 1} style={styles.label}>
         {unit === undefined ? label : `${label} (${unit})`}
       </Text>
       {days.map((day) => {

@@ -33,7 +33,7 @@ function useOutlook(forecast: WeatherCache | null | undefined, timeZone: string)
     day === outlook.today
       ? t('fetchedAt', { time })
       : t('fetchedOn', { time, day: format.day(day, 'dayMonth') });
-  return { ...outlook, fetched, age: format.age(now - at) };
+  return { ...outlook, fetched, age: format.age(now - at).replaceAll(' ', '\u00a0') };
 }
 
 function UpdateFailure({ hasForecast, onRetry }: { hasForecast: boolean; onRetry(): void }) {
@@ -81,11 +81,11 @@ export function WeatherReport({ region, tourId, inView, onChangePlace }: Props) 
           />
         )}
       </Card>
-      {update === 'failed' && <UpdateFailure hasForecast={outlook !== null} onRetry={retry} />}
       {isUpdating && !outlook && <Waiting label={t('loading')} />}
       {outlook?.days.length === 0 && (
         <Callout icon="history" title={t('outOfDate')} detail={t('outOfDateDetail')} />
       )}
+      {update === 'failed' && <UpdateFailure hasForecast={outlook !== null} onRetry={retry} />}
       {outlook && outlook.days.length > 0 && (
         <>
           <DayTable outlook={outlook} point={spot} timeZone={timeZone} footer={outlook.fetched} />

@@ -53,12 +53,10 @@ export function AboutScreen() {
           </View>
         </Section>
         <Section title={t('credits')}>
-          <View>
-            {region?.credits.map((credit) => (
-              <Text key={credit}>{credit}</Text>
-            ))}
-            <WeatherCredit />
-          </View>
+          {region?.credits.map((credit) => (
+            <Text key={credit}>{credit}</Text>
+          ))}
+          <WeatherCredit />
           <Text kind="caption">{t('ownCredits')}</Text>
         </Section>
       </ScrollColumn>

@@ -10,35 +10,49 @@ import { useTranslation } from 'react-i18next';
 import { DownloadStatus } from '../download/DownloadStatus';
 import { OfflineFacts } from './OfflineFacts';
 
-function DownloadAll({ isComplete }: { isComplete: boolean }) {
+interface DownloadAllProps {
+  isComplete: boolean;
+  wasAsked: boolean;
+  onAsk(): void;
+}
+
+function DownloadAll({ isComplete, wasAsked, onAsk }: DownloadAllProps) {
   const { t } = useTranslation('settings', { keyPrefix: 'offline' });
   const { phase, failure } = useSyncStatus();
   const { downloadAll } = useSyncActions();
   const { isPro } = useProAccess();
+  const isRunning = phase !== 'idle' && phase !== 'cancelled';
+
+  function ask() {
+    onAsk();
+    void downloadAll();
+  }
+
   return (
     <>
-      <DownloadStatus cancellable />
+      <DownloadStatus cancellable onRetry={wasAsked ? downloadAll : undefined} />
       {isComplete && phase === 'idle' && !failure && (
         <Callout icon="check-circle-outline" title={t(isPro ? 'complete' : 'freeComplete')} />
       )}
       <PillButton
         icon="download"
         label={t('downloadAll')}
-        variant={isComplete ? 'outlined' : 'filled'}
-        disabled={phase !== 'idle' && phase !== 'cancelled'}
-        onPress={downloadAll}
+        variant={isComplete || isRunning ? 'outlined' : 'filled'}
+        disabled={isRunning}
+        onPress={ask}
       />
     </>
   );
 }
 
-function DeleteOfflineData() {
+function DeleteOfflineData({ onDelete }: { onDelete(): void }) {
   const { t } = useTranslation(['settings', 'common']);
   const { deleteOfflineData } = useSyncActions();
   const toast = useToast();
   const [step, setStep] = useState<'asking' | 'deleting' | null>(null);
 
   async function confirm() {
+    onDelete();
     setStep('deleting');
     const [{ status }] = await Promise.allSettled([deleteOfflineData()]);
     toast({ text: t(status === 'fulfilled' ? 'offline.deleted' : 'offline.deleteFailed') });
@@ -70,11 +84,17 @@ function DeleteOfflineData() {
 
 export function OfflinePanel() {
   const state = useOfflineState();
+  // A retry repeats "Download all" only if that was the user's last wish.
+  const [wantsAll, setWantsAll] = useState(false);
   return (
     <Card>
       <OfflineFacts state={state} />
-      <DownloadAll isComplete={state.complete} />
-      {state.contentVersion > 0 && <DeleteOfflineData />}
+      <DownloadAll
+        isComplete={state.complete}
+        wasAsked={wantsAll}
+        onAsk={() => setWantsAll(true)}
+      />
+      {state.contentVersion > 0 && <DeleteOfflineData onDelete={() => setWantsAll(false)} />}
     </Card>
   );
 }

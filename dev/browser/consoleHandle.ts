@@ -8,6 +8,8 @@ import { router } from 'expo-router';
 import { useControls } from '../controls/controls';
 import { useStoreSwitches } from '../store/fakeStore';
 
+const PATIENCE_MS = 90_000;
+
 /** `firnspur` in the page, for browser tests and for the console. */
 export const consoleHandle = (starting: Promise<AppServices>) => ({
   controls: useControls,
@@ -23,12 +25,19 @@ export const consoleHandle = (starting: Promise<AppServices>) => ({
   /** Resolves once all that the user may read is installed and no sync is running. */
   async downloaded(): Promise<void> {
     const services = await starting;
+    const sync = syncControlOf(services).store;
     function isDone(): boolean {
       const content = contentOf(services).store.getState();
       const { complete } = offlineStateOf({ ...content, mapOpens: content.mapArchive !== null });
-      return complete && syncControlOf(services).store.getState().phase === 'idle';
+      return complete && sync.getState().phase === 'idle';
     }
-    while (!isDone()) await new Promise((resolve) => setTimeout(resolve, 50));
+    const giveUpAt = performance.now() + PATIENCE_MS;
+    while (!isDone()) {
+      if (performance.now() > giveUpAt) {
+        throw new Error(`The download is stuck: ${JSON.stringify(sync.getState())}`);
+      }
+      await new Promise((resolve) => setTimeout(resolve, 50));
+    }
   },
 });
 

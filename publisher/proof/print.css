@@ -1,5 +1,6 @@
 /* Lengths are in em, so that a whole sheet shrinks with the size that printSizePt chose for it. */
 @page {
+  size: A4;
   margin: 12mm;
 }
 @media print {
@@ -49,7 +50,7 @@
     color: var(--caption);
   }
   .views > * {
-    flex: 0 1 28em;
+    flex: 0 1 32em;
     max-width: calc(50% - 0.5em);
   }
   .texts {

@@ -41,11 +41,11 @@ function column(tour: Tour, language: Language) {
   </section>`;
 }
 
-/** What A4 and US Letter both offer inside the margins. */
-const PAGE_PT = { width: 527, height: 724 };
+/** A4, inside the margins. */
+const PAGE_PT = { width: 527, height: 773 };
 const PRINT_SIZES_PT = [9, 8.5, 8, 7.5, 7, 6.5, 6];
 /** Heights and widths in the stylesheet, in multiples of the text size. */
-const EM = { aboveTexts: 45, line: 1.35, letter: 0.49, passage: 0.6, remark: 3.6, gutter: 2 };
+const EM = { aboveTexts: 48, line: 1.35, letter: 0.48, passage: 0.6, remark: 3.6, gutter: 2 };
 
 /** The largest text size at which the tour fits one page. Past the smallest, it runs on. */
 export function printSizePt(tour: Tour, remarkCount: number): number {

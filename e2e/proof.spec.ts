@@ -1,0 +1,36 @@
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { expect, test } from '@playwright/test';
+import { testPhoto, writeGuidebookFolder } from '@testing/guidebookFolder';
+import { noProgress } from '../publisher/progress';
+import { writeProof } from '../publisher/proof/writeProof';
+import { chromiumPath } from './support/chromium';
+
+test.use({ launchOptions: { executablePath: chromiumPath() } });
+
+const SENTENCE = 'Über mäßig steile Hänge zur Scharte, dann links am Grat entlang zum Skidepot. ';
+
+const tourOf = (sentences) => ({
+  id: `length-${sentences}`,
+  photo: 'top.jpg',
+  ...Object.fromEntries(
+    ['description', 'ascent', 'descent'].flatMap((text) =>
+      ['de', 'en'].map((language) => [`${text}_${language}`, SENTENCE.repeat(sentences)]),
+    ),
+  ),
+});
+
+test('the proof prints one tour to a page, short or long', async ({ page }, { outputDir }) => {
+  const [book, out] = [path.join(outputDir, 'book'), path.join(outputDir, 'proof')];
+  const tours = [1, 3, 5, 7, 9, 11, 13, 15].map(tourOf);
+  await writeGuidebookFolder(book, { tours, files: { 'photos/top.jpg': await testPhoto() } });
+  const { index } = await writeProof(book, { out, language: 'en', progress: noProgress });
+
+  await page.goto(pathToFileURL(index).href);
+  await page.getByRole('link', { name: 'Whole book, for printing' }).click();
+  await expect(page.getByRole('article')).toHaveCount(tours.length);
+  await page.waitForLoadState();
+  await page.evaluate(() => document.fonts.ready);
+  const pdf = await page.pdf({ preferCSSPageSize: true });
+  expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(tours.length);
+});

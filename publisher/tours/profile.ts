@@ -91,8 +91,9 @@ function towardsStatedSummit(
   const missingM = summitAltitudeM - topM;
   const reachM = 100 + 5 * Math.abs(missingM);
   return (heightM: number, point: GeoPoint): number => {
-    if (Math.abs(missingM) > errorM) return heightM;
-    const nearness = Math.max(0, 1 - greatCircleM(point, top) / reachM);
-    return Math.min(heightM + missingM * nearness, nearness > 0 ? summitAltitudeM : Infinity);
+    const nearness = 1 - greatCircleM(point, top) / reachM;
+    if (Math.abs(missingM) > errorM || nearness <= 0) return heightM;
+    const liftM = nearness * Math.min(missingM, summitAltitudeM - heightM);
+    return Math.min(heightM + liftM, summitAltitudeM);
   };
 }

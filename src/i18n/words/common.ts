@@ -102,7 +102,7 @@ export const common = bilingual(
     },
     notFound: {
       title: 'Dieser Link führt ins Leere',
-      detail: 'Vielleicht gehört er zu einer anderen Ausgabe des Führers.',
+      detail: 'Vielleicht gehört er zu einer anderen Ausgabe des Tourenführers.',
     },
   },
 );

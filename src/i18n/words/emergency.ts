@@ -2,7 +2,7 @@ import { bilingual } from '../bilingual';
 
 export const emergency = bilingual(
   {
-    notAlerted: 'This card alerts nobody. You must call.',
+    notAlerted: 'The app alerts nobody. You must call.',
     call: 'Call {{number}}',
     european: 'European emergency number, on any network',
     position: 'Your position · WGS84',
@@ -52,7 +52,7 @@ export const emergency = bilingual(
     },
   },
   {
-    notAlerted: 'Diese Karte alarmiert niemanden. Ruf selbst an.',
+    notAlerted: 'Die App alarmiert niemanden. Ruf selbst an.',
     call: '{{number}} anrufen',
     european: 'Euronotruf, in jedem Netz',
     position: 'Dein Standort · WGS84',

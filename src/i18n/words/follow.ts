@@ -47,7 +47,7 @@ export const follow = bilingual(
     distance: 'Strecke',
     time: 'Zeit, etwa',
     altitude: 'Höhe {{altitude}}',
-    arrival: 'Ankunft nach Führerzeit gegen {{time}}',
+    arrival: 'Ankunft laut Gehzeit gegen {{time}}',
     daylight: {
       beforeSunrise: 'Sonnenaufgang {{time}}',
       day: 'Noch {{left}} Tageslicht, bis {{time}}',
@@ -78,7 +78,7 @@ export const follow = bilingual(
       locked: 'Diese Tour ist gesperrt',
       unconfirmed: 'Geh online, um dein Abo zu bestätigen',
       absent: 'Diese Tour ist nicht auf deinem Handy',
-      missing: 'Diese Tour steht nicht im Führer',
+      missing: 'Diese Tour steht nicht im Tourenführer',
       open: 'Tour öffnen',
     },
   },

@@ -172,6 +172,23 @@ describe('the database', () => {
     }
   });
 
+  test('is found to be damaged even where the driver hides what SQLite said', async () => {
+    const [{ rootpage }] = await databaseOf(phone).all(
+      "SELECT rootpage FROM sqlite_master WHERE name = 'listings'",
+    );
+    closedDatabaseFile().fill(0xa5, (rootpage - 1) * 4096, rootpage * 4096);
+    phone.online.set(false);
+    phone = phone.restart();
+    const { open } = phone.databases;
+    phone.databases.open = async (name) => {
+      const connection = await open(name);
+      const hide = () => Promise.reject(new Error('Error finalizing statement'));
+      return { ...connection, all: (...query) => connection.all(...query).catch(hide) };
+    };
+
+    expect(appOn(await launched(phone))).toMatchObject({ downloaded: ids, starred: ['a'] });
+  });
+
   test('that is wholly unreadable is rebuilt from the files, and Pro returns with the store', async () => {
     closedDatabaseFile().fill(7);
     phone = await relaunchedOffline(phone);

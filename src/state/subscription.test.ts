@@ -36,6 +36,11 @@ const readable = (services = phone) =>
     locked ? 'locked' : downloaded && card.revision,
   );
 
+const challengeForPro = (contentType) => ({
+  fault: (request) =>
+    request.url.includes('/pro/') ? wireFaults.page(403, contentType)(request) : undefined,
+});
+
 async function restartWatchingForLocks() {
   phone = phone.restart();
   await openApp(phone);
@@ -157,14 +162,8 @@ describe('a subscriber', () => {
   });
 
   test.each([
-    [
-      'a web page with a 403',
-      {
-        fault: (request) =>
-          request.url.includes('pro') ? wireFaults.page(403)(request) : undefined,
-      },
-      { kind: 'portal' },
-    ],
+    ['a web page with a 403', challengeForPro('text/html'), { kind: 'portal' }],
+    ['a mislabelled page with a 403', challengeForPro('text/plain'), { kind: 'portal' }],
     ['an outage of the receipt check', { verifier: 'down' }, { kind: 'server', status: 503 }],
   ])('stays unlocked through %s, and neither archive swaps alone', async (_, switches, failure) => {
     Object.assign(line, { version: 2, ...switches });

@@ -105,4 +105,3 @@ export function parseTour(name: string, text: string): Tour {
 
 export const parseLandmarks = (text: string, giveWay = neverGiveWay): Promise<Landmark[]> =>
   parseLongList(entryNames.places, landmarkSchema, text, giveWay);
-export const parseManifest = parseCatalogueManifest;

@@ -1,8 +1,9 @@
 import type { Services } from '@core/services/services';
 import type { SqlConnection, SqlValue } from '@core/services/storage';
 import { takingTurns } from '../takingTurns';
+import { isDatabaseDamaged } from './diagnosis';
 import { migrate } from './migrations';
-import { isDatabaseDamage, rescueRows, returnRescuedRows } from './rescue';
+import { rescueRows, returnRescuedRows } from './rescue';
 import { atomically, type Sql } from './sql';
 
 export const DATABASE_NAME = 'firnspur.db';
@@ -47,7 +48,7 @@ export function queuedDatabase({
       try {
         return await work(await connect());
       } catch (error) {
-        if (!isDatabaseDamage(error)) throw error;
+        if (!(await isDatabaseDamaged(connection, error))) throw error;
         await replace();
         return work(await connect());
       }

@@ -18,26 +18,19 @@ const rescueSchema = z.record(
   z.array(z.array(z.catch(z.nullable(z.union([z.string(), z.number()])), null))),
 );
 
-/** SQLite's own words, since the drivers pass on no result code. */
-const SIGNS_OF_DAMAGE = [
-  /disk image is malformed|malformed database schema/,
-  /not a database|unsupported file format/,
-  /no such (table|column)|has no column|table \w+ already exists/,
-];
-
-/** A busy, full or unreachable database is not damaged, and must never be replaced. */
-export const isDatabaseDamage = (error: unknown): boolean =>
-  SIGNS_OF_DAMAGE.some((sign) => sign.test(String(error)));
+/** Where a page of the table itself is lost, every later row fails and no end is ever reached. */
+const UNREADABLE_ROWS_LIMIT = 20;
 
 async function readableRows(connection: SqlConnection, select: string): Promise<unknown[][]> {
   const rows: unknown[][] = [];
-  for (;;) {
-    const [row] = await connection
-      .all<object>(`${select} LIMIT 1 OFFSET ?`, [rows.length])
-      .catch(() => []);
-    if (!row) return rows;
-    rows.push(Object.values(row));
+  for (let at = 0; at - rows.length < UNREADABLE_ROWS_LIMIT; at++) {
+    const found = await connection
+      .all<object>(`${select} LIMIT 1 OFFSET ?`, [at])
+      .catch(() => null);
+    if (found?.length === 0) break;
+    if (found) rows.push(Object.values(found[0]!));
   }
+  return rows;
 }
 
 export async function rescueRows(damaged: SqlConnection, keyValues: KeyValues): Promise<void> {

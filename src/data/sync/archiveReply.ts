@@ -64,7 +64,7 @@ export async function requestRange(
   try {
     let response = await ask({ range: `bytes=${start}-${end - 1}` });
     if (response.status === 416) response = await ask({});
-    requireContent(response, receipt !== null);
+    await awaitNetwork(STALL_LIMIT_MS, () => requireContent(response, receipt !== null));
 
     const body = response.body?.getReader();
     const nextChunk = () => awaitNetwork(STALL_LIMIT_MS, async () => (await body?.read())?.value);

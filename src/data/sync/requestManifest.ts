@@ -8,7 +8,7 @@ export async function requestManifest(link: ServerLink): Promise<CatalogueManife
   const text = await awaitNetwork(MANIFEST_LIMIT_MS, async (tooLate) => {
     const signal = AbortSignal.any([link.signal, tooLate]);
     const response = await link.fetch(`${link.serverUrl}/manifest`, { signal });
-    requireContent(response, false);
+    await requireContent(response, false);
     return response.text();
   });
   return parseCatalogueManifest(text);

@@ -21,11 +21,17 @@ export async function awaitNetwork<Result>(
   }
 }
 
+/** A 403 can lock Pro, so there the body is asked as well as its label. */
+async function isWebPage(response: Response): Promise<boolean> {
+  if (/html/i.test(response.headers.get('content-type') ?? '')) return true;
+  return response.status === 403 && /^\s*</.test(await response.text());
+}
+
 /** Our server sends no HTML. A proxy's page for a server that is down is no portal either. */
-export function requireContent({ status, headers }: Response, sentReceipt: boolean): void {
-  const isPage = /html/i.test(headers.get('content-type') ?? '');
-  const asksForLogin = status < 404 || status === 511;
-  if (isPage && asksForLogin) throw new SyncError({ kind: 'portal' });
+export async function requireContent(response: Response, sentReceipt: boolean): Promise<void> {
+  const { status } = response;
+  const mayAskForLogin = status < 404 || status === 511;
+  if (mayAskForLogin && (await isWebPage(response))) throw new SyncError({ kind: 'portal' });
   if (status === 403 && sentReceipt) throw new SyncError({ kind: 'refused' });
   if (status !== 200 && status !== 206) throw new SyncError({ kind: 'server', status });
 }

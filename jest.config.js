@@ -19,7 +19,6 @@ const moduleOnlyPackages = [
   'maplibre-contour',
   'pbf',
   'quick-lru',
-  'tinyqueue',
   'flatqueue',
   'd3-array',
   'd3-contour',

@@ -7,7 +7,8 @@ const OPEN_METEO = 'https://api.open-meteo.com/v1/forecast';
 
 export function httpsSetting(env: Environment, name: string, fallback?: string): string {
   const address = env[name]?.trim() || fallback;
-  if (!address) throw new Error(`${name} is not set. A build needs it: see docs/release.md.`);
+  if (!address)
+    throw new Error(`${name} is not set. A release build needs it: see docs/release.md.`);
   if (URL.parse(address)?.protocol !== 'https:') {
     throw new Error(`${name} must be an https address, but is "${address}".`);
   }

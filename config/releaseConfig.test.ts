@@ -3,8 +3,8 @@ import { releaseConfig } from './releaseConfig';
 
 const SERVER_URL = 'https://tours.example.org/';
 
-test('a build without the server address, or with an unencrypted one, fails and says why', () => {
-  expect(() => releaseConfig({})).toThrow('SERVER_URL is not set');
+test('a release without the server address, or with an unencrypted one, fails and says why', () => {
+  expect(() => releaseConfig({ NODE_ENV: 'production' })).toThrow('SERVER_URL is not set');
   expect(() => releaseConfig({ SERVER_URL: 'http://example.org' })).toThrow(
     'must be an https address',
   );

@@ -20,7 +20,9 @@ const UNWANTED_PERMISSIONS = [
 ];
 
 export function releaseConfig(env: NodeJS.ProcessEnv): ExpoConfig {
-  const extra = buildExtra(env, httpsSetting(env, 'SERVER_URL'));
+  // Expo bundles every release in production mode. A development build needs no address.
+  const placeholder = env.NODE_ENV === 'production' ? undefined : 'https://server.invalid';
+  const extra = buildExtra(env, httpsSetting(env, 'SERVER_URL', placeholder));
   const buildNumber = Number(env.BUILD_NUMBER ?? 1);
   const { light, dark } = themeColours;
 

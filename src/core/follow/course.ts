@@ -5,7 +5,7 @@ import { METRES_PER_LATITUDE, metresPerLongitude } from '../geo/sphere';
 /** The distance between the places on a course that the tracker chooses among. */
 const STATION_STEP_M = 10;
 
-export interface Station extends GeoPoint {
+interface Station extends GeoPoint {
   alongM: number;
 }
 

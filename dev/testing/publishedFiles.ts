@@ -16,7 +16,7 @@ export const unzippedAt = (out: string, address: string) =>
   unzipSync(readFileSync(archiveFileAt(out, address)));
 
 /** The hash of every file below a folder, by its path. */
-export const folderSnapshot = (folder: string): Record<string, string> =>
+export const fileHashesIn = (folder: string): Record<string, string> =>
   Object.fromEntries(
     readdirSync(folder, { recursive: true, encoding: 'utf8' })
       .filter((name) => statSync(path.join(folder, name)).isFile())

@@ -12,7 +12,7 @@ import {
 } from '../tours/wholeTour';
 import { drawWinterViews, viewInputs } from '../view/drawWinterViews';
 import type { Edition } from './edition';
-import { codeFingerprint, fileFingerprint, terrainFingerprint } from './fingerprints';
+import { codeFingerprint, hashOfFile, terrainFingerprint } from './fingerprints';
 import type { ResultCache } from './resultCache';
 
 export interface Workshop {
@@ -70,7 +70,7 @@ async function terrainFacts({
 async function photos({ guidebook, cache, progress }: Workshop) {
   const code = await codeFingerprint('guidebook/photo');
   const tours = guidebook.tours.filter(({ photo }) => photo);
-  const inputsOf = async ({ photo }: SourceTour) => [code, await fileFingerprint(photo!.path)];
+  const inputsOf = async ({ photo }: SourceTour) => [code, await hashOfFile(photo!.path)];
   return cache.resultsFor(tours, inputsOf, async (missing) => {
     const prepared: TourPicture[] = [];
     while (prepared.length < missing.length) {

@@ -9,7 +9,7 @@ const CORE = path.join(PUBLISHER, '..', 'src', 'core');
 /** An import of our own code, or the file of a worker. Types have no effect on results. */
 const OWN_MODULE = /(?:^import (?!type )[^']*|require\.resolve\(\s*)'(@core\/|(?=\.))([^']+)'/gm;
 
-export async function fileFingerprint(file: string): Promise<string> {
+export async function hashOfFile(file: string): Promise<string> {
   const hash = createHash('sha256');
   for await (const chunk of createReadStream(file)) hash.update(chunk);
   return hash.digest('hex');
@@ -33,6 +33,6 @@ export async function codeFingerprint(publisherModule: string): Promise<string> 
 export const terrainFingerprint = ({ models, cover }: TerrainSource) =>
   Promise.all([
     codeFingerprint('terrain/openGround'),
-    ...models.map(async (model) => ({ ...model, path: await fileFingerprint(model.path) })),
-    ...COVER_LAYERS.map((layer) => cover[layer] && fileFingerprint(cover[layer])),
+    ...models.map(async (model) => ({ ...model, path: await hashOfFile(model.path) })),
+    ...COVER_LAYERS.map((layer) => cover[layer] && hashOfFile(cover[layer])),
   ]);

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { updateDatesIn } from '@core/content/manifest';
 import { DAY_MS } from '@core/time/calendar';
 import { anEdition, aNotice, aTour } from '@testing/builders';
-import { archiveFileAt, folderSnapshot, servedManifest } from '@testing/publishedFiles';
+import { archiveFileAt, fileHashesIn, servedManifest } from '@testing/publishedFiles';
 import { scratchFolders } from '@testing/scratchFolders';
 import { versionFile } from './history';
 import { pruneVersions } from './pruneVersions';
@@ -124,10 +124,10 @@ describe('pruning', () => {
   test("deletes what a killed run left behind, and nobody else's files", async () => {
     const { proContentUrl } = await publish(0, [KAR]);
     writeFileSync(path.join(out, 'public', 'archives', 'brochure.zip'), 'mine');
-    const before = folderSnapshot(out);
+    const before = fileHashesIn(out);
     writeFileSync(`${archiveFileAt(out, proContentUrl)}.${crypto.randomUUID()}.part`, 'half');
     writeFileSync(archiveFileAt(out, `/archives/free-${'0'.repeat(24)}.zip`), 'unused');
     expect((await pruneVersions({ out, keep: 5 })).freedBytes).toBe(10);
-    expect(folderSnapshot(out)).toEqual(before);
+    expect(fileHashesIn(out)).toEqual(before);
   });
 });

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { contentPaths } from '@core/content/contentFolder';
 import { updateDatesIn } from '@core/content/manifest';
 import { anEdition, aNotice, aRegion, aTour } from '@testing/builders';
-import { archiveFileAt, folderSnapshot, servedManifest, unzippedAt } from '@testing/publishedFiles';
+import { archiveFileAt, fileHashesIn, servedManifest, unzippedAt } from '@testing/publishedFiles';
 import { scratchFolders } from '@testing/scratchFolders';
 import { publishEdition } from './publishEdition';
 import { addressesIn } from './storedArchives';
@@ -42,7 +42,7 @@ test('the archives are ordinary zip files, and Pro lies outside the public folde
     'tours/kar.json',
     'index.json',
   ]);
-  expect(Object.keys(folderSnapshot(path.join(out, 'public'))).sort()).toEqual([
+  expect(Object.keys(fileHashesIn(path.join(out, 'public'))).sort()).toEqual([
     manifest.freeContentUrl.slice(1),
     manifest.mapContentUrl.slice(1),
     'manifest.json',
@@ -66,12 +66,12 @@ test('the same tours give the same bytes on another day, in another order and fo
 
 test('with no change there is no new version', async () => {
   await publish();
-  const before = folderSnapshot(out);
+  const before = fileHashesIn(out);
   expect(await publish({}, { now: Date.parse(TUESDAY) })).toMatchObject({
     changes: null,
     manifest: { version: 1 },
   });
-  expect(folderSnapshot(out)).toEqual(before);
+  expect(fileHashesIn(out)).toEqual(before);
 });
 
 test('a changed text dates that tour alone, and costs no photo or map', async () => {
@@ -104,9 +104,9 @@ test('a new notice changes no archive', async () => {
 
 test('a tour is removed only when that is asked for', async () => {
   await publish();
-  const before = folderSnapshot(out);
+  const before = fileHashesIn(out);
   await expect(publish({ tours: [FREE] })).rejects.toThrow(/kar \(Nordkar\).*--allow-removals/s);
-  expect(folderSnapshot(out)).toEqual(before);
+  expect(fileHashesIn(out)).toEqual(before);
   expect((await publish({ tours: [FREE] }, { allowRemovals: true })).manifest.tourIds).toEqual([
     'alm',
   ]);
@@ -135,16 +135,16 @@ test.each([
   'what the app could not read is refused, naming %s, and nothing is written',
   async (name, outline) => {
     await expect(publish(outline)).rejects.toThrow(name);
-    expect(folderSnapshot(out)).toEqual({});
+    expect(fileHashesIn(out)).toEqual({});
   },
 );
 
 describe('the served version stays whole', () => {
   test('whichever write of a publish fails, and the next run completes it', async () => {
     await publish();
-    const before = folderSnapshot(out);
+    const before = fileHashesIn(out);
     await publish({ tours: [FREE, REWORDED] });
-    const after = folderSnapshot(out);
+    const after = fileHashesIn(out);
     const written = Object.keys(after).filter((name) => !before[name]);
     expect(written).toHaveLength(3);
 
@@ -154,10 +154,10 @@ describe('the served version stays whole', () => {
       // Put in the way once the run has read the folder: no file can replace a folder.
       const progress = () => mkdirSync(path.join(out, name), { recursive: true });
       await expect(publish({ tours: [FREE, REWORDED] }, { progress })).rejects.toThrow('rename');
-      expect(folderSnapshot(out)).toMatchObject(before);
+      expect(fileHashesIn(out)).toMatchObject(before);
       rmSync(path.join(out, name), { recursive: true });
       await publish({ tours: [FREE, REWORDED] });
-      expect(folderSnapshot(out)).toEqual(after);
+      expect(fileHashesIn(out)).toEqual(after);
     }
   });
 
@@ -198,12 +198,12 @@ test('the lock of a killed run is taken over', async () => {
 test('publishing again restores lost and damaged files, under the same version', async () => {
   await publish();
   const { manifest } = await publish({ tours: [FREE, REWORDED] });
-  const before = folderSnapshot(out);
+  const before = fileHashesIn(out);
   rmSync(archiveFileAt(out, manifest.proContentUrl));
   writeFileSync(archiveFileAt(out, manifest.freeContentUrl), 'damaged');
   writeFileSync(manifestFile(), readFileSync(manifestFile()).subarray(0, 50));
   expect((await publish({ tours: [FREE, REWORDED] })).changes).toBeNull();
-  expect(folderSnapshot(out)).toEqual(before);
+  expect(fileHashesIn(out)).toEqual(before);
 });
 
 test("a newer tool's manifest is never replaced", async () => {

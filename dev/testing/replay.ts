@@ -1,4 +1,5 @@
 import type { Tour } from '@core/content/tour';
+import { closestApproach, type Course } from '@core/follow/course';
 import { strayedByM, trackFix, trackingFrom } from '@core/follow/tracker';
 import { waysOf } from '@core/follow/ways';
 import { pointAlong } from '@core/geo/measuredLine';
@@ -51,4 +52,21 @@ export function replayTours(tours: Tour[], fixEveryS: number) {
     }
   }
   return score;
+}
+
+/** Goes east from the middle of the ascent until both lines are 150 m away. */
+export function noticesADetour(tour: Tour): boolean {
+  const ways = waysOf(tour);
+  const random = alea(tour.id);
+  const middle = { leg: 'ascent', alongM: ways.ascent.lengthM / 2 } as const;
+  let spot = pointAlong(ways.ascent, middle.alongM);
+  const isNear = (course: Course) => closestApproach(course, spot).offsetM < 150;
+  while ([ways.ascent, ways.descent].some(isNear)) spot = movedBy(spot, 5, 0);
+
+  let tracking = trackingFrom(ways, middle, 0);
+  for (const takenAt of [2000, 4000, 6000]) {
+    const point = movedBy(spot, 10 * bellCurve(random), 10 * bellCurve(random));
+    tracking = trackFix(ways, tracking, { ...point, takenAt, accuracyM: 10 });
+  }
+  return (strayedByM(tracking) ?? 0) > 100;
 }

@@ -52,7 +52,11 @@ export class Phone {
     store: {},
   };
 
-  constructor(private readonly serverUrl: string) {}
+  constructor(
+    private readonly serverUrl: string,
+    /** Runs at each launch, before the app loads. */
+    private readonly prepare?: (page: Page) => Promise<void>,
+  ) {}
 
   /** Starts the browser and the app. Settings stay for later starts. */
   async launch(changes: Partial<PhoneSettings> = {}, link = '/'): Promise<Page> {
@@ -66,6 +70,7 @@ export class Phone {
       ifMissing: { [STORE_KEY]: settings.store },
     });
     this.page = this.context.pages()[0]!;
+    await this.prepare?.(this.page);
     await this.page.goto(APP_ORIGIN + link, { timeout: 0 });
     return this.page;
   }

@@ -11,44 +11,48 @@ import { BackgroundDownload } from './BackgroundDownload';
 interface Props {
   shown: number;
   total: number;
-  byDistance: boolean;
   /** Given while a search or a filter is set. */
   onReset?(): void;
 }
 
-export function ResultLine({ shown, total, byDistance, onReset }: Props) {
+export function ResultLine({ shown, total, onReset }: Props) {
   const { t } = useTranslation('list');
   const format = useFormat();
   const region = useRegion();
   const tours = t('count', { count: total, total: format.number(total) });
-  const remark = byDistance ? t('straightLine') : region && format.bookText(region.name);
   return (
-    <View style={styles.gutters}>
+    <View style={styles.block}>
       <BackgroundDownload />
       <View style={styles.line}>
-        <View style={styles.words}>
-          <Text kind="small" colour="caption" aria-live="polite">
-            <Text kind="smallBold">
-              {onReset ? t('countOf', { shown: format.number(shown), tours }) : tours}
-            </Text>
-            {(byDistance || !onReset) && remark && ` · ${remark}`}
+        <Text kind="small" colour="caption" aria-live="polite" style={styles.count}>
+          <Text kind="smallBold">
+            {onReset ? t('countOf', { shown: format.number(shown), tours }) : tours}
           </Text>
-          <SampleLine />
-        </View>
-        {onReset && <TextAction label={t('reset')} onPress={onReset} />}
+          {!onReset && region && ` · ${format.bookText(region.name)}`}
+        </Text>
+        {onReset && <TextAction label={t('reset')} onPress={onReset} style={styles.reset} />}
+      </View>
+      <View style={styles.under}>
+        <SampleLine />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  gutters: { paddingHorizontal: gap.l },
+  block: { paddingHorizontal: gap.l, paddingBottom: gap.xs },
+  // As high without the reset as with it, so that the rows do not jump at the first keystroke.
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
+    justifyContent: 'space-between',
     columnGap: gap.m,
     minHeight: touch.least,
+    marginTop: -gap.s,
   },
-  words: { flexGrow: 1, flexBasis: 160 },
+  count: { paddingVertical: gap.m },
+  reset: { alignItems: 'flex-end', paddingVertical: gap.m },
+  under: { marginTop: -gap.m, pointerEvents: 'none' },
 });

@@ -104,7 +104,7 @@ export function TerrainFilters(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: gap.s },
+  wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: gap.s, rowGap: gap.xs },
   half: { flexGrow: 1, minWidth: '45%' },
   quarter: { flexGrow: 1, minWidth: '21%' },
   lesser: { flexGrow: 1 },

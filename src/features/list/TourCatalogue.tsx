@@ -46,7 +46,6 @@ export function TourCatalogue({ tours }: { tours: readonly ListedTour[] }) {
           <ResultLine
             shown={shown.length}
             total={tours.length}
-            byDistance={order === 'distance'}
             onReset={isNarrowed(filter) ? reset : undefined}
           />
         }

@@ -24,6 +24,8 @@ interface Props {
 }
 
 const NO_ANCHOR = { disabled: true };
+/** Rows beyond the edge are drawn anew at each keystroke too, so only a few are kept. */
+const BEYOND_EDGE = 150;
 
 function NoMatch({ onReset }: Pick<Props, 'onReset'>) {
   const { t } = useTranslation('list');
@@ -61,6 +63,7 @@ export function TourRows({ tours, origin, choice, header, onReset }: Props) {
       <FlashList
         ref={list}
         data={tours}
+        drawDistance={BEYOND_EDGE}
         keyExtractor={idOf}
         renderItem={renderRow}
         ListHeaderComponent={header}

@@ -2,6 +2,7 @@ import { SKETCH_SIDE } from '@core/content/tour';
 import { useSketch } from '@state/sketches';
 import { Icon } from '@ui/Icon';
 import { themedStyles, useColours } from '@ui/look';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
@@ -12,7 +13,7 @@ const BADGE_SIDE = 22;
 function Drawing({ tourId }: { tourId: string }) {
   const sketch = useSketch(tourId);
   const colours = useColours();
-  const route = sketch?.route ?? '';
+  const route = sketch?.route;
   if (sketch && !sketch.contours && !route) {
     return <Icon name="image-filter-hdr-outline" size={28} colour="contour" />;
   }
@@ -26,20 +27,24 @@ function Drawing({ tourId }: { tourId: string }) {
       strokeLinejoin="round"
     >
       <Path d={sketch?.contours ?? ''} stroke={colours.contour} strokeWidth={1.5} />
-      <Path d={route} stroke={colours.routeEdge} strokeWidth={8} />
-      <Path d={route} stroke={colours.route} strokeWidth={4.5} />
+      {route ? (
+        <>
+          <Path d={route} stroke={colours.routeEdge} strokeWidth={8} />
+          <Path d={route} stroke={colours.route} strokeWidth={4.5} />
+        </>
+      ) : null}
     </Svg>
   );
 }
 
-function LockBadge() {
+const LockBadge = memo(function LockBadge() {
   const { t } = useTranslation('list');
   return (
     <View role="img" aria-label={t('row.locked')} style={useStyles().badge}>
       <Icon name="lock" size={12} colour="onPrimary" />
     </View>
   );
-}
+});
 
 export function TourThumbnail({ tourId, locked }: { tourId: string; locked: boolean }) {
   const styles = useStyles();

@@ -43,7 +43,7 @@ export function CheckList({
       </View>
       <Divider />
       <ActionRow
-        icon="snowflake-alert"
+        icon="landslide-outline"
         title={t('bulletin')}
         description={t(online ? 'bulletinDetail' : 'needsConnection')}
         onPress={online ? () => router.navigate('/bulletin') : undefined}

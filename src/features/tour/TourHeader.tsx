@@ -1,15 +1,21 @@
 import type { TourSummary } from '@core/content/listedTour';
+import { hoursAndMinutes } from '@core/time/duration';
 import { seasonRuns } from '@core/tour/seasonRuns';
 import { DASH, type Formats } from '@i18n/format';
 import { useFormat } from '@i18n/useFormat';
 import { Card } from '@ui/Card';
-import { themedStyles, useLargeText } from '@ui/look';
+import type { Figure } from '@ui/FigureRow';
+import { themedStyles, useTextStyle } from '@ui/look';
 import { Text } from '@ui/Text';
 import { gap } from '@ui/tokens';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SampleLine } from '../common/SampleLine';
 import { useTourFacts } from '../list/useTourFacts';
+
+const LONGEST_LABEL_EM = 6.2;
+/** A name of more letters would take three lines of the largest type. */
+const LONG_NAME = 36;
 
 function seasonText(months: number[], format: Formats): string {
   const name = (month: number) => format.moment(Date.UTC(2000, month - 1), 'month', 'UTC');
@@ -19,16 +25,19 @@ function seasonText(months: number[], format: Formats): string {
   return runs.join(', ') || DASH;
 }
 
-/** Cells of equal width, so that two rows of them form a grid. */
-function Cells({ kind, cells }: { kind: 'value' | 'name'; cells: [string, string][] }) {
+/** Cells of equal width, so that two rows of them form a grid. They wrap as the text grows. */
+function Cells({ kind, cells }: { kind: 'value' | 'name'; cells: Figure[] }) {
   const styles = useStyles();
-  const across = !useLargeText();
+  const minWidth = useTextStyle('caption').fontSize! * LONGEST_LABEL_EM;
   return (
-    <View style={[styles.cells, across && styles.across]}>
-      {cells.map(([label, value]) => (
-        <View key={label} accessible style={across && styles.share}>
+    <View style={styles.cells}>
+      {cells.map(({ label, value, unit }) => (
+        <View key={label} accessible style={[styles.cell, { minWidth }]}>
           <Text kind="caption">{label}</Text>
-          <Text kind={kind}>{value}</Text>
+          <Text kind={kind}>
+            {value}
+            {unit && <Text kind="smallBold">{`\u00a0${unit}`}</Text>}
+          </Text>
         </View>
       ))}
     </View>
@@ -43,7 +52,7 @@ export function TourHeader({ card }: { card: TourSummary }) {
   return (
     <>
       <View style={styles.names}>
-        <Text kind="title" role="heading">
+        <Text kind={card.name.length > LONG_NAME ? 'headline' : 'title'} role="heading">
           {card.name}
         </Text>
         {!card.name.includes(card.summit) && (
@@ -55,18 +64,18 @@ export function TourHeader({ card }: { card: TourSummary }) {
         <Cells
           kind="value"
           cells={[
-            [t('summit'), format.metres(card.summitAltitudeM)],
-            [t('ascent'), format.metres(card.ascentM)],
-            [t('ascentTime'), format.hours(card.durationH)],
+            { label: t('summit'), value: format.number(card.summitAltitudeM), unit: 'm' },
+            { label: t('ascent'), value: format.number(card.ascentM), unit: 'm' },
+            { label: t('ascentTime'), value: hoursAndMinutes(card.durationH), unit: 'h' },
           ]}
         />
         <View style={styles.rule} />
         <Cells
           kind="name"
           cells={[
-            [t('difficulty'), difficulty],
-            [t('aspect'), t(`common:aspect.${card.aspect}`)],
-            [t('season'), seasonText(card.seasonMonths, format)],
+            { label: t('difficulty'), value: difficulty },
+            { label: t('aspect'), value: t(`common:aspect.${card.aspect}`) },
+            { label: t('season'), value: seasonText(card.seasonMonths, format) },
           ]}
         />
       </Card>
@@ -76,8 +85,7 @@ export function TourHeader({ card }: { card: TourSummary }) {
 
 const useStyles = themedStyles((colours) => ({
   names: { gap: 2 },
-  cells: { gap: gap.s },
-  across: { flexDirection: 'row', gap: gap.xs },
-  share: { flex: 1 },
+  cells: { flexDirection: 'row', flexWrap: 'wrap', columnGap: gap.xs, rowGap: gap.s },
+  cell: { flex: 1 },
   rule: { height: 1, backgroundColor: colours.hairline },
 }));

@@ -91,9 +91,9 @@ describe('an open tour', () => {
     const step = () =>
       fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
     step();
-    expect(chart).toHaveAccessibilityValue({ text: /^1.7\skm · 2,000\sm · ground 36°$/ });
+    expect(chart).toHaveAccessibilityValue({ text: /^1.7\skm · 2,000\sm · Ground 36°$/ });
     step();
-    expect(chart).toHaveAccessibilityValue({ text: /2,650\sm · steepness not known$/ });
+    expect(chart).toHaveAccessibilityValue({ text: /2,650\sm · Slope not known$/ });
   });
 
   test('tells its rose in words, and opens a steep section under slope shading', async () => {

@@ -10,7 +10,11 @@ export function SafetyNotice() {
     <>
       <Text>{t('lead')}</Text>
       <Card flush>
-        <ActionRow icon="snowflake-alert" title={t('bulletin')} description={t('bulletinDetail')} />
+        <ActionRow
+          icon="landslide-outline"
+          title={t('bulletin')}
+          description={t('bulletinDetail')}
+        />
         <Divider />
         <ActionRow icon="shovel" title={t('gear')} description={t('gearDetail')} />
         <Divider />

@@ -3,7 +3,7 @@ import { bilingual } from '../bilingual';
 export const list = bilingual(
   {
     title: 'Tours',
-    search: 'Search tour or summit',
+    search: 'Tour or summit',
     clearSearch: 'Clear search',
     count_one: '{{total}} tour',
     count_other: '{{total}} tours',
@@ -13,7 +13,7 @@ export const list = bilingual(
       ascent: '{{metres}}\u00a0m ascent',
       spoken: 'Summit {{summit}}, {{ascent}}, {{difficulty}}, aspect {{aspect}}',
       locked: 'Needs Pro',
-      away: '{{distance}} away',
+      away: '{{distance}} in a straight line',
     },
     order: {
       title: 'Sort by',
@@ -30,7 +30,6 @@ export const list = bilingual(
       distance: 'In a straight line from you to the start',
       noPosition: 'Needs your position',
     },
-    straightLine: 'straight-line distances',
     filter: {
       title: 'Filters',
       freeOnly: 'Free',
@@ -57,13 +56,13 @@ export const list = bilingual(
       loading: 'Fetching the guidebook',
       loadingDetail: 'This happens once. Afterwards the tours work without signal.',
       offline: 'Connect once to get the tours',
-      offlineDetail: 'The download starts by itself as soon as there is a network.',
+      offlineDetail: 'There is no network now. The download starts by itself when there is one.',
       stopped: 'No tours yet',
     },
   },
   {
     title: 'Touren',
-    search: 'Tour oder Gipfel suchen',
+    search: 'Tour oder Gipfel',
     clearSearch: 'Suche löschen',
     count_one: '{{total}} Tour',
     count_other: '{{total}} Touren',
@@ -73,7 +72,7 @@ export const list = bilingual(
       ascent: '{{metres}}\u00a0Hm',
       spoken: 'Gipfel {{summit}}, Aufstieg {{ascent}}, {{difficulty}}, Exposition {{aspect}}',
       locked: 'Nur mit Pro',
-      away: '{{distance}} entfernt',
+      away: '{{distance}} Luftlinie',
     },
     order: {
       title: 'Sortieren nach',
@@ -90,7 +89,6 @@ export const list = bilingual(
       distance: 'Luftlinie von dir zum Start',
       noPosition: 'Braucht deinen Standort',
     },
-    straightLine: 'Entfernung in Luftlinie',
     filter: {
       title: 'Filter',
       freeOnly: 'Gratis',
@@ -117,7 +115,7 @@ export const list = bilingual(
       loading: 'Der Führer wird geladen',
       loadingDetail: 'Das ist nur einmal nötig. Danach hast du die Touren auch ohne Empfang.',
       offline: 'Geh einmal online, um die Touren zu laden',
-      offlineDetail: 'Der Download startet von selbst, sobald du Netz hast.',
+      offlineDetail: 'Du hast gerade kein Netz. Sobald es da ist, startet der Download von selbst.',
       stopped: 'Noch keine Touren',
     },
   },

@@ -48,7 +48,7 @@ export const GroundKey = memo(function GroundKey({ profile }: { profile: LegProf
 
 const useStyles = themedStyles((colours) => ({
   key: { gap: gap.xs },
-  entries: { flexDirection: 'row', flexWrap: 'wrap', columnGap: gap.m, rowGap: gap.xs },
+  entries: { flexDirection: 'row', flexWrap: 'wrap', columnGap: gap.s, rowGap: gap.xs },
   entry: { flexDirection: 'row', alignItems: 'center', gap: gap.xs },
   swatch: { overflow: 'hidden', borderRadius: 3, borderWidth: 1, borderColor: colours.outline },
 }));

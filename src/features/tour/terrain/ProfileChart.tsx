@@ -64,12 +64,13 @@ function useReading({ profile, lengthM, share }: Props) {
   const sample = Math.round((share ?? 0) * (profile.altitudesM.length - 1));
   const altitudeM = profile.altitudesM[sample]!;
   const degrees = profile.slopesDeg[sample] ?? null;
-  const words = [
-    format.quantity(((share ?? 0) * lengthM) / 1000, 'km', 1),
-    format.metres(altitudeM),
-    degrees === null ? t('groundUnknown') : t('ground', { degrees }),
-  ].join(' · ');
-  return { sample, altitudeM, words };
+  const along = format.quantity(((share ?? 0) * lengthM) / 1000, 'km', 1);
+  return {
+    sample,
+    altitudeM,
+    place: `${along} · ${format.metres(altitudeM)}`,
+    ground: degrees === null ? t('groundUnknown') : t('ground', { degrees }),
+  };
 }
 
 export function ProfileChart(props: Props) {
@@ -83,7 +84,7 @@ export function ProfileChart(props: Props) {
     () => (width > 0 ? profilePlot(profile, width, HEIGHT) : null),
     [profile, width],
   );
-  const { sample, altitudeM, words } = useReading(props);
+  const { sample, altitudeM, place, ground } = useReading(props);
   const last = profile.altitudesM.length - 1;
   const moveTo = (to: number) => onMove(Math.max(0, Math.min(last, Math.round(to))) / last);
   const slider = sliderRole({
@@ -95,15 +96,16 @@ export function ProfileChart(props: Props) {
     min: 0,
     max: last,
     now: sample,
-    text: words,
+    text: `${place} · ${ground}`,
     onStep: (by) => moveTo(sample + by * Math.ceil(last / SPOKEN_STEPS)),
   });
 
   return (
     <>
-      <Text aria-hidden kind="smallBold" colour={share === null ? 'caption' : 'text'}>
-        {share === null ? t('hint') : words}
-      </Text>
+      <View>
+        <Text kind="smallBold">{place}</Text>
+        <Text kind="caption">{share === null ? t('hint') : ground}</Text>
+      </View>
       <Scrubber onScrub={(x) => moveTo(((x - AXIS_WIDTH) / width) * last)}>
         <View onLayout={onLayout} style={styles.chart} {...slider}>
           {plot && <Drawing plot={plot} width={width} />}

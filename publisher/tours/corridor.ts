@@ -12,7 +12,7 @@ const READING_EVERY_M = 7.5;
 
 const SIDESTEPS_M = stationsAlong(2 * CORRIDOR_M, READING_EVERY_M).map((m) => m - CORRIDOR_M);
 
-export interface SteepSpot {
+interface SteepSpot {
   point: GeoPoint;
   altitudeM: number;
   slopeDeg: number;

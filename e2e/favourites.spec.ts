@@ -14,13 +14,21 @@ async function starATour(page) {
 
 const savedRow = (page) => page.getByRole('button', { name: /Added/ });
 
+async function swipeLeft(page, distance) {
+  await savedRow(page).hover({ position: { x: 300, y: 30 } });
+  const { y } = await savedRow(page).boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(300 - distance, y + 30, { steps: 24 });
+  await page.mouse.up();
+}
+
 test('acceptance check 5: favourite survives a restart', async ({ phone }) => {
   // Half past midnight in Vienna, when it is still the day before in UTC.
   const clockOffsetMs = Date.parse('2027-02-06T00:30+01:00') - Date.now();
   let page = await phone.install({ timeZone: 'Europe/Vienna', controls: { clockOffsetMs } });
   await expect(page.getByRole('checkbox', { name: 'Favourites, 0' })).toBeVisible();
   const name = await starATour(page);
-  // This check reads the database behind the star's write, so the star has been saved by then.
+  // Writes take turns, so the star has been saved once the forecast has.
   await openTab(page, 'Favourites');
   await tap(page, 'Ready to go?');
   await expect(shown(page, 'Forecast saved')).toBeVisible();
@@ -37,11 +45,9 @@ test('acceptance check 6: favourites empty state', async ({ phone }) => {
   const name = await starATour(page);
   await openTab(page, 'Favourites');
 
-  await savedRow(page).hover({ position: { x: 300, y: 30 } });
-  const { y } = await savedRow(page).boundingBox();
-  await page.mouse.down();
-  await page.mouse.move(60, y + 30, { steps: 8 });
-  await page.mouse.up();
+  await swipeLeft(page, 24);
+  await expect(savedRow(page), 'a slip neither opens nor removes the tour').toBeVisible();
+  await swipeLeft(page, 240);
   await expect(shown(page, EMPTY)).toBeVisible();
 
   await tap(page, 'Undo');

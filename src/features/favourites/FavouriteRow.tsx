@@ -59,7 +59,8 @@ export const FavouriteRow = memo(function FavouriteRow({ favourite }: { favourit
       renderRightActions={() => <Underside />}
       rightThreshold={REMOVING_SWIPE}
       onSwipeableOpenStartDrag={() => (swiping.current = true)}
-      onSwipeableClose={() => (swiping.current = false)}
+      // With reduced motion the row closes at once, before that click arrives.
+      onSwipeableClose={() => setTimeout(() => (swiping.current = false))}
       onSwipeableOpen={() => remove(name)}
       childrenContainerStyle={styles.face}
     >

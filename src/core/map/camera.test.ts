@@ -1,5 +1,5 @@
 import { greatCircleM, movedBy } from '../geo/sphere';
-import { centredOn, framing, pointAtOffset, scaleRule, screenOffset } from './camera';
+import { centredOn, filling, framing, pointAtOffset, scaleRule, screenOffset } from './camera';
 import { cameraRig } from './cameraRig';
 
 const HUT = { lat: 46.8, lon: 9.83 };
@@ -22,6 +22,12 @@ describe('framing', () => {
     expect(framing(point)(phone).zoom).toBe(14.5);
     expect(framing(VALLEY)({ ...phone, height: 300 }).zoom).toBeGreaterThan(7);
   });
+});
+
+test('an area that fills the map leaves no margin', () => {
+  const { x, y } = screenOffset(filling(VALLEY)(phone), { lat: VALLEY.south, lon: VALLEY.east });
+  expect(x).toBeCloseTo(200);
+  expect(y).toBeGreaterThan(400);
 });
 
 test('with east up, a point to the north is drawn to the left', () => {
@@ -107,6 +113,15 @@ describe('the camera rig', () => {
     rig.track(HUT);
     expect(rig.isFollowing()).toBe(false);
     expect(screenOffset(rig.current(), further)).toEqual(near(0, -100));
+  });
+
+  test('closes in on a position that was known before the map had a size', () => {
+    const rig = cameraRig();
+    rig.follow();
+    rig.track(HUT);
+    rig.track(HUT);
+    rig.resize(phone);
+    expect(rig.current().zoom).toBe(13.5);
   });
 
   test('stays on the tour until the position enters the region', () => {

@@ -73,21 +73,35 @@ export function pivoted(
   return centredOn(pivot)(viewport, { ...camera, ...changes });
 }
 
+/** An area's middle, and the zooms at which it takes up a width and a height. */
+function spanOf({ west, south, east, north }: Bounds, widthDp: number, heightDp: number) {
+  const from = onPlane({ lat: north, lon: west });
+  const to = onPlane({ lat: south, lon: east });
+  const zoomFor = (sideDp: number, side: number) =>
+    Math.log2(Math.max(LEAST_FREE_DP, sideDp) / side / planeSideDp(0));
+  return {
+    centre: offPlane({ x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 }),
+    zooms: [zoomFor(widthDp, to.x - from.x), zoomFor(heightDp, to.y - from.y)],
+  };
+}
+
 /** Shows the whole of an area, north up and clear of the controls. */
 export const framing =
   (bounds: Bounds, leastZoom = 0): Aim =>
   (viewport) => {
-    const { top, right, bottom, left } = viewport.covered;
-    const from = onPlane({ lat: bounds.north, lon: bounds.west });
-    const to = onPlane({ lat: bounds.south, lon: bounds.east });
-    const fittingSideDp = Math.min(
-      Math.max(LEAST_FREE_DP, viewport.width - left - right) / (to.x - from.x),
-      Math.max(LEAST_FREE_DP, viewport.height - top - bottom) / (to.y - from.y),
-    );
-    const fittingZoom = Math.min(CLOSEST_FIT_ZOOM, Math.log2(fittingSideDp / planeSideDp(0)));
-    const centre = offPlane({ x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 });
-    const zoom = allowedZoom(Math.max(fittingZoom, leastZoom));
+    const { width, height, covered } = viewport;
+    const { top, right, bottom, left } = covered;
+    const { centre, zooms } = spanOf(bounds, width - left - right, height - top - bottom);
+    const zoom = allowedZoom(Math.max(leastZoom, Math.min(CLOSEST_FIT_ZOOM, ...zooms)));
     return shifted({ centre, zoom, bearingDeg: 0 }, (left - right) / 2, freeMiddleY(viewport));
+  };
+
+/** Shows as much of an area as leaves no margin around it. */
+export const filling =
+  (bounds: Bounds): Aim =>
+  ({ width, height }) => {
+    const { centre, zooms } = spanOf(bounds, width, height);
+    return { centre, zoom: allowedZoom(Math.max(...zooms)), bearingDeg: 0 };
   };
 
 /** The longest round distance that fits a bar, and the bar's width. */

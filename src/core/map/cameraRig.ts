@@ -37,7 +37,7 @@ export function cameraRig() {
   }
 
   function pursue() {
-    if (!pursuit || !position) return;
+    if (!pursuit || !position || !viewport) return;
     if (!pursuit.caught && pursuit.within && !isInside(position, pursuit.within)) return;
     aim = centredOn(position, pursuit.caught ? 0 : WALKING_ZOOM);
     pursuit.caught = true;
@@ -80,6 +80,7 @@ export function cameraRig() {
     resize(size: Viewport) {
       viewport = size;
       move(aim);
+      if (!pursuit?.caught) pursue();
     },
     reduceMotion(reduced: boolean) {
       glideMs = reduced ? 0 : GLIDE_MS;

@@ -28,9 +28,9 @@ export const libreCamera = ({ centre, zoom, bearingDeg }: SceneCamera) => ({
   bearing: bearingDeg,
 });
 
+/** On top of the map's names, whose halos would cut the line. */
 export const routeOverlay = (strokes: readonly Stroke[]): Overlay => ({
   id: 'route',
-  beforeId: TOPO_LABELS_LAYER,
   data: {
     type: 'FeatureCollection',
     features: strokes.map(({ id, line }) => ({
@@ -70,6 +70,7 @@ const PATCH_LAYERS: Overlay['layers'] = [
 
 export const positionOverlay = (position: PositionMarks | null): Overlay => ({
   id: 'position',
+  beforeId: TOPO_LABELS_LAYER,
   data: {
     type: 'FeatureCollection',
     features: (position?.patches ?? []).map(({ ring, colour, opacity }) => ({

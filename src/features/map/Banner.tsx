@@ -12,20 +12,24 @@ const LARGEST_TEXT_SCALE = 1.25;
 interface Props {
   icon: Glyph;
   text: string;
+  /** Small print, where little of the map is left. */
+  compact: boolean;
   /** Makes the whole banner a button. */
   action?: { label: string; onPress(): void };
 }
 
-export function Banner({ icon, text, action }: Props) {
+export function Banner({ icon, text, compact, action }: Props) {
   const styles = useStyles();
   const { dark, textScale } = use(LookContext);
+  const largeText = useLargeText();
+  const kind = compact ? 'tag' : 'smallBold';
   const content = (
     <LookContext value={{ dark, textScale: Math.min(textScale, LARGEST_TEXT_SCALE) }}>
-      {!useLargeText() && <Icon name={icon} size={18} />}
+      {!compact && !largeText && <Icon name={icon} size={18} />}
       <View style={styles.words}>
-        <Text kind="smallBold">{text}</Text>
+        <Text kind={kind}>{text}</Text>
         {action && (
-          <Text kind="smallBold" colour="accent" style={styles.action}>
+          <Text kind={kind} colour="accent" style={styles.action}>
             {action.label}
           </Text>
         )}
@@ -48,7 +52,6 @@ const useStyles = themedStyles((colours) => ({
     gap: gap.s,
     paddingHorizontal: 10,
     paddingVertical: gap.xs,
-    minHeight: 36,
     borderRadius: corner.m,
     borderWidth: 1,
     borderColor: colours.hairline,

@@ -11,7 +11,7 @@ import { Plate } from './Plate';
 import { useFixAge } from './useFixAge';
 
 /** What the user must know in order to trust, or not to trust, what the map shows. */
-export function Banners({ offlineView }: { offlineView: boolean }) {
+export function Banners({ offlineView, compact }: { offlineView: boolean; compact: boolean }) {
   const { t } = useTranslation(['map', 'common']);
   const online = useOnline();
   const sample = useRegion()?.sample;
@@ -19,16 +19,17 @@ export function Banners({ offlineView }: { offlineView: boolean }) {
   const { shortfall, remedy } = useLocationAccess();
   return (
     <View style={styles.stack}>
-      {!online && <Banner icon="cloud-off-outline" text={t('offline')} />}
-      {online && offlineView && mapAbsent && <DownloadBanner />}
+      {!online && <Banner compact={compact} icon="cloud-off-outline" text={t('offline')} />}
+      {online && offlineView && mapAbsent && <DownloadBanner compact={compact} />}
       {shortfall && (
         <Banner
+          compact={compact}
           icon="map-marker-off-outline"
           text={t(`shortfall.${shortfall.kind}`)}
           action={{ label: t(`shortfall.${shortfall.remedy}`), onPress: remedy }}
         />
       )}
-      <FixBanner />
+      <FixBanner compact={compact} />
       {sample && (
         <Plate style={styles.sample}>
           <Text kind="tag" colour="caption" centred>
@@ -40,15 +41,16 @@ export function Banners({ offlineView }: { offlineView: boolean }) {
   );
 }
 
-function DownloadBanner() {
+function DownloadBanner({ compact }: { compact: boolean }) {
   const { t } = useTranslation(['map', 'common']);
   const { phase, failure } = useSyncStatus();
   const { downloadAll } = useSyncActions();
   if (phase !== 'idle' && phase !== 'cancelled') {
-    return <Banner icon="download-outline" text={t('downloading')} />;
+    return <Banner compact={compact} icon="download-outline" text={t('downloading')} />;
   }
   return (
     <Banner
+      compact={compact}
       icon="download-outline"
       text={t(failure ? 'downloadFailed' : 'notDownloaded')}
       action={{ label: t(failure ? 'common:retry' : 'download'), onPress: downloadAll }}
@@ -56,14 +58,22 @@ function DownloadBanner() {
   );
 }
 
-function FixBanner() {
+function FixBanner({ compact }: { compact: boolean }) {
   const { t } = useTranslation('map');
   const { access, shortfall } = useLocationAccess();
   const { fix, fresh } = useLiveFix();
   const age = useFixAge(fix);
-  if (fix) return !fresh && <Banner icon="clock-alert-outline" text={t('position.old', { age })} />;
+  if (fix)
+    return (
+      !fresh && (
+        <Banner compact={compact} icon="clock-alert-outline" text={t('position.old', { age })} />
+      )
+    );
   return (
-    access && !shortfall && <Banner icon="crosshairs-question" text={t('position.searching')} />
+    access &&
+    !shortfall && (
+      <Banner compact={compact} icon="crosshairs-question" text={t('position.searching')} />
+    )
   );
 }
 

@@ -11,6 +11,13 @@ import { useOpenTour } from '../common/useOpenTour';
 import { TourRow } from '../list/TourRow';
 import { LineKey } from './LineKey';
 
+const LOCK_WORDS = {
+  unsubscribed: 'card.locked',
+  expired: 'card.locked',
+  unconfirmed: 'tour:locked.unconfirmed',
+  refused: 'tour:locked.refused',
+} as const;
+
 interface Props {
   listed: ListedTour;
   view: TourView;
@@ -18,7 +25,7 @@ interface Props {
 }
 
 export function ChosenTourCard({ listed, view, onClose }: Props) {
-  const { t } = useTranslation(['map', 'common']);
+  const { t } = useTranslation(['map', 'tour', 'common']);
   const router = useRouter();
   const openTour = useOpenTour();
   return (
@@ -35,16 +42,12 @@ export function ChosenTourCard({ listed, view, onClose }: Props) {
             <PillButton
               size="least"
               icon="navigation-variant"
-              label={t('card.follow')}
+              label={t('tour:follow')}
               onPress={() => router.navigate(`/follow/${listed.card.id}`)}
             />
           </>
         )}
-        {view.status === 'locked' && (
-          <Text kind="caption">
-            {t(view.why === 'unconfirmed' ? 'card.unconfirmed' : 'card.locked')}
-          </Text>
-        )}
+        {view.status === 'locked' && <Text kind="caption">{t(LOCK_WORDS[view.why])}</Text>}
         {view.status === 'absent' && <Text kind="caption">{t('card.absent')}</Text>}
       </View>
     </View>

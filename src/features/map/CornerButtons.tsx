@@ -6,14 +6,14 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import type { RailProps } from './ButtonRail';
+import type { ButtonProps } from './RailButtons';
 import { useFromRig } from './useCameraRig';
 
 const NEEDLE_DP = 28;
 
-const square = (size: RailProps['size']) => ({ width: touch[size], height: touch[size] });
+const square = (size: ButtonProps['size']) => ({ width: touch[size], height: touch[size] });
 
-export function EmergencyButton({ size }: Pick<RailProps, 'size'>) {
+export function EmergencyButton({ size }: Pick<ButtonProps, 'size'>) {
   const { t } = useTranslation();
   const router = useRouter();
   const styles = useStyles();
@@ -23,7 +23,7 @@ export function EmergencyButton({ size }: Pick<RailProps, 'size'>) {
       onPress={() => router.navigate('/emergency')}
       style={[styles.disc, styles.emergency, square(size)]}
     >
-      <Text kind="tag" colour="onDanger">
+      <Text kind="tag" colour="danger">
         SOS
       </Text>
     </Touchable>
@@ -31,7 +31,7 @@ export function EmergencyButton({ size }: Pick<RailProps, 'size'>) {
 }
 
 /** Points to the map's north, and turns the map back to it. */
-export function NorthButton({ rig, size }: RailProps) {
+export function NorthButton({ rig, size }: ButtonProps) {
   const { t } = useTranslation('map');
   const colours = useColours();
   const styles = useStyles();
@@ -61,5 +61,5 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.outline,
     backgroundColor: colours.slate,
   },
-  emergency: { borderColor: colours.onDanger, backgroundColor: colours.danger },
+  emergency: { borderWidth: 2.5, borderColor: colours.danger, backgroundColor: colours.card },
 }));

@@ -1,5 +1,4 @@
 import type { Aim } from '@core/map/camera';
-import { useRegion } from '@state/catalogue';
 import { usePreference } from '@state/preferences';
 import { column } from '@ui/column';
 import { themedStyles } from '@ui/look';
@@ -8,21 +7,21 @@ import { useSize } from '@ui/useSize';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Banners } from './Banners';
-import { ButtonRail } from './ButtonRail';
-import { EmergencyButton, NorthButton } from './CornerButtons';
 import { CreditsChip } from './CreditsChip';
 import { LiveScene, type SceneContent } from './LiveScene';
 import { ScaleChip } from './ScaleChip';
 import { SlopeKey } from './SlopeKey';
+import { TopControls } from './TopControls';
 import { useCameraRig } from './useCameraRig';
 import { useMapView } from './useMapView';
+import { useRegionBounds } from './useRegionBounds';
 import { framingTour } from './useTourMarks';
 
 /** Fixed room for a banner and a marker: the map must not move when a banner comes or goes. */
 const TOP_ROOM_DP = 128;
-/** For the chips, and a parking sign above them. */
-const BOTTOM_ROOM_DP = 72;
+const CHIPS_DP = 44;
+const PARKING_SIGN_DP = 44;
+const SLOPE_KEY_DP = 34;
 
 interface Props extends SceneContent {
   /** Each new one moves the camera. Without it, the camera frames the tour. */
@@ -39,16 +38,19 @@ export function LiveMap({ aim, panel, leading, ...content }: Props) {
   const styles = useStyles();
   const safe = useSafeAreaInsets();
   const slope = usePreference('slopeShading');
-  const regionBounds = useRegion()?.bounds;
+  const regionBounds = useRegionBounds();
   const { offlineView, ...view } = useMapView(onTheMove);
   const [size, onLayout] = useSize();
   const [panelSize, onPanelLayout] = useSize();
   const buttons = onTheMove ? 'gloved' : 'least';
+  const panelDp = panel && panelSize ? panelSize.height : 0;
+  // Always less the slope key, or the slope button could vanish under the finger that pressed it.
+  const roomDp = (size?.height ?? Infinity) - safe.top - panelDp - CHIPS_DP - SLOPE_KEY_DP;
 
   const covered = {
     top: safe.top + TOP_ROOM_DP,
     right: safe.right + touch[buttons] + gap.xxl,
-    bottom: (panel && panelSize ? panelSize.height : 0) + BOTTOM_ROOM_DP,
+    bottom: panelDp + CHIPS_DP + (slope ? SLOPE_KEY_DP : 0) + PARKING_SIGN_DP,
     left: safe.left + gap.xxl,
   };
   const wholeTour = useMemo(() => tour && framingTour(tour), [tour]);
@@ -70,15 +72,13 @@ export function LiveMap({ aim, panel, leading, ...content }: Props) {
           { marginTop: safe.top, marginLeft: safe.left, marginRight: safe.right },
         ]}
       >
-        <View style={styles.controls}>
-          <View style={styles.corner}>
-            {leading}
-            <EmergencyButton size={buttons} />
-            <NorthButton rig={rig} size={buttons} />
-          </View>
-          <Banners offlineView={offlineView} />
-          <ButtonRail rig={rig} size={buttons} />
-        </View>
+        <TopControls
+          rig={rig}
+          size={buttons}
+          roomDp={roomDp}
+          leading={leading}
+          offlineView={offlineView}
+        />
         <View style={styles.chips}>
           <ScaleChip rig={rig} />
           <CreditsChip />
@@ -97,15 +97,6 @@ export function LiveMap({ aim, panel, leading, ...content }: Props) {
 const useStyles = themedStyles((colours) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colours.ground },
   over: { flex: 1, gap: gap.xs, padding: gap.m, paddingBottom: gap.s, pointerEvents: 'box-none' },
-  controls: {
-    flex: 1,
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    gap: gap.s,
-    zIndex: 1,
-    pointerEvents: 'box-none',
-  },
-  corner: { gap: gap.s, pointerEvents: 'box-none' },
   chips: {
     flexDirection: 'row',
     alignItems: 'flex-end',

@@ -106,6 +106,17 @@ describe('tours', () => {
     expect(shown().camera.current()).toEqual(framed);
   });
 
+  test('a new version of the book leaves the camera where the user put it', async () => {
+    const { online, publish } = await openMap();
+    await press('button', 'Zoom in');
+    const camera = shown().camera.current();
+    await publish({ tours: [...tours, aTour({ id: 'neu' })] });
+    await after(() => online.set(false));
+    await after(() => online.set(true), 1000);
+    expect(pinLabels()).toContain('3 tours');
+    expect(shown().camera.current()).toBe(camera);
+  });
+
   test('a link to nothing shows all tours', async () => {
     await openMap('/map?tour=gone&lat=north&lon=400');
     expect(pinLabels()).toEqual(['2 tours', 'Start of Fernspitz, needs Pro']);

@@ -14,7 +14,7 @@ export function MapScreen() {
   const chosenId = choice?.tourId ?? null;
   const listed = useListedTour(chosenId);
   const view = useTour(chosenId);
-  const aim = useChoiceAim(choice, view, tours);
+  const aim = useChoiceAim(choice, view);
   const [sheet, setSheet] = useState({ open: false, tours: [] as ListedTour[] });
 
   const closeSheet = useCallback(() => setSheet((last) => ({ ...last, open: false })), []);

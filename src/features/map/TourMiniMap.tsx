@@ -6,17 +6,15 @@ import { themedStyles, useDark } from '@ui/look';
 import { corner, gap } from '@ui/tokens';
 import { faceOf } from '@ui/typeface';
 import { useSize } from '@ui/useSize';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ScaleChip } from './ScaleChip';
-import { useCameraRig } from './useCameraRig';
+import { useCameraRig, useFromRig } from './useCameraRig';
 import { framingTour, useTourMarks } from './useTourMarks';
 
 /** The parking sign hangs below its place. */
 const MARGINS = { top: gap.xl, right: gap.xxl, bottom: 44, left: gap.xxl };
-/** A map is costly to start, and would make the screen stutter as it slides in. */
-const START_AFTER_MS = 400;
 
 /** A still picture of the tour on the offline map. */
 export function TourMiniMap({ tour, marker }: { tour: Tour; marker: GeoPoint | null }) {
@@ -28,21 +26,16 @@ export function TourMiniMap({ tour, marker }: { tour: Tour; marker: GeoPoint | n
   const [size, onLayout] = useSize();
   const aim = useMemo(() => framingTour(tour), [tour]);
   const rig = useCameraRig(size, MARGINS, aim);
+  const aimed = useFromRig(rig, rig.viewport) !== null;
   const marks = useTourMarks(tour, marker, false);
   const base = useMemo(
     () => ({ archive, dark, layer: 'terrain', slope: false }) as const,
     [archive, dark],
   );
 
-  const [started, setStarted] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setStarted(true), START_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
   return (
     <View onLayout={onLayout} style={styles.frame}>
-      {started && size && (
+      {aimed && (
         <>
           <OfflineMap
             still

@@ -16,7 +16,7 @@ export interface Starts {
   onChoose?(tours: ListedTour[]): void;
 }
 
-export const boundsOfStarts = (tours: readonly ListedTour[]) =>
+const boundsOfStarts = (tours: readonly ListedTour[]) =>
   boundsOf(tours.map(({ card }) => [card.startPoint.lat, card.startPoint.lon]));
 
 function useGroupsInView(rig: CameraRig, tours: readonly ListedTour[]) {

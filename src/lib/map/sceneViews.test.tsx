@@ -162,7 +162,8 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
       const [ascent, descent] = routeLayers().slice(-2);
       expect(ascent.reactStyle).not.toHaveProperty('lineDasharray');
       expect(descent.reactStyle).toHaveProperty('lineDasharray');
-      expect(JSON.parse(mapStyle).layers.map(({ id }) => id)).toContain(descent.beforeId);
+      const { beforeId } = propsOf(/MLRNLayer/).at(-1);
+      expect(JSON.parse(mapStyle).layers.map(({ id }) => id)).toContain(beforeId);
       expect(propsOf(/GeoJSONSource/).map(({ id }) => id)).toEqual(['route', 'position']);
       expect(propsOf(libre.markers).map(({ lngLat }) => lngLat)).toEqual([
         [11, 47],

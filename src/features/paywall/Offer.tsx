@@ -22,7 +22,7 @@ export function Offer({ why }: { why: LockReason }) {
       {(why === 'unconfirmed' || why === 'refused') && <StoreRemark on={why} />}
       <Benefits tourCount={tours.length} freeCount={freeCount} />
       <Plans running={running} onBuy={buy} />
-      {news && <StoreRemark on={news} />}
+      {news && news !== 'restored' && <StoreRemark on={news} />}
       <PillButton
         label={t('restore')}
         variant="outlined"

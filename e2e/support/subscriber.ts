@@ -1,0 +1,4 @@
+import { afterPayment } from '../../dev/store/storeSwitches';
+
+/** The store of someone who has just paid for 30 days. */
+export const subscribedStore = () => afterPayment('pro.monthly', Date.now());

@@ -72,6 +72,13 @@ describe('a first launch', () => {
     expect(Math.max(...line.sent.map(({ bytes }) => bytes))).toBeLessThanOrEqual(512 * 1024);
   });
 
+  test('aborts no request that ends well, so that its connection can serve the next', async () => {
+    const signals = [];
+    line.fault = ({ signal }) => void signals.push(signal);
+    await launched(phone);
+    expect(new Set(signals.map(({ aborted }) => aborted))).toEqual(new Set([false]));
+  });
+
   test('with no network says so, and starts by itself when the network comes', async () => {
     phone.online.set(false);
     expect(appOn(await launched(phone)).failure).toEqual({ kind: 'offline' });

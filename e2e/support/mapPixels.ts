@@ -50,7 +50,10 @@ async function projectionOf(page: Page, { parking, ascentLine }: Tour) {
   };
 }
 
-/** Waits until the pixels show a solid ascent, a dashed descent and the dot, each in its place. */
+/**
+ * Waits until the pixels show a solid ascent, a dashed descent and the dot, each in its place.
+ * For the light map only: the dark one's shadows have the colour of the dashes.
+ */
 export async function expectDrawn(page: Page, tour: Tour, position: GeoPoint): Promise<void> {
   await expect(async () => {
     const project = await projectionOf(page, tour);

@@ -1,39 +1,36 @@
 import { Icon, type Glyph } from '@ui/Icon';
-import { LookContext, themedStyles, useLargeText } from '@ui/look';
+import { LookContext, useLargeText } from '@ui/look';
 import { Text } from '@ui/Text';
-import { corner, gap, touch } from '@ui/tokens';
+import { gap, touch } from '@ui/tokens';
 import { Touchable } from '@ui/Touchable';
 import { use } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+export const BANNER_DP = 28;
 /** Any larger, and two banners would hide the map that they are about. */
 const LARGEST_TEXT_SCALE = 1.25;
 
 interface Props {
   icon: Glyph;
   text: string;
-  /** Small print, where little of the map is left. */
-  compact: boolean;
   /** Makes the whole banner a button. */
   action?: { label: string; onPress(): void };
 }
 
-export function Banner({ icon, text, compact, action }: Props) {
-  const styles = useStyles();
+export function Banner({ icon, text, action }: Props) {
   const { dark, textScale } = use(LookContext);
   const largeText = useLargeText();
-  const kind = compact ? 'tag' : 'smallBold';
   const content = (
     <LookContext value={{ dark, textScale: Math.min(textScale, LARGEST_TEXT_SCALE) }}>
-      {!compact && !largeText && <Icon name={icon} size={18} />}
-      <View style={styles.words}>
-        <Text kind={kind}>{text}</Text>
-        {action && (
-          <Text kind={kind} colour="accent" style={styles.action}>
-            {action.label}
-          </Text>
-        )}
-      </View>
+      {!largeText && <Icon name={icon} size={16} />}
+      <Text kind="smallBold" centred>
+        {text}
+      </Text>
+      {action && (
+        <Text kind="smallBold" colour="accent" style={styles.action}>
+          {action.label}
+        </Text>
+      )}
     </LookContext>
   );
   return action ? (
@@ -45,19 +42,17 @@ export function Banner({ icon, text, compact, action }: Props) {
   );
 }
 
-const useStyles = themedStyles((colours) => ({
+const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: gap.s,
-    paddingHorizontal: 10,
-    paddingVertical: gap.xs,
-    borderRadius: corner.m,
-    borderWidth: 1,
-    borderColor: colours.hairline,
-    backgroundColor: colours.card,
+    alignContent: 'center',
+    justifyContent: 'center',
+    columnGap: gap.s,
+    minHeight: BANNER_DP,
+    paddingHorizontal: gap.s,
   },
   target: { minHeight: touch.least },
-  words: { flex: 1 },
   action: { textDecorationLine: 'underline' },
-}));
+});

@@ -7,20 +7,23 @@ import { useSize } from '@ui/useSize';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BANNER_DP } from './Banner';
+import { Banners } from './Banners';
 import { CreditsChip } from './CreditsChip';
 import { LiveScene, type SceneContent } from './LiveScene';
 import { ScaleChip } from './ScaleChip';
+import { SideButtons } from './SideButtons';
 import { SlopeKey } from './SlopeKey';
-import { TopControls } from './TopControls';
 import { useCameraRig } from './useCameraRig';
 import { useMapView } from './useMapView';
 import { useRegionBounds } from './useRegionBounds';
 import { framingTour } from './useTourMarks';
 
-/** Fixed room for a banner and a marker: the map must not move when a banner comes or goes. */
-const TOP_ROOM_DP = 128;
+/** The camera always allows for these, so that the map stays still when one comes or goes. */
+const USUAL_BANNERS_DP = 3 * BANNER_DP;
+const BUTTONS_DP = 76;
 const CHIPS_DP = 44;
-const PARKING_SIGN_DP = 44;
+const PIN_DP = 44;
 const SLOPE_KEY_DP = 34;
 
 interface Props extends SceneContent {
@@ -42,16 +45,17 @@ export function LiveMap({ aim, panel, leading, ...content }: Props) {
   const { offlineView, ...view } = useMapView(onTheMove);
   const [size, onLayout] = useSize();
   const [panelSize, onPanelLayout] = useSize();
-  const buttons = onTheMove ? 'gloved' : 'least';
+  const [stripSize, onStripLayout] = useSize();
+  const stripDp = stripSize?.height ?? 0;
   const panelDp = panel && panelSize ? panelSize.height : 0;
   // Always less the slope key, or the slope button could vanish under the finger that pressed it.
-  const roomDp = (size?.height ?? Infinity) - safe.top - panelDp - CHIPS_DP - SLOPE_KEY_DP;
+  const roomDp = (size?.height ?? Infinity) - stripDp - panelDp - CHIPS_DP - SLOPE_KEY_DP;
 
   const covered = {
-    top: safe.top + TOP_ROOM_DP,
-    right: safe.right + touch[buttons] + gap.xxl,
-    bottom: panelDp + CHIPS_DP + (slope ? SLOPE_KEY_DP : 0) + PARKING_SIGN_DP,
-    left: safe.left + gap.xxl,
+    top: Math.max(stripDp, safe.top + USUAL_BANNERS_DP) + PIN_DP,
+    right: safe.right + BUTTONS_DP,
+    bottom: panelDp + CHIPS_DP + (slope ? SLOPE_KEY_DP : 0) + PIN_DP,
+    left: safe.left + BUTTONS_DP,
   };
   const wholeTour = useMemo(() => tour && framingTour(tour), [tour]);
   const rig = useCameraRig(size, covered, aim === undefined ? wholeTour : aim);
@@ -66,19 +70,14 @@ export function LiveMap({ aim, panel, leading, ...content }: Props) {
       <View style={StyleSheet.absoluteFill}>
         <LiveScene rig={rig} {...view} {...content} />
       </View>
-      <View
-        style={[
-          styles.over,
-          { marginTop: safe.top, marginLeft: safe.left, marginRight: safe.right },
-        ]}
-      >
-        <TopControls
-          rig={rig}
-          size={buttons}
-          roomDp={roomDp}
-          leading={leading}
-          offlineView={offlineView}
-        />
+      {/* Room is kept for one banner, so that a flickering signal does not move the buttons. */}
+      <View onLayout={onStripLayout} style={[styles.top, { minHeight: safe.top + BANNER_DP }]}>
+        <View style={[styles.strip, { paddingTop: safe.top }]}>
+          <Banners offlineView={offlineView} />
+        </View>
+      </View>
+      <View style={[styles.over, { marginLeft: safe.left, marginRight: safe.right }]}>
+        <SideButtons rig={rig} roomDp={roomDp} leading={leading} onTheMove={onTheMove} />
         <View style={styles.chips}>
           <ScaleChip rig={rig} />
           <CreditsChip />
@@ -96,7 +95,9 @@ export function LiveMap({ aim, panel, leading, ...content }: Props) {
 
 const useStyles = themedStyles((colours) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colours.ground },
-  over: { flex: 1, gap: gap.xs, padding: gap.m, paddingBottom: gap.s, pointerEvents: 'box-none' },
+  top: { pointerEvents: 'box-none' },
+  strip: { backgroundColor: colours.card, boxShadow: `0 1px 0 ${colours.hairline}` },
+  over: { flex: 1, gap: gap.xs, padding: gap.m, paddingVertical: gap.s, pointerEvents: 'box-none' },
   chips: {
     flexDirection: 'row',
     alignItems: 'flex-end',

@@ -123,6 +123,17 @@ describe('tours', () => {
   });
 });
 
+test('the layer toggle changes the base map of either view', async () => {
+  await openMap('/map', { google: true });
+  await press('button', 'Map layers');
+  await press('radio', 'Standard');
+  expect(shown()).toMatchObject({ name: 'google', scene: { base: { layer: 'standard' } } });
+  await after(() =>
+    fireEvent(screen.getByLabelText('Always use the offline map'), 'valueChange', true),
+  );
+  expect(shown()).toMatchObject({ name: 'offline', scene: { base: { layer: 'standard' } } });
+});
+
 describe('slope shading', () => {
   const { bounds } = aRegion();
 

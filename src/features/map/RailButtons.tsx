@@ -33,14 +33,13 @@ export function RecentreButton({ rig, size }: ButtonProps) {
   );
 }
 
-export function SlopeButton({ size }: Pick<ButtonProps, 'size'>) {
+export function SlopeButton() {
   const { t } = useTranslation('map');
   const slope = usePreference('slopeShading');
   const setPreferences = useSetPreferences();
   return (
     <IconAction
       floating
-      size={size}
       icon="angle-acute"
       colour={lit(slope)}
       label={t('slope.title')}

@@ -57,7 +57,7 @@ function slopeLayer({ colours }: TopoLook): LayerSpecification {
 function reliefOpacity({ slope, terrain, dark }: TopoLook) {
   if (slope) return terrain ? 0.46 : 0.38;
   if (!terrain) return 0.25;
-  return dark ? 0.5 : byZoom({ 13: 1, 16: 0.62 });
+  return dark ? 0.6 : byZoom({ 13: 1, 16: 0.62 });
 }
 
 function reliefLayer(look: TopoLook): LayerSpecification {
@@ -70,7 +70,7 @@ function reliefLayer(look: TopoLook): LayerSpecification {
       'raster-fade-duration': 0,
       ...(look.dark && {
         'raster-contrast': 0.75,
-        'raster-brightness-max': 0.2,
+        'raster-brightness-max': look.slope ? 0.2 : 0.14,
         'raster-saturation': -0.6,
       }),
     },

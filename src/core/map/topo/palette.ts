@@ -24,7 +24,7 @@ const light = {
 export type TopoPalette = typeof light;
 
 const dark: TopoPalette = {
-  snow: '#06162E',
+  snow: '#212E46',
   margin: '#13171B',
   neatline: '#5D6873',
   gentle: '#17263A',

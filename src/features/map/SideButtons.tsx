@@ -1,32 +1,37 @@
+import type { CameraRig } from '@core/map/cameraRig';
 import { IconAction } from '@ui/IconAction';
 import { gap, touch } from '@ui/tokens';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Banners } from './Banners';
 import { EmergencyButton, NorthButton } from './CornerButtons';
 import { LayersSheet } from './LayersSheet';
-import { RecentreButton, SlopeButton, ZoomButtons, type ButtonProps } from './RailButtons';
+import { RecentreButton, SlopeButton, ZoomButtons } from './RailButtons';
 import { useFromRig } from './useCameraRig';
 
 const FULL_RAIL = 5;
+/** Below this the zoom buttons would lie on the slope key, and pinching has to do. */
+const LEAST_FOR_ZOOM = 2;
 
-interface Props extends ButtonProps {
+interface Props {
+  rig: CameraRig;
   /** The height that the buttons may take. */
   roomDp: number;
   leading: ReactNode;
-  offlineView: boolean;
+  onTheMove: boolean;
 }
 
 /**
- * Buttons down both sides, with the banners between them. As a panel takes the room, the slope
- * button goes first, since the layers have its switch too; then the layers move to the left.
+ * On the move, or under a tall panel, the slope switch is left to the layers and the compass shows
+ * only on a turned map. With still less room, the layers take the compass's place.
  */
-export function TopControls({ rig, size, roomDp, leading, offlineView }: Props) {
+export function SideButtons({ rig, roomDp, leading, onTheMove }: Props) {
   const { t } = useTranslation('map');
   const [layersOpen, setLayersOpen] = useState(false);
-  const northUp = useFromRig(rig, () => Math.round(rig.current().bearingDeg) % 360 === 0);
+  const turned = useFromRig(rig, () => Math.round(rig.current().bearingDeg) % 360 !== 0);
+  const size = onTheMove ? 'gloved' : 'least';
   const places = roomDp / (touch[size] + gap.s);
+  const full = places >= FULL_RAIL && !onTheMove;
   const cramped = places < FULL_RAIL - 1;
 
   const layersButton = (
@@ -40,18 +45,17 @@ export function TopControls({ rig, size, roomDp, leading, offlineView }: Props) 
   );
 
   return (
-    <View style={styles.controls}>
+    <View style={styles.sides}>
       <View style={styles.side}>
         {leading}
         <EmergencyButton size={size} />
-        {cramped && northUp ? layersButton : <NorthButton rig={rig} size={size} />}
+        {full || turned ? <NorthButton rig={rig} size={size} /> : cramped && layersButton}
       </View>
-      <Banners offlineView={offlineView} compact={cramped} />
       <View style={styles.side}>
         <RecentreButton rig={rig} size={size} />
         {!cramped && layersButton}
-        {places >= FULL_RAIL && <SlopeButton size={size} />}
-        <ZoomButtons rig={rig} size={size} />
+        {full && <SlopeButton />}
+        {places >= LEAST_FOR_ZOOM && <ZoomButtons rig={rig} size={size} />}
       </View>
       <LayersSheet open={layersOpen} onClose={() => setLayersOpen(false)} />
     </View>
@@ -59,11 +63,10 @@ export function TopControls({ rig, size, roomDp, leading, offlineView }: Props) 
 }
 
 const styles = StyleSheet.create({
-  controls: {
+  sides: {
     flex: 1,
     flexDirection: 'row',
     justifyContent: 'space-between',
-    gap: gap.s,
     zIndex: 1,
     pointerEvents: 'box-none',
   },

@@ -53,7 +53,7 @@ test('a guide publishes, corrects a text, closes a road, rolls back and prunes',
   );
   expect(servedManifest(path.join(folder, 'content')).notices).toHaveLength(1);
   expect((await guide('rollback --out content --list')).out).toMatch(
-    /^Version 3 .*\(current\)\nVersion 2 .*\nVersion 1 /,
+    /^Version 3 .*content of version 1 +\(current\)\nVersion 2 .*\nVersion 1 /,
   );
   expect(await guide('prune --out content --keep 0')).toMatchObject({
     code: 0,

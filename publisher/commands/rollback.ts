@@ -8,8 +8,8 @@ const ABOUT = {
   en: 'Publish an earlier version again. The current notices stay',
 };
 const TO = {
-  de: 'Die gewünschte Version; ohne Angabe die vorige',
-  en: 'The version to return to; by default the previous one',
+  de: 'Die gewünschte Version; ohne Angabe geht es jedes Mal einen Schritt weiter zurück',
+  en: 'The version to return to; without it, each rollback goes one step further back',
 };
 const LIST = {
   de: 'Zeigt nur die vorhandenen Versionen',
@@ -56,13 +56,13 @@ async function restore(terminal: Terminal, { out, to, allowRemovals }: Options) 
 async function listVersions(terminal: Terminal, { out }: Options) {
   const { readPublished } = await import('../release/history');
   const { history, current } = await readPublished(terminal.pathOf(out));
-  for (const { version, publishedAt, tourIds, notices } of history.versions) {
+  for (const { version, publishedAt, tourIds, notices, restores } of history.versions) {
     const when = (locale: string) =>
       new Date(publishedAt).toLocaleString(locale, { dateStyle: 'medium', timeStyle: 'short' });
     const isCurrent = version === current.version;
     terminal.say({
-      de: `Version ${version}  ${when('de')}  Touren: ${tourIds.length}  Hinweise: ${notices.length}${isCurrent ? '  (aktuell)' : ''}`,
-      en: `Version ${version}  ${when('en-GB')}  tours: ${tourIds.length}  notices: ${notices.length}${isCurrent ? '  (current)' : ''}`,
+      de: `Version ${version}  ${when('de')}  Touren: ${tourIds.length}  Hinweise: ${notices.length}${restores ? `  Stand von Version ${restores}` : ''}${isCurrent ? '  (aktuell)' : ''}`,
+      en: `Version ${version}  ${when('en-GB')}  tours: ${tourIds.length}  notices: ${notices.length}${restores ? `  content of version ${restores}` : ''}${isCurrent ? '  (current)' : ''}`,
     });
   }
 }

@@ -6,9 +6,14 @@ import type { SyncError } from '@core/sync/failure';
 import { GuideError } from '../problem';
 import { namesIn, readIfPresent, replaceFile } from './files';
 
+export interface Version extends CatalogueManifest {
+  /** Of a rollback: the version that first had this content. The app has no use for it. */
+  restores?: number;
+}
+
 export interface VersionHistory {
   /** Newest first. The first is the one that phones have been given. */
-  versions: CatalogueManifest[];
+  versions: Version[];
   /** The text of the served manifest, whatever state it is in. */
   servedText: string | undefined;
 }
@@ -19,9 +24,9 @@ export const versionFile = (out: string, version: number): string =>
 const servedFile = (out: string) => path.join(out, contentPaths.manifest);
 const textOf = async (file: string) => (await readIfPresent(file))?.toString();
 
-function manifestOrNone(text = ''): CatalogueManifest[] {
+function manifestOrNone(text = ''): Version[] {
   try {
-    return [parseCatalogueManifest(text)];
+    return [{ ...parseCatalogueManifest(text), restores: JSON.parse(text).restores }];
   } catch (error) {
     if ((error as SyncError).failure.kind !== 'appTooOld') return [];
     throw new GuideError({
@@ -62,11 +67,7 @@ export async function readPublished(out: string) {
 }
 
 /** The step that makes a version public. Everything that it names must be on disk by now. */
-export async function serveManifest(
-  out: string,
-  manifest: CatalogueManifest,
-  base: VersionHistory,
-) {
+export async function serveManifest(out: string, manifest: Version, base: VersionHistory) {
   const text = JSON.stringify(manifest);
   if (text === base.servedText) return;
   if ((await textOf(servedFile(out))) !== base.servedText) {

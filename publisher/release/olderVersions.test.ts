@@ -51,6 +51,15 @@ describe('a rollback', () => {
     expect([...updateDatesIn(served).values()].map(Date.parse)).toEqual([onDay(2), onDay(0)]);
   });
 
+  test('goes one step further back each time, and never to what was rolled back', async () => {
+    for (const [day, revision] of ['a', 'b', 'bad'].entries()) await publish(day, [alm(revision)]);
+    const stepBack = async () => (await rollBack({ out })).manifest.restores;
+    expect(await stepBack()).toBe(2);
+    await publish(3, [alm('worse')]);
+    expect([await stepBack(), await stepBack()]).toEqual([2, 1]);
+    await expect(stepBack()).rejects.toThrow(/no earlier version.*--to/);
+  });
+
   test('drops a tour only when told to, and then takes it out of the notices', async () => {
     await publish(0, [alm('a')]);
     await publish(
@@ -88,7 +97,7 @@ describe('a rollback', () => {
     await expect(rollBack({ out })).rejects.toThrow('no earlier version');
     await publish(1, [alm('b')]);
     writeFileSync(versionFile(out, 3), JSON.stringify({ ...first, version: 3 }));
-    await expect(rollBack({ out, to: 3 })).rejects.toThrow('These are kept: 1.');
+    await expect(rollBack({ out, to: 3 })).rejects.toThrow('you can choose: 1.');
     rmSync(archiveFileAt(out, first.freeContentUrl));
     await expect(rollBack({ out })).rejects.toThrow('missing or damaged');
     expect(servedManifest(out).version).toBe(2);
@@ -118,7 +127,10 @@ describe('pruning', () => {
       dropped: [2, 1],
     });
     expect(canBeDownloaded(manifest)).toBe(true);
-    expect(await rollBack({ out })).toMatchObject({ restoredVersion: 3, manifest: { version: 5 } });
+    expect(await rollBack({ out, to: 3 })).toMatchObject({
+      restoredVersion: 3,
+      manifest: { version: 5 },
+    });
   });
 
   test("deletes what a killed run left behind, and nobody else's files", async () => {

@@ -3,11 +3,11 @@ import type { Notice } from '@core/content/notice';
 import { GuideError } from '../problem';
 import { addVersion, type ReleaseOptions } from './addVersion';
 import { withFolderLock } from './folderLock';
-import { readPublished } from './history';
+import { readPublished, type Version } from './history';
 import { loadArchives } from './storedArchives';
 
 interface RollbackOptions extends ReleaseOptions {
-  /** By default the version before the current one. */
+  /** By default one step back, and after a rollback one step further. */
   to?: number;
 }
 
@@ -17,7 +17,9 @@ export async function rollBack(options: RollbackOptions) {
   await readPublished(out);
   return withFolderLock(options, async () => {
     const { history, current, earlier } = await readPublished(out);
-    const target = earlier.find(({ version }) => to === undefined || version === to);
+    const target = earlier.find(({ version }) =>
+      to === undefined ? version < originOf(current) : version === to,
+    );
     if (!target) throw noSuchVersion(to, earlier);
 
     const { free, pro, map } = await loadArchives(out, target);
@@ -33,11 +35,14 @@ export async function rollBack(options: RollbackOptions) {
       region,
       notices: noticesAfter(current, target),
       archives: { free, pro, map },
+      restores: originOf(target),
     };
     const base = { history, stored: await loadArchives(out, current) };
     return { ...(await addVersion(draft, base, options)), restoredVersion: target.version };
   });
 }
+
+const originOf = ({ version, restores }: Version): number => restores ?? version;
 
 /** A closed road stays closed. A tour that comes back brings the notices that it had. */
 function noticesAfter(current: CatalogueManifest, target: CatalogueManifest): Notice[] {
@@ -55,12 +60,15 @@ function concerning(tourIds: string[], notices: Notice[]): Notice[] {
 
 function noSuchVersion(wanted: number | undefined, earlier: CatalogueManifest[]): GuideError {
   const choices = earlier.map(({ version }) => version).join(', ');
-  return new GuideError(
-    choices
-      ? {
-          de: `${wanted} ist keine der früheren Versionen. Vorhanden sind: ${choices}.`,
-          en: `${wanted} is not one of the earlier versions. These are kept: ${choices}.`,
-        }
-      : { de: 'Es gibt keine frühere Version.', en: 'There is no earlier version.' },
-  );
+  const { de, en } =
+    wanted === undefined || !choices
+      ? { de: 'Es gibt keinen früheren Stand.', en: 'There is no earlier version to go back to.' }
+      : {
+          de: `${wanted} ist keine der früheren Versionen.`,
+          en: `${wanted} is not one of the earlier versions.`,
+        };
+  return new GuideError({
+    de: choices ? `${de} Mit --to wählbar sind: ${choices}.` : de,
+    en: choices ? `${en} With --to you can choose: ${choices}.` : en,
+  });
 }

@@ -1,5 +1,6 @@
 import { CONTENT_SCHEMA, type CatalogueManifest } from '@core/content/manifest';
 import type { Fetch } from '@core/services/services';
+import { Readable } from 'node:stream';
 import { archiveFiles, jsonFile } from '../../publisher/release/archiveFiles';
 import type { Edition } from '../../publisher/release/edition';
 import { packArchive } from '../../publisher/release/zipArchive';
@@ -33,7 +34,9 @@ export function memoryServer() {
       region: edition.region,
       notices: edition.notices,
     };
-    for (const archive of [free, pro, map]) if (archive) served.set(archive.address, archive.zip);
+    for (const archive of map ? [free, pro, map] : [free, pro]) {
+      served.set(archive.address, Buffer.concat(await Readable.from(archive.pieces()).toArray()));
+    }
     served.set('/manifest', jsonFile('manifest', manifest).bytes);
   }
 

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { inBatches } from '../inBatches';
 import type { ReportProgress } from '../progress';
 import { readCover } from '../terrain/cover';
 import type { Guidebook } from './guidebook';
@@ -6,7 +7,6 @@ import { decodePhoto } from './photo';
 import { readGuidebook, type Reading } from './readGuidebook';
 import { Reporter } from './reporter';
 
-const PHOTOS_AT_ONCE = 4;
 const CHECKING_PHOTOS = { de: 'Fotos prüfen', en: 'Checking photos' };
 
 /** Reads a guidebook, and also the large files that a publish opens only when they have changed. */
@@ -17,12 +17,11 @@ export async function checkGuidebook(folder: string, progress: ReportProgress): 
     await report.attemptAsync(() => readCover(file));
   }
   const photos = photosOf(guidebook);
-  for (let done = 0; done < photos.length; done += PHOTOS_AT_ONCE) {
-    const batch = photos.slice(done, done + PHOTOS_AT_ONCE);
-    problems.push(...(await Promise.all(batch.map(photoProblems))).flat());
-    progress(CHECKING_PHOTOS, done + batch.length, photos.length);
-  }
-  return { guidebook, problems };
+  const ofPhotos = await inBatches(photos, (photo, done) => {
+    progress(CHECKING_PHOTOS, done, photos.length);
+    return photoProblems(photo);
+  });
+  return { guidebook, problems: [...problems, ...ofPhotos.flat()] };
 }
 
 const photosOf = (guidebook: Guidebook | null) =>

@@ -3,7 +3,7 @@ import type { Notice } from '@core/content/notice';
 import type { Region } from '@core/content/region';
 import type { Leg } from '@core/content/terrain';
 import type { Parking, Tour } from '@core/content/tour';
-import type { TerrainSource } from '../terrain/ground';
+import type { Ground, TerrainSource } from '../terrain/ground';
 
 type Derived = 'sketch' | 'revision' | 'forecastPoint' | 'photo' | 'profile' | 'steepGround';
 
@@ -14,11 +14,18 @@ export interface SourceTour extends Omit<Tour, Derived> {
   trackAltitudesM: Record<Leg, number[]> | null;
 }
 
+export interface BookTerrain extends TerrainSource {
+  /** Changes with any of the files. */
+  fingerprint: string;
+  /** Decodes the models when first called. */
+  ground(): Promise<Ground>;
+}
+
 export interface Guidebook {
   region: Region;
   tours: SourceTour[];
   parkings: Parking[];
   notices: Notice[];
   landmarks: Landmark[];
-  terrain: TerrainSource | null;
+  terrain: BookTerrain | null;
 }

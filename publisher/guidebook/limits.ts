@@ -5,7 +5,7 @@ export const LIMITS = {
   cellCharacters: 30_000,
   trackPoints: 200_000,
   photoMegapixels: 250,
-  regionSideKm: 300,
+  regionDiagonalKm: 300,
   tableMb: 20,
   unpackedTableMb: 100,
   trackMb: 50,

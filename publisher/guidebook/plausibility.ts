@@ -5,7 +5,7 @@ import { hoursAndMinutes } from '@core/time/duration';
 import type { Words } from '../problem';
 import type { SourceTour } from './guidebook';
 import type { RowOf, TOURS_LAYOUT } from './layouts';
-import type { TourLines } from './tourLines';
+import type { TourLines } from './track/traceLines';
 
 const FAR_M = 500;
 const AT_PARKING_M = 100;

@@ -126,7 +126,7 @@ describe('guidebook.json', () => {
     [{ name: { en: 'Valley' } }, /^Error.*name is missing in the book's language/],
     [{ centre: { lat: 11.1, lon: 47.2, altitudeM: 900 } }, /^Error.*centre: .*swapped/],
     [{ bounds: { west: 12, south: 47, east: 11, north: 48 } }, /^Error.*less than "east"/],
-    [{ bounds: { west: 1, south: 47, east: 12, north: 48 } }, /^Error.*limit of 300 km/],
+    [{ bounds: { west: 9, south: 46, east: 12, north: 48 } }, /^Error.*limit of 300 km/],
     [{ elevationModel: [] }, /^Error.*Did you mean "elevationModels"/],
     [{ isbn: '978' }, /^Warning.*"isbn" is unknown/],
     [

@@ -1,4 +1,5 @@
 import { dayAt } from '@core/time/calendar';
+import { noCache, type ResultSource } from '../cache/resultCache';
 import type { Problem } from '../problem';
 import { noProgress, type ReportProgress } from '../progress';
 import type { Guidebook } from './guidebook';
@@ -22,41 +23,35 @@ export interface Reading {
 export async function readGuidebook(
   folderPath: string,
   progress: ReportProgress = noProgress,
+  cache: ResultSource = noCache,
 ): Promise<Reading> {
   const problems: Problem[] = [];
   const report = new Reporter(problems, { file: SETTINGS_FILE });
   const folder = report.attempt(() => new SourceFolder(folderPath));
   const settings = folder && report.attempt(() => readBookSettings(folder, report));
-  const guidebook = settings ? await readContents(folder, settings, report, progress) : null;
+  const guidebook = settings
+    ? await readContents({ folder, report, cache }, settings, progress)
+    : null;
   return { guidebook, problems };
 }
 
 async function readContents(
-  folder: SourceFolder,
+  { folder, report, cache }: { folder: SourceFolder; report: Reporter; cache: ResultSource },
   settings: BookSettings,
-  report: Reporter,
   progress: ReportProgress,
 ): Promise<Guidebook | null> {
   const { region, bounds, language } = settings;
-  const source = { folder, language, report };
-  const terrain = await openTerrain(folder, settings, report);
-  const ground = terrain?.ground ?? null;
+  const source = { folder, language, report, cache };
+  const terrain = await openTerrain(source, settings);
   const parkings = await readParkings(source, bounds);
-  const tours = await readTours({ ...source, bounds, ground, parkings }, progress);
+  const tours = await readTours({ ...source, bounds, terrain, parkings }, progress);
   const today = dayAt(Date.now(), region?.timeZone);
   const notices = await readNotices({ ...source, tours, parkings, today });
   const placesReport = report.at({ file: PLACES_FILE });
   const landmarks = placesReport.attempt(() => readPlaces(folder, bounds, placesReport)) ?? [];
   warnOfStrayTables(folder, report);
   if (!region) return null;
-  return {
-    region,
-    tours: tours.sound,
-    parkings: parkings.sound,
-    notices,
-    landmarks,
-    terrain: terrain?.files ?? null,
-  };
+  return { region, tours: tours.sound, parkings: parkings.sound, notices, landmarks, terrain };
 }
 
 /** A closure typed into "notices (1).csv" would otherwise reach nobody. */

@@ -7,16 +7,10 @@ export class Reporter {
   constructor(
     private readonly problems: Problem[],
     private readonly place: Place,
-    private readonly prefix = '',
   ) {}
 
   at(place: Partial<Place>): Reporter {
-    return new Reporter(this.problems, { ...this.place, ...place }, this.prefix);
-  }
-
-  /** For the problems of a file that this place names. */
-  about(name: string): Reporter {
-    return new Reporter(this.problems, this.place, `${name}: `);
+    return new Reporter(this.problems, { ...this.place, ...place });
   }
 
   error(message: Words): void {
@@ -25,6 +19,13 @@ export class Reporter {
 
   warn(message: Words): void {
     this.add('warning', message);
+  }
+
+  /** Notes here what was found in a file that this place names. */
+  repeat(problems: Problem[]): void {
+    for (const { level, file, message } of problems) {
+      this.add(level, { de: `${file}: ${message.de}`, en: `${file}: ${message.en}` });
+    }
   }
 
   /** The step's result, or undefined once its GuideError is noted as an error here. */
@@ -44,8 +45,7 @@ export class Reporter {
     }
   }
 
-  private add(level: Problem['level'], { de, en }: Words): void {
-    const message = { de: this.prefix + de, en: this.prefix + en };
+  private add(level: Problem['level'], message: Words): void {
     this.problems.push({ level, ...this.place, message });
   }
 

@@ -137,10 +137,10 @@ function soundBounds(bounds: Bounds): Bounds {
       en: '"west" must be less than "east", and "south" less than "north".',
     });
   }
-  if (Math.max(widthM, heightM) > LIMITS.regionSideKm * 1000) {
+  if (Math.hypot(widthM, heightM) > LIMITS.regionDiagonalKm * 1000) {
     throw new GuideError({
-      de: `Das Gebiet ist länger oder breiter als die erlaubten ${LIMITS.regionSideKm} km.`,
-      en: `The region is longer or wider than the limit of ${LIMITS.regionSideKm} km.`,
+      de: `Das Gebiet misst von Ecke zu Ecke mehr als die erlaubten ${LIMITS.regionDiagonalKm} km.`,
+      en: `From corner to corner, the region measures more than the limit of ${LIMITS.regionDiagonalKm} km.`,
     });
   }
   return bounds;

@@ -1,44 +1,58 @@
+import { terrainFingerprint } from '../cache/fingerprints';
+import type { ResultSource } from '../cache/resultCache';
 import { COVER_LAYERS } from '../terrain/ground';
 import type { ElevationFile, Ground, TerrainSource } from '../terrain/ground';
+import type { BookTerrain } from './guidebook';
 import type { Reporter } from './reporter';
 import type { BookSettings } from './settings';
 import type { SourceFolder } from './sourceFolder';
 
-/** A book without terrain does not wait for geotiff and proj4 to load. */
+/** A run that measures nothing does not wait for geotiff and proj4 to load. */
 const terrainReader = () => import('../terrain/openGround');
 
-/** Null for a book without an elevation model, undefined when one is reported as unreadable. */
+/** Null for a book without an elevation model, and once one is reported as unreadable. */
 export async function openTerrain(
-  folder: SourceFolder,
+  { folder, report, cache }: { folder: SourceFolder; report: Reporter; cache: ResultSource },
   settings: BookSettings,
-  report: Reporter,
-): Promise<{ files: TerrainSource; ground: Ground } | null | undefined> {
+): Promise<BookTerrain | null> {
   if (settings.elevationModels.length === 0) {
     warnOfUnlistedModel(folder, settings);
     return null;
   }
-  const models: ElevationFile[] = [];
-  for (const [index, { file, ...facts }] of settings.elevationModels.entries()) {
-    const at = (key: string) => settings.at(['elevationModels', index, key]);
-    await at('file').attemptAsync(async () => {
-      const model = { path: folder.named('terrain', file).path, ...facts };
-      await inspectModel(model, at('resolutionM'));
-      models.push(model);
-    });
+  const found = findModels(folder, settings);
+  const files = { models: found.map(({ model }) => model), cover: findCover(folder, report) };
+  const fingerprint = await terrainFingerprint(files);
+  let isSound = found.length === settings.elevationModels.length;
+  for (const [index, { model, at }] of found.entries()) {
+    const measure = () => cache.resultOf([fingerprint, index], () => measuredCellM(model));
+    const cellM = await at('file').attemptAsync(measure);
+    if (cellM === undefined) isSound = false;
+    else warnOfCoarserCells(model, cellM, at('resolutionM'));
   }
-  const cover = findCover(folder, report);
-  if (models.length < settings.elevationModels.length) return undefined;
-  const { openGround } = await terrainReader();
-  return { files: { models, cover }, ground: await openGround(models) };
+  if (!isSound) return null;
+
+  let ground: Promise<Ground> | undefined;
+  const open = async () => (await terrainReader()).openGround(files.models);
+  return { ...files, fingerprint, ground: () => (ground ??= open()) };
 }
 
-async function inspectModel(file: ElevationFile, report: Reporter): Promise<void> {
-  const { openModels } = await terrainReader();
-  const [model] = await openModels([file]);
-  if (!model || model.cellM <= 1.2 * file.resolutionM) return;
+const findModels = (folder: SourceFolder, settings: BookSettings) =>
+  settings.elevationModels.flatMap(({ file: name, ...facts }, index) => {
+    const at = (key: string) => settings.at(['elevationModels', index, key]);
+    const file = at('file').attempt(() => folder.named('terrain', name));
+    return file ? { model: { path: file.path, ...facts }, at } : [];
+  });
+
+async function measuredCellM(file: ElevationFile): Promise<number> {
+  const [model] = await (await terrainReader()).openModels([file]);
+  return model!.cellM;
+}
+
+function warnOfCoarserCells({ resolutionM }: ElevationFile, cellM: number, report: Reporter) {
+  if (cellM <= 1.2 * resolutionM) return;
   report.warn({
-    de: `Angegeben sind ${file.resolutionM} m, die Zellen des Modells messen aber etwa ${Math.round(model.cellM)} m.`,
-    en: `${file.resolutionM} m is stated, but the model's cells measure about ${Math.round(model.cellM)} m.`,
+    de: `Angegeben sind ${resolutionM} m, die Zellen des Modells messen aber etwa ${Math.round(cellM)} m.`,
+    en: `${resolutionM} m is stated, but the model's cells measure about ${Math.round(cellM)} m.`,
   });
 }
 

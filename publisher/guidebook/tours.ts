@@ -13,12 +13,11 @@ import { warnOfDoubts } from './plausibility';
 import { isWhole } from './reporter';
 import { readTable, type TableSource } from './table/readTable';
 import { Register } from './table/register';
-import { readTourLines } from './tourLines';
-import type { Surroundings } from './track/readTrack';
+import { lineReader, type LineSource, type ReadLines } from './tourLines';
 
 type Row = RowOf<typeof TOURS_LAYOUT>;
 
-interface TourSource extends TableSource, Surroundings {
+interface TourSource extends TableSource, LineSource {
   parkings: Register<Parking>;
 }
 
@@ -34,12 +33,13 @@ export async function readTours(
     en: `Unknown tour: "${id}" is not in the tours table.`,
   }));
   if (!rows) return tours;
+  const readLines = await lineReader(source);
   const withoutHeights: Row[] = [];
   for (const [index, row] of rows.entries()) {
     const id = row.required('id', (text) => tours.claim(text, row.number));
-    const tour = await tourOf(row.ofTour(id), id, source);
+    const tour = await tourOf(row.ofTour(id), id, source, readLines);
     tours.keep(tour);
-    if (tour && !tour.trackAltitudesM && !source.ground) withoutHeights.push(row.ofTour(id));
+    if (tour && !tour.trackAltitudesM && !source.terrain) withoutHeights.push(row.ofTour(id));
     progress(READING, index + 1, rows.length);
   }
   withoutHeights[0]?.at('track').warn(noHeights(withoutHeights.length));
@@ -56,6 +56,7 @@ async function tourOf(
   row: Row,
   id: string | undefined,
   source: TourSource,
+  readLines: ReadLines,
 ): Promise<SourceTour | undefined> {
   const facts = factsOf(row);
   const parking = row.required('parking_id', (text) => source.parkings.lookUp(text));
@@ -63,7 +64,10 @@ async function tourOf(
     id,
     ...facts,
     parking,
-    lines: readTourLines(row, source, { parking, statedAscentM: facts.statedAscentM ?? null }),
+    lines: await readLines(row, {
+      parking: parking && { lat: parking.lat, lon: parking.lon },
+      statedAscentM: facts.statedAscentM ?? null,
+    }),
     photo: await photoOf(row, source),
     ...textsOf(row, source.language),
   };

@@ -1,10 +1,9 @@
 import { entryNames } from '@core/content/archive';
 import type { Landmark } from '@core/content/landmark';
 import type { Bounds } from '@core/geo/coordinates';
-import { greatCircleM } from '@core/geo/sphere';
 import type { MapInfo } from '@core/map/mapInfo';
 import type { VectorLayer } from '@core/map/topo/tileFormat';
-import { GuideError, type Words } from '../problem';
+import type { Words } from '../problem';
 import { noProgress, type ReportProgress } from '../progress';
 import { COVER_LAYERS, type TerrainSource } from '../terrain/ground';
 import { openModels } from '../terrain/openGround';
@@ -16,7 +15,6 @@ import { glyphFiles } from './glyphFiles';
 import { areasOf, contourTasks, drawGroundTiles, reliefTasks, slopeTasks } from './groundTiles';
 import { lakeNames, landmarkNames } from './nameFeatures';
 
-const DIAGONAL_LIMIT_KM = 300;
 const STEP: Words = { de: 'Karte zeichnen', en: 'Drawing the map' };
 
 interface MapSource {
@@ -31,7 +29,6 @@ export async function buildMapEntries(
   progress: ReportProgress = noProgress,
 ): Promise<{ name: string; bytes: Uint8Array }[]> {
   const { terrain, bounds } = source;
-  refuseVastRegion(bounds);
   const layers = await featureLayers(source);
   const models = await openModels(terrain.models);
   const slopeAreas = areasOf(
@@ -61,15 +58,6 @@ export async function buildMapEntries(
     .sort()
     .map((name) => ({ name, bytes: files.get(name)! }))
     .filter(({ bytes }) => bytes.length > 0);
-}
-
-function refuseVastRegion({ west, south, east, north }: Bounds): void {
-  const km = Math.round(greatCircleM({ lat: south, lon: west }, { lat: north, lon: east }) / 1000);
-  if (km <= DIAGONAL_LIMIT_KM) return;
-  throw new GuideError({
-    de: `Die Region misst ${km} km von Ecke zu Ecke, die Karte fasst höchstens ${DIAGONAL_LIMIT_KM} km. Bitte „bounds“ in guidebook.json prüfen.`,
-    en: `The region measures ${km} km from corner to corner, and a map holds at most ${DIAGONAL_LIMIT_KM} km. Check "bounds" in guidebook.json.`,
-  });
 }
 
 type FeatureLayer = [VectorLayer, DrawnFeature[]];

@@ -9,10 +9,10 @@ import {
   type VersionChanges,
   type VersionContents,
 } from './changes';
-import { serveManifest, type VersionHistory } from './history';
+import { serveManifest, type Version, type VersionHistory } from './history';
 import { addressesIn, storeArchive, type StoredArchives } from './storedArchives';
 import { verifiedManifest, verifyArchive } from './verify';
-import type { ArchiveSet } from './zipArchive';
+import { isNewArchive, type ArchiveSet } from './zipArchive';
 
 export interface ReleaseOptions {
   /** The content folder. */
@@ -31,7 +31,7 @@ export interface Release {
   changes: VersionChanges | null;
 }
 
-interface Draft extends Pick<CatalogueManifest, 'tourIds' | 'region' | 'notices'> {
+interface Draft extends Pick<Version, 'tourIds' | 'region' | 'notices' | 'restores'> {
   archives: ArchiveSet;
 }
 
@@ -54,17 +54,17 @@ export async function addVersion(
   const changes = changesBetween(before, { manifest: next, archives: draft.archives, tours });
   if (changes.removed.length > 0 && !allowRemovals) throw removalRefusal(changes.removed);
 
-  const unwritten = ARCHIVE_KINDS.flatMap((kind) => {
+  const incoming = ARCHIVE_KINDS.flatMap((kind) => {
     const archive = draft.archives[kind];
     return archive && archive.address !== base.stored[kind]?.address ? [archive] : [];
   });
-  for (const archive of unwritten) await verifyArchive(archive);
-  for (const archive of unwritten) await storeArchive(out, archive);
+  for (const archive of incoming) await verifyArchive(archive);
+  for (const archive of incoming.filter(isNewArchive)) await storeArchive(out, archive);
 
   const release =
     before.manifest && substanceOf(before.manifest) === substanceOf(next)
       ? { manifest: before.manifest, changes: null }
-      : { manifest: next, changes };
+      : { manifest: { ...next, restores: draft.restores }, changes };
   await serveManifest(out, release.manifest, base.history);
   return release;
 }

@@ -4,7 +4,7 @@ import type { ArchiveFile, Edition, EditionTour } from './edition';
 
 const PUBLIC_FIELDS = Object.keys(tourCardSchema.shape) as (keyof TourCard)[];
 
-export const jsonFile = (name: string, value: unknown): ArchiveFile => ({
+export const jsonFile = (name: string, value: unknown) => ({
   name,
   bytes: Buffer.from(JSON.stringify(value)),
 });

@@ -5,7 +5,7 @@ import type { Notice } from '@core/content/notice';
 import { parseCard } from '@core/content/readers';
 import type { TourCard } from '@core/content/tour';
 import type { StoredArchives } from './storedArchives';
-import { readEntry, type ZipArchive } from './zipArchive';
+import { readEntryText, type ZipArchive } from './zipArchive';
 
 export type TourLabel = Pick<TourCard, 'id' | 'name' | 'revision'>;
 
@@ -34,7 +34,7 @@ export async function tourLabels(ids: string[], free: ZipArchive | null) {
   const labels = new Map<string, TourLabel>();
   for (const id of ids) {
     const entry = free?.entries.get(entryNames.card(id));
-    const card = free && entry && parseCard(entry.name, String(await readEntry(free.zip, entry)));
+    const card = free && entry && parseCard(entry.name, await readEntryText(free, entry));
     labels.set(id, { id, name: card?.name ?? id, revision: card?.revision ?? '' });
   }
   return labels;

@@ -6,7 +6,10 @@ import path from 'node:path';
 export const UNFINISHED_FILE = /\.[0-9a-f-]{36}\.part$/;
 
 /** Whoever reads the file sees the old one or the whole new one, even after a power cut. */
-export async function replaceFile(file: string, data: Uint8Array | string): Promise<void> {
+export async function replaceFile(
+  file: string,
+  data: string | AsyncIterable<Uint8Array>,
+): Promise<void> {
   await mkdir(path.dirname(file), { recursive: true });
   const unfinished = `${file}.${randomUUID()}.part`;
   try {
@@ -17,7 +20,7 @@ export async function replaceFile(file: string, data: Uint8Array | string): Prom
   }
 }
 
-function nullIfMissing(error: NodeJS.ErrnoException): null {
+export function nullIfMissing(error: NodeJS.ErrnoException): null {
   if (error.code === 'ENOENT') return null;
   throw error;
 }

@@ -22,7 +22,7 @@ export async function publishEdition(edition: Edition, options: ReleaseOptions):
     const archiveOf = async (kind: ArchiveKind, files: ArchiveFile[]) => {
       progress?.(PACKING, ARCHIVE_KINDS.indexOf(kind), ARCHIVE_KINDS.length);
       const current = stored[kind];
-      if (current && holdsExactly(current, files)) return current;
+      if (current && (await holdsExactly(current, files))) return current;
       return asTheAppReads(() => packArchive(kind, files));
     };
     const files = archiveFiles(edition);

@@ -1,4 +1,4 @@
-import { entryNames } from '@core/content/archive';
+import { entryNames, tourPartOf } from '@core/content/archive';
 import { checkCoverage } from '@core/content/coverage';
 import type { CatalogueManifest } from '@core/content/manifest';
 import {
@@ -10,7 +10,7 @@ import {
 } from '@core/content/readers';
 import { mapInfoSchema } from '@core/map/mapInfo';
 import { GuideError } from '../problem';
-import { readEntry, type ArchiveSet, type ZipArchive } from './zipArchive';
+import { readEntryText, type ArchiveSet, type ZipArchive } from './zipArchive';
 
 /** Runs the app's own readers, and words their refusal for the guide. */
 export async function asTheAppReads<Result>(read: () => Promise<Result>): Promise<Result> {
@@ -35,16 +35,18 @@ export const verifiedManifest = (draft: CatalogueManifest, { free, pro }: Archiv
 export const verifyArchive = (archive: ZipArchive) =>
   asTheAppReads(async () => {
     for (const entry of archive.entries.values()) {
-      await parseEntry(archive, entry.name, await readEntry(archive.zip, entry));
+      if (entry.deflated)
+        await parseEntry(archive, entry.name, await readEntryText(archive, entry));
     }
   });
 
-async function parseEntry({ entries }: ZipArchive, name: string, bytes: Buffer): Promise<void> {
-  if (name === entryNames.places) await parseLandmarks(bytes.toString());
-  if (name === entryNames.mapInfo) parseContentFile(name, mapInfoSchema, bytes.toString());
-  if (name.startsWith('cards/')) parseCard(name, bytes.toString());
-  if (name.startsWith('tours/')) {
-    const { photo } = parseTour(name, bytes.toString());
+async function parseEntry({ entries }: ZipArchive, name: string, text: string): Promise<void> {
+  const part = tourPartOf(name)?.part;
+  if (name === entryNames.places) await parseLandmarks(text);
+  if (name === entryNames.mapInfo) parseContentFile(name, mapInfoSchema, text);
+  if (part === 'card') parseCard(name, text);
+  if (part === 'tour') {
+    const { photo } = parseTour(name, text);
     if (photo && !entries.has(photo.entry)) throw new Error(`${photo.entry} is missing`);
   }
 }

@@ -1,18 +1,27 @@
-import { deflateSync, zipSync, type Zippable } from 'fflate';
+import { crc32 } from 'node:zlib';
+import { deflateSync } from 'fflate';
 import { entryNames, type ArchiveKind, type IndexEntry, type ZipSpan } from '@core/content/archive';
 import { archiveAddress } from '@core/content/contentFolder';
 import type { ArchiveSeal } from '@core/content/manifest';
 import { parseIndex } from '@core/content/readers';
 import { unpackEntry } from '@core/content/unpackEntry';
 import { jsonFile } from './archiveFiles';
-import type { ArchiveFile } from './edition';
-import { sha256 } from './sha256';
+import { loadedBytes, type ArchiveFile, type ByteSource } from './edition';
+import { sha256, sha256OfPieces } from './sha256';
+import { localHeader, localHeaderBytes, zipDirectory, type ZipMember } from './zipRecords';
 
+/** It is read and written entry by entry, so that it never lies in memory whole. */
 export interface ZipArchive {
   address: string;
   seal: ArchiveSeal;
   entries: Map<string, IndexEntry>;
-  zip: Uint8Array;
+  /** An entry's data as it lies in the zip file. */
+  dataAt(span: ZipSpan): Promise<Uint8Array>;
+}
+
+/** An archive that is not on disk yet. */
+export interface NewArchive extends ZipArchive {
+  pieces(): AsyncIterable<Uint8Array>;
 }
 
 export interface ArchiveSet {
@@ -21,49 +30,81 @@ export interface ArchiveSet {
   map: ZipArchive | null;
 }
 
-const LOCAL_HEADER_BYTES = 30;
 const ALREADY_COMPRESSED = /\.(jpe?g|png|webp|avif)$/;
-/** A zip holds local time. With no zone named, this is the same clock reading everywhere. */
-const FIXED_DATE = '2000-01-01T12:00:00';
 
-const levelFor = (name: string) => (ALREADY_COMPRESSED.test(name) ? 0 : 6);
+export const isNewArchive = (archive: ZipArchive): archive is NewArchive => 'pieces' in archive;
 
 /** The same files give the same bytes, in whatever order they come. The index is the last entry. */
-export function packArchive(kind: ArchiveKind, files: ArchiveFile[]): Promise<ZipArchive> {
-  let end = 0;
-  const nextSpan = ({ name, bytes }: ArchiveFile): ZipSpan => {
-    const level = levelFor(name);
-    const start = end + LOCAL_HEADER_BYTES + Buffer.byteLength(name);
-    const { length } = level === 0 ? bytes : deflateSync(bytes, { level });
-    end = start + length;
-    return { start, length, deflated: level > 0, size: bytes.length, sha256: sha256(bytes) };
-  };
-  const sorted = files.toSorted((one, other) => (one.name < other.name ? -1 : 1));
-  const index = sorted.map((file) => ({ name: file.name, ...nextSpan(file) }));
-  const indexFile = jsonFile(entryNames.index, index);
-
-  const contents: Zippable = {};
-  for (const { name, bytes } of [...sorted, indexFile]) {
-    contents[name] = [bytes, { level: levelFor(name) }];
+export async function packArchive(kind: ArchiveKind, files: ArchiveFile[]): Promise<NewArchive> {
+  const zip = new ZipLayout();
+  const index: IndexEntry[] = [];
+  for (const file of files.toSorted((one, other) => (one.name < other.name ? -1 : 1))) {
+    index.push({ name: file.name, ...(await zip.add(file)) });
   }
-  const zip = zipSync(contents, { mtime: FIXED_DATE });
+  const indexSpan = await zip.add(jsonFile(entryNames.index, index));
   const unpackedBytes = index.reduce((sum, { size }) => sum + size, 0);
-  const seal = { bytes: zip.length, unpackedBytes, index: nextSpan(indexFile) };
-  return openArchive(archiveAddress(kind, sha256(zip)), seal, zip);
+  const seal = { bytes: zip.byteLength, unpackedBytes, index: indexSpan };
+  const address = archiveAddress(kind, await sha256OfPieces(zip.pieces()));
+  const archive = await openArchive({ address, seal, dataAt: (span) => zip.dataAt(span) });
+  return { ...archive, pieces: () => zip.pieces() };
 }
 
-export async function openArchive(address: string, seal: ArchiveSeal, zip: Uint8Array) {
-  const indexBytes = await readEntry(zip, { name: entryNames.index, ...seal.index });
-  const index = await parseIndex(indexBytes.toString(), seal);
-  return { address, seal, zip, entries: new Map(index.map((entry) => [entry.name, entry])) };
+/** What lies where in a zip file. It keeps deflated data, and goes back to a picture's source. */
+class ZipLayout {
+  private readonly members: ZipMember[] = [];
+  private readonly dataByStart = new Map<number, ByteSource>();
+  private end = 0;
+
+  async add({ name, bytes: source }: ArchiveFile): Promise<ZipSpan> {
+    const bytes = await loadedBytes(source);
+    const deflated = !ALREADY_COMPRESSED.test(name);
+    const data = deflated ? deflateSync(bytes) : bytes;
+    const start = this.end + localHeaderBytes(name);
+    const { length } = data;
+    const span = { start, length, deflated, size: bytes.length, sha256: sha256(bytes) };
+    this.members.push({ name, ...span, crc32: crc32(bytes) });
+    this.dataByStart.set(start, deflated ? data : source);
+    this.end = start + length;
+    return span;
+  }
+
+  get byteLength(): number {
+    return this.end + zipDirectory(this.members, this.end).length;
+  }
+
+  dataAt({ start }: ZipSpan): Promise<Uint8Array> {
+    return loadedBytes(this.dataByStart.get(start)!);
+  }
+
+  async *pieces(): AsyncIterable<Uint8Array> {
+    for (const member of this.members) {
+      yield localHeader(member);
+      // A picture is loaded anew, so it is checked anew.
+      yield member.deflated ? this.dataAt(member) : readEntry(this, member);
+    }
+    yield zipDirectory(this.members, this.end);
+  }
 }
+
+export async function openArchive(zip: Omit<ZipArchive, 'entries'>): Promise<ZipArchive> {
+  const indexText = await readEntryText(zip, { name: entryNames.index, ...zip.seal.index });
+  const index = await parseIndex(indexText, zip.seal);
+  return { ...zip, entries: new Map(index.map((entry) => [entry.name, entry])) };
+}
+
+type ZipData = Pick<ZipArchive, 'dataAt'>;
 
 /** Reads an entry as a phone does: by its byte range alone, checked against its hash. */
-export async function readEntry(zip: Uint8Array, entry: IndexEntry): Promise<Buffer> {
-  const packed = zip.subarray(entry.start, entry.start + entry.length);
-  return Buffer.from(await unpackEntry(packed, entry, { sha256: async (bytes) => sha256(bytes) }));
-}
+const readEntry = async (zip: ZipData, entry: IndexEntry): Promise<Uint8Array> =>
+  unpackEntry(await zip.dataAt(entry), entry, { sha256: async (bytes) => sha256(bytes) });
 
-export const holdsExactly = ({ entries }: ZipArchive, files: ArchiveFile[]): boolean =>
-  entries.size === files.length &&
-  files.every(({ name, bytes }) => entries.get(name)?.sha256 === sha256(bytes));
+export const readEntryText = async (zip: ZipData, entry: IndexEntry): Promise<string> =>
+  Buffer.from(await readEntry(zip, entry)).toString();
+
+export async function holdsExactly({ entries }: ZipArchive, files: ArchiveFile[]) {
+  if (entries.size !== files.length) return false;
+  for (const { name, bytes } of files) {
+    if (entries.get(name)?.sha256 !== sha256(await loadedBytes(bytes))) return false;
+  }
+  return true;
+}

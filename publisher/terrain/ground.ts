@@ -20,3 +20,6 @@ export interface Ground {
   /** Null unless a bare-earth model of 10 m or finer covers the point. Aspect is from true north. */
   steepness(lat: number, lon: number): { slopeDeg: number; aspectDeg: number } | null;
 }
+
+/** For a guidebook without terrain. */
+export const UNKNOWN_GROUND: Ground = { altitudeM: () => null, steepness: () => null };

@@ -2,22 +2,17 @@ import type { Leg, LegProfile, TourProfile } from '@core/content/terrain';
 import { pointOf, type GeoPoint } from '@core/geo/coordinates';
 import { measured, pointAlong, type MeasuredLine } from '@core/geo/measuredLine';
 import { greatCircleM } from '@core/geo/sphere';
-import type { SourceTour } from '../guidebook/guidebook';
 import type { Ground } from '../terrain/ground';
 import { stationsAlong } from './stations';
-
-export type TourShape = Pick<
-  SourceTour,
-  'ascentLine' | 'descentLine' | 'trackAltitudesM' | 'summitAltitudeM'
->;
+import { SAME_HEIGHT_M, type TourShape } from './tourShape';
 
 const SHORTEST_STEP_M = 20;
 /** About one for each point of a phone's width. */
 const MOST_STEPS = 300;
 const SLOPE_READING_EVERY_M = 5;
 
-/** How far a model or a watch can miss a summit's height. A line that ends lower ends elsewhere. */
-const SUMMIT_ERROR_M = { fineModel: 50, track: 60, model: 160 };
+/** How far a coarse model can miss the height of a sharp summit. */
+const WORST_ERROR_M = 160;
 
 /** Heights come from the terrain where it covers both lines, or else from the track. */
 export function profileOf(tour: TourShape, ground: Ground): TourProfile | null {
@@ -27,12 +22,7 @@ export function profileOf(tour: TourShape, ground: Ground): TourProfile | null {
   const [upM, downM] = [ascent.heightsM[source], descent.heightsM[source]];
   if (!upM || !downM) return null;
 
-  const isFine = source === 'model' && ascent.slopesDeg.at(-1) !== null;
-  const corrected = towardsStatedSummit(
-    tour,
-    upM.at(-1)!,
-    SUMMIT_ERROR_M[isFine ? 'fineModel' : source],
-  );
+  const corrected = towardsStatedSummit(tour, upM.at(-1)!);
   const legProfile = ({ points, slopesDeg }: typeof ascent, heightsM: number[]): LegProfile => ({
     altitudesM: heightsM.map((heightM, at) => Math.round(corrected(heightM, points[at]!))),
     slopesDeg,
@@ -81,18 +71,22 @@ function resampled(atVertices: number[], { alongM }: MeasuredLine, stationsM: nu
   });
 }
 
-/** The guide's summit height wins. Models round summits off, so the difference is made up nearby. */
+/**
+ * The guide's summit height wins. Models round summits off, so the difference is made up nearby.
+ * A line that falls short may end at a ski depot, so it is lifted only if it is known not to.
+ */
 function towardsStatedSummit(
-  { ascentLine, summitAltitudeM }: TourShape,
+  { ascentLine, summitAltitudeM, endsOnSummit }: TourShape,
   topM: number,
-  errorM: number,
 ) {
   const top = pointOf(ascentLine.at(-1)!);
   const missingM = summitAltitudeM - topM;
+  const mostLiftM = endsOnSummit ? WORST_ERROR_M : SAME_HEIGHT_M;
+  const isMismeasured = missingM <= mostLiftM && missingM >= -WORST_ERROR_M;
   const reachM = 100 + 5 * Math.abs(missingM);
   return (heightM: number, point: GeoPoint): number => {
     const nearness = 1 - greatCircleM(point, top) / reachM;
-    if (Math.abs(missingM) > errorM || nearness <= 0) return heightM;
+    if (!isMismeasured || nearness <= 0) return heightM;
     const liftM = nearness * Math.min(missingM, summitAltitudeM - heightM);
     return Math.min(heightM + liftM, summitAltitudeM);
   };

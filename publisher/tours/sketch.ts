@@ -4,7 +4,7 @@ import { retracesAscent } from '@core/geo/retrace';
 import type { Ground } from '../terrain/ground';
 import { dotsIn, frameAround, type Frame } from './frame';
 import { contourLines, heightFieldOf, heightIn, softened } from './heightField';
-import type { TourShape } from './profile';
+import type { TourShape } from './tourShape';
 import { curvedPath, straightPath } from './svgPaths';
 
 const MARGIN = 18;

@@ -3,7 +3,7 @@ import { ASPECTS, type Aspect } from '@core/geo/aspect';
 import { retracesAscent } from '@core/geo/retrace';
 import type { Ground } from '../terrain/ground';
 import { CORRIDOR_M, transectsOf, type Transect } from './corridor';
-import type { TourShape } from './profile';
+import type { TourShape } from './tourShape';
 
 /** Steep stretches with less gentle ground than this between them are one section. */
 const SHORTEST_BREAK_M = 100;

@@ -1,10 +1,11 @@
 import { SKETCH_SIDE, sketchSchema } from '@core/content/tour';
 import { METRES_PER_LATITUDE, metresPerLongitude, movedBy, RADIANS } from '@core/geo/sphere';
+import { UNKNOWN_GROUND } from '../terrain/ground';
 import { profileOf } from './profile';
 import { routeSketch, summitRingsOf } from './sketch';
 import { steepGroundOf } from './steepGround';
 import { curvedPath } from './svgPaths';
-import { UNKNOWN_GROUND } from './wholeTour';
+import { shapeOf } from './tourShape';
 
 const ORIGIN = { lat: 47, lon: 11 };
 const rise = (slopeDeg) => Math.tan(slopeDeg * RADIANS);
@@ -91,7 +92,7 @@ describe('the profile', () => {
   });
 
   test('tops out at the stated summit height where a coarse model falls short', () => {
-    const tour = tourAlong([NORTH, START], { summitAltitudeM: 3075 });
+    const tour = tourAlong([NORTH, START], { summitAltitudeM: 3075, endsOnSummit: true });
     const { ascent, descent } = profileOf(
       tour,
       groundFrom(cone(20), () => false),
@@ -101,9 +102,24 @@ describe('the profile', () => {
     expect(ascent.altitudesM).toEqual(ascent.altitudesM.toSorted((low, high) => low - high));
   });
 
-  test('is not stretched to the summit when the line ends at a ski depot below it', () => {
-    const tour = tourAlong([NORTH, [0, 200]], { summitAltitudeM: 2995 });
-    expect(profileOf(tour, groundFrom(cone(20))).ascent.altitudesM.at(-1)).toBe(2922);
+  test.each([
+    ['on the summit', 0, 3075],
+    ['at a ski depot near it', 110, 2955],
+  ])('of a line that ends %s, by the place names, tops out there', (_, northM, topM) => {
+    const tour = tourAlong([NORTH, [0, northM]], { summitAltitudeM: 3075 });
+    const shape = shapeOf(tour, [{ ...ORIGIN, kind: 'summit', altitudeM: 3074 }]);
+    const coarse = groundFrom(cone(20), () => false);
+    expect(profileOf(shape, coarse).ascent.altitudesM.at(-1)).toBe(topM);
+  });
+
+  test.each([
+    [1950, 1950],
+    [1985, 2000],
+    [2050, 2000],
+  ])('of a recording that ends at %i m, for a summit of 2000 m, tops out at %i m', (endM, topM) => {
+    const trackAltitudesM = { ascent: [1500, endM], descent: [endM, 1500] };
+    const tour = tourAlong([START, NORTH], { trackAltitudesM, summitAltitudeM: 2000 });
+    expect(profileOf(shapeOf(tour, []), UNKNOWN_GROUND).ascent.altitudesM.at(-1)).toBe(topM);
   });
 });
 

@@ -2,11 +2,13 @@ import type { Tour } from '@core/content/tour';
 import { pointOf, type GeoPoint, type Line } from '@core/geo/coordinates';
 import { measured, pointAlong } from '@core/geo/measuredLine';
 import { METRES_PER_LATITUDE, metresPerLongitude } from '@core/geo/sphere';
+import { stationsAlong } from '../tours/stations';
 
 const STEP_M = 10;
 /** A descent that stays this close to the ascent is the same line, at a picture's scale. */
 const SAME_LINE_M = 60;
 
+/** All that a tour's picture depends on, besides the terrain. */
 export type ViewInputs = Pick<Tour, 'ascentLine' | 'descentLine'>;
 
 /** A point in metres east and north of the summit, and above the sea. */
@@ -55,10 +57,7 @@ export function subjectOf(
 
 function evenlyAlong(line: Line): GeoPoint[] {
   const route = measured(line);
-  const steps = Math.max(1, Math.ceil(route.lengthM / STEP_M));
-  return Array.from({ length: steps + 1 }, (_, step) =>
-    pointAlong(route, (route.lengthM * step) / steps),
-  );
+  return stationsAlong(route.lengthM, STEP_M).map((alongM) => pointAlong(route, alongM));
 }
 
 /** Each stretch runs from where it leaves the ascent to where it rejoins it. */

@@ -1,19 +1,13 @@
 import { createHash } from 'node:crypto';
-import { createReadStream } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { sha256, sha256OfFile } from '../release/sha256';
 import { COVER_LAYERS, type TerrainSource } from '../terrain/ground';
 
 const PUBLISHER = path.join(__dirname, '..');
 const CORE = path.join(PUBLISHER, '..', 'src', 'core');
 /** An import of our own code, or the file of a worker. Types have no effect on results. */
 const OWN_MODULE = /(?:^import (?!type )[^']*|require\.resolve\(\s*)'(@core\/|(?=\.))([^']+)'/gm;
-
-export async function hashOfFile(file: string): Promise<string> {
-  const hash = createHash('sha256');
-  for await (const chunk of createReadStream(file)) hash.update(chunk);
-  return hash.digest('hex');
-}
 
 /** Of a module and all that it uses, so that an updated tool never serves an older one's work. */
 export async function codeFingerprint(publisherModule: string): Promise<string> {
@@ -30,9 +24,11 @@ export async function codeFingerprint(publisherModule: string): Promise<string> 
 }
 
 /** By content, so that moving or copying a guidebook redraws nothing. */
-export const terrainFingerprint = ({ models, cover }: TerrainSource) =>
-  Promise.all([
+export async function terrainFingerprint({ models, cover }: TerrainSource): Promise<string> {
+  const parts = await Promise.all([
     codeFingerprint('terrain/openGround'),
-    ...models.map(async (model) => ({ ...model, path: await hashOfFile(model.path) })),
-    ...COVER_LAYERS.map((layer) => cover[layer] && hashOfFile(cover[layer])),
+    ...models.map(async (model) => ({ ...model, path: await sha256OfFile(model.path) })),
+    ...COVER_LAYERS.map((layer) => cover[layer] && sha256OfFile(cover[layer])),
   ]);
+  return sha256(JSON.stringify(parts));
+}

@@ -9,6 +9,7 @@ const newFolder = scratchFolders();
 async function run(folder, items) {
   const made = [];
   const cache = new ResultCache(folder);
+  await cache.startSaving();
   const results = await cache.resultsFor(items, String, async (missing) => {
     made.push(...missing);
     return missing.map((item) => item.toUpperCase());
@@ -21,6 +22,15 @@ test('a later run makes only what is new', async () => {
   const folder = newFolder();
   await run(folder, ['a', 'c']);
   expect(await run(folder, ['a', 'b', 'c'])).toEqual({ made: ['b'], results: ['A', 'B', 'C'] });
+});
+
+test('results wait in memory until saving starts', async () => {
+  const folder = newFolder();
+  const cache = new ResultCache(folder);
+  await cache.resultOf('a', async () => 'A');
+  expect(readdirSync(folder)).toEqual([]);
+  await cache.startSaving();
+  expect((await run(folder, ['a'])).made).toEqual([]);
 });
 
 test('a half-written result is made again', async () => {

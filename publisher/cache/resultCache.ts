@@ -1,17 +1,37 @@
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { deserialize, serialize } from 'node:v8';
-import { namesIn, readIfPresent } from './files';
-import { sha256 } from './sha256';
+import { namesIn, readIfPresent } from '../release/files';
+import { sha256 } from '../release/sha256';
 
 const HASH_LENGTH = 64;
 const CACHE_FILE = /^[0-9a-f]{64}\.result$/;
 
-/** Costly results on disk, each under a hash of all that it depends on. */
+export type ResultSource = Pick<ResultCache, 'resultOf'>;
+
+export const noCache: ResultSource = { resultOf: (_inputs, make) => make() };
+
+/**
+ * Costly results on disk, each under a hash of all that it depends on. New ones wait in memory
+ * until `startSaving`, so that a command which is refused has written nothing.
+ */
 export class ResultCache {
   private readonly used = new Set<string>();
+  private readonly unsaved: { name: string; bytes: Buffer }[] = [];
+  private isSaving = false;
 
   constructor(private readonly folder: string) {}
+
+  async startSaving(): Promise<void> {
+    await mkdir(this.folder, { recursive: true });
+    this.isSaving = true;
+    await this.save();
+  }
+
+  async resultOf<Result>(inputs: unknown, make: () => Promise<Result>): Promise<Result> {
+    const makeAll = async () => [await make()];
+    return (await this.resultsFor([inputs], () => inputs, makeAll)).get(inputs)!;
+  }
 
   /** A result for each item. `make` is called once, with the items that have none yet, if any. */
   async resultsFor<Item, Result>(
@@ -23,7 +43,7 @@ export class ResultCache {
     const missing = new Map<Item, string>();
     for (const item of items) {
       // Only the engine that wrote a result is sure to read it.
-      const name = `${sha256(JSON.stringify([process.versions.v8, await inputsOf(item)]))}.result`;
+      const name = `${sha256(JSON.stringify([process.versions.v8, inputsOf(item)]))}.result`;
       this.used.add(name);
       const stored = await this.read(name);
       if (stored) results.set(item, deserialize(stored));
@@ -32,12 +52,11 @@ export class ResultCache {
     if (missing.size === 0) return results;
 
     const made = await make([...missing.keys()]);
-    await mkdir(this.folder, { recursive: true });
     for (const [at, [item, name]] of [...missing].entries()) {
-      const bytes = serialize(made[at]);
-      await writeFile(path.join(this.folder, name), [sha256(bytes), bytes]);
+      this.unsaved.push({ name, bytes: serialize(made[at]) });
       results.set(item, made[at]!);
     }
+    if (this.isSaving) await this.save();
     return results;
   }
 
@@ -46,6 +65,12 @@ export class ResultCache {
     for (const name of await namesIn(this.folder)) {
       const isUnused = CACHE_FILE.test(name) && !this.used.has(name);
       if (isUnused) await rm(path.join(this.folder, name), { force: true });
+    }
+  }
+
+  private async save(): Promise<void> {
+    for (const { name, bytes } of this.unsaved.splice(0)) {
+      await writeFile(path.join(this.folder, name), [sha256(bytes), bytes]);
     }
   }
 

@@ -23,7 +23,7 @@ export type Aim = (viewport: Viewport, camera: SceneCamera) => SceneCamera;
 const CLOSEST_FIT_ZOOM = 14.5;
 const LEAST_FREE_DP = 64;
 
-export const allowedZoom = (zoom: number): number =>
+const allowedZoom = (zoom: number): number =>
   Math.max(TOPO_ZOOMS.min, Math.min(TOPO_ZOOMS.max, zoom));
 
 export const metresPerDp = (lat: number, zoom: number): number =>

@@ -13,8 +13,8 @@ import { useFixAge } from './useFixAge';
 export function Banners({ offlineView }: { offlineView: boolean }) {
   const { t } = useTranslation(['map', 'common']);
   const online = useOnline();
-  const sample = useRegion()?.sample;
-  const mapAbsent = useOfflineState().map === 'absent';
+  const region = useRegion();
+  const mapAbsent = useOfflineState().map === 'absent' || !region;
   const { shortfall, remedy } = useLocationAccess();
   return (
     <>
@@ -28,7 +28,7 @@ export function Banners({ offlineView }: { offlineView: boolean }) {
         />
       )}
       <FixBanner />
-      {sample && (
+      {region?.sample && (
         <Text kind="tag" colour="caption" centred style={styles.sample}>
           {t('common:sampleEdition')}
         </Text>

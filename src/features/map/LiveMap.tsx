@@ -2,7 +2,7 @@ import type { Aim } from '@core/map/camera';
 import { usePreference } from '@state/preferences';
 import { column } from '@ui/column';
 import { themedStyles } from '@ui/look';
-import { corner, gap, touch } from '@ui/tokens';
+import { corner, gap } from '@ui/tokens';
 import { useSize } from '@ui/useSize';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';

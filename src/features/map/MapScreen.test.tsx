@@ -6,6 +6,7 @@ import { Providers } from '@shell/Providers';
 import { ServicesContext } from '@state/services';
 import { aFix, aRegion, aTour } from '@testing/builders';
 import { servicesWithContent } from '@testing/servicesWithContent';
+import { testServices } from '@testing/testServices';
 import { router } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
@@ -42,13 +43,18 @@ const press = (role, name) => after(() => fireEvent.press(screen.getByRole(role,
 const tapPin = (label) =>
   after(() => shown().onTap(shown().scene.pins.find((pin) => pin.label === label).point));
 
-async function openMap(link = '/map', { google = false, access = {}, ...content } = {}) {
+async function openMap(
+  link = '/map',
+  { google = false, access = {}, empty = false, ...content } = {},
+) {
   jest.useRealTimers();
   const views = {
     GoogleMap: google ? viewNamed('google') : null,
     OfflineMap: viewNamed('offline'),
   };
-  const services = await servicesWithContent({ tours, ...content }, { views });
+  const services = empty
+    ? testServices({ views })
+    : await servicesWithContent({ tours, ...content }, { views });
   services.locator.setAccess(access);
   const routes = {
     _layout: () => (
@@ -132,6 +138,15 @@ test('the layer toggle changes the base map of either view', async () => {
     fireEvent(screen.getByLabelText('Always use the offline map'), 'valueChange', true),
   );
   expect(shown()).toMatchObject({ name: 'offline', scene: { base: { layer: 'standard' } } });
+});
+
+test('with no content the map goes to the position and offers the download', async () => {
+  const { locator } = await openMap('/map', { empty: true });
+  await after(() => locator.emit(aFix()));
+  expect(screenOffset(shown().camera.current(), aFix()).x).toBeCloseTo(0);
+  await press('button', /^No offline map on this phone/);
+  await after(() => {}, 15_000);
+  expect(screen.getByRole('button', { name: /^Couldn't download the map/ })).toBeOnTheScreen();
 });
 
 describe('slope shading', () => {

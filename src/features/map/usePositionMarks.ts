@@ -2,6 +2,7 @@ import type { CameraRig } from '@core/map/cameraRig';
 import { positionMarks, type PositionMarks } from '@core/map/positionMarks';
 import { isAccurate } from '@core/position/fixQuality';
 import { useCompassDeg, useLiveFix } from '@state/position';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFromRig } from './useCameraRig';
@@ -12,13 +13,17 @@ const CONE_ZOOM_STEP = 0.25;
 /** The dot with its circle and cone. Also tells the camera where the user is. */
 export function usePositionMarks(rig: CameraRig, withCone: boolean): PositionMarks | null {
   const { t } = useTranslation('map');
-  const { fix, fresh } = useLiveFix();
+  // A map beneath another screen must not redraw for that screen's fixes.
+  const inFront = useIsFocused();
+  const { fix, fresh } = useLiveFix(inFront);
   const age = useFixAge(fix);
   const degrees = useCompassDeg(withCone);
   const zoom = useFromRig(rig, () =>
     withCone ? Math.round(rig.current().zoom / CONE_ZOOM_STEP) * CONE_ZOOM_STEP : 0,
   );
-  useEffect(() => rig.track(fix), [rig, fix]);
+  useEffect(() => {
+    if (inFront) rig.track(fix);
+  }, [rig, fix, inFront]);
 
   return useMemo(() => {
     if (!fix) return null;

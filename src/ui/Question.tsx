@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useColours } from './look';
+import { modalFrame, modalSurface } from './modalFrame';
 import { PillButton } from './PillButton';
 import { Text } from './Text';
 import { corner, gap } from './tokens';
@@ -26,9 +27,15 @@ export function Question(props: Props) {
         visible={open}
         onDismiss={onCancel}
         overlayAccessibilityLabel={cancelLabel}
-        contentContainerStyle={[styles.box, { backgroundColor: useColours().card }]}
+        style={[modalFrame, styles.frame]}
+        contentContainerStyle={[modalSurface, styles.box, { backgroundColor: useColours().card }]}
       >
-        <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
+        <ScrollView
+          role="alertdialog"
+          aria-label={title}
+          style={styles.scroller}
+          contentContainerStyle={styles.content}
+        >
           <Text kind="value" role="heading">
             {title}
           </Text>
@@ -46,12 +53,9 @@ export function Question(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  box: {
-    alignSelf: 'center',
-    width: '90%',
-    maxWidth: 400,
-    maxHeight: '90%',
-    borderRadius: corner.pill,
-  },
+  frame: { alignItems: 'center', padding: gap.l },
+  box: { width: 400, borderRadius: corner.pill },
+  // On a phone, a scroll view that may grow would stretch the box over the whole height.
+  scroller: { flexGrow: 0 },
   content: { gap: gap.m, padding: gap.xl },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column } from './column';
 import { Isolines } from './Isolines';
@@ -20,7 +20,11 @@ export function Screen({ title, leading, actions, children }: Props) {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   return (
-    <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+    // Drawn from edge to edge, Android no more makes room for the keyboard than iOS does.
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
       <Isolines at="header" />
       <View style={[column, styles.header, !leading && styles.gutter]}>
         {leading}
@@ -30,7 +34,7 @@ export function Screen({ title, leading, actions, children }: Props) {
         {actions}
       </View>
       {children}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { column } from './column';
 import { IconAction } from './IconAction';
 import { themedStyles } from './look';
+import { modalFrame, modalSurface } from './modalFrame';
 import { Text } from './Text';
-import { corner, gap } from './tokens';
+import { COLUMN_WIDTH, corner, gap, touch } from './tokens';
 
 interface Props {
   open: boolean;
@@ -28,8 +28,8 @@ export function Sheet({ open, title, closeLabel, onClose, footer, children }: Pr
         visible={open}
         onDismiss={onClose}
         overlayAccessibilityLabel={closeLabel}
-        style={styles.overlay}
-        contentContainerStyle={[column, styles.panel, { paddingBottom: bottom }]}
+        style={[modalFrame, styles.frame]}
+        contentContainerStyle={[modalSurface, styles.panel, { paddingBottom: bottom }]}
       >
         <View role="dialog" aria-label={title} style={styles.dialog}>
           <View style={styles.header}>
@@ -47,9 +47,9 @@ export function Sheet({ open, title, closeLabel, onClose, footer, children }: Pr
 }
 
 const useStyles = themedStyles((colours) => ({
-  overlay: { justifyContent: 'flex-end', marginBottom: 0 },
+  frame: { alignItems: 'flex-end', paddingTop: touch.least, marginBottom: 0 },
   panel: {
-    maxHeight: '92%',
+    width: COLUMN_WIDTH,
     borderTopLeftRadius: corner.panel,
     borderTopRightRadius: corner.panel,
     backgroundColor: colours.ground,

@@ -16,7 +16,8 @@ const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 export const sliderRole = ({ label, min, max, now, text, onStep }: Slider) =>
   ({
     accessible: true,
-    role: 'slider',
+    // iOS gives the role "slider" no trait, so VoiceOver could not move it.
+    accessibilityRole: 'adjustable',
     tabIndex: 0,
     'aria-label': label,
     'aria-valuemin': min,

@@ -66,7 +66,7 @@ function ThemedMap(props: SceneViewProps) {
       initialCamera={start}
       minZoomLevel={TOPO_ZOOMS.min + ZOOM_SHIFT}
       maxZoomLevel={TOPO_ZOOMS.max + ZOOM_SHIFT}
-      // Android crashes on padding that is set before the map is ready.
+      // Android holds back padding that is set before the map is ready, and may never apply it.
       mapPadding={ready ? padding : undefined}
       pitchEnabled={false}
       showsCompass={false}

@@ -30,7 +30,8 @@ test('the native projects that Expo generates ask for foreground location and no
   const reasons = Object.keys(ios.infoPlist).filter((key) =>
     /(?<!LocalNetwork)UsageDescription/.test(key),
   );
-  expect(reasons).toEqual(['NSLocationWhenInUseUsageDescription']);
+  expect(reasons).toEqual(['NSLocationWhenInUseUsageDescription', 'NSMotionUsageDescription']);
+  expect(ios.infoPlist.NSMotionUsageDescription).toContain('does not read');
   expect(ios.infoPlist.UIBackgroundModes).toBeUndefined();
 
   const { 'uses-permission': permissions, application } = android.manifest.manifest;

@@ -9,6 +9,9 @@ const LOCATION_REASON = {
   de: 'Firnspur zeigt deinen Standort auf der Karte, auf Tour und auf der Notfallkarte und sortiert Touren nach Entfernung. Wir erhalten ihn nie.',
 };
 
+/** Never shown. Apple refuses a build without it, because expo-location links the motion API. */
+const MOTION_REASON = 'Firnspur does not read motion or fitness data.';
+
 /** Added by Expo's template or by libraries, and of no use to the app. */
 const UNWANTED_PERMISSIONS = [
   'ACCESS_BACKGROUND_LOCATION',
@@ -66,7 +69,7 @@ export function releaseConfig(env: NodeJS.ProcessEnv): ExpoConfig {
           locationWhenInUsePermission: LOCATION_REASON.en,
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
-          motionUsagePermission: false,
+          motionUsagePermission: MOTION_REASON,
         },
       ],
       [

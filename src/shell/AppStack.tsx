@@ -5,6 +5,9 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 import { Providers } from './Providers';
 
+/** iOS 26 would go back on a swipe from anywhere, also one meant for the profile or the map. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 function useNavigationTheme() {
   const base = useDark() ? DarkTheme : DefaultTheme;
   const { ground } = useColours();
@@ -20,10 +23,11 @@ function Screens() {
   return (
     <ThemeProvider value={useNavigationTheme()}>
       <StatusBar style="auto" />
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack screenOptions={SCREEN_OPTIONS}>
         <Stack.Protected guard={welcomed}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="tour/[id]" />
+          <Stack.Screen name="follow/[id]" />
           <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
         </Stack.Protected>
         <Stack.Protected guard={!welcomed}>

@@ -1,3 +1,4 @@
+import type { GeoPoint } from '@core/geo/coordinates';
 import {
   libreCamera,
   lonLat,
@@ -28,10 +29,34 @@ const IMAGES = { [HATCH_IMAGE.id]: { source: { uri: HATCH_IMAGE.uri, scale: HATC
 
 const pointAt = ([lon, lat]: LngLat) => ({ lat, lon });
 
+/**
+ * Lets through one tap for each touch. When a tapped marker is later removed, iOS reports a tap on
+ * the map at the last place touched, which would choose a tour that nobody asked for.
+ */
+function useRealTaps(onTap: SceneViewProps['onTap']) {
+  const touched = useRef(false);
+  return useMemo(
+    () => ({
+      expect: () => void (touched.current = true),
+      forget: () => void (touched.current = false),
+      fromMap(point: GeoPoint) {
+        if (touched.current) onTap?.(point);
+        touched.current = false;
+      },
+      fromPin(point: GeoPoint) {
+        touched.current = false;
+        onTap?.(point);
+      },
+    }),
+    [onTap],
+  );
+}
+
 /** The offline map on a phone. */
 export function LibreSceneView({ scene, camera, label, typeface, still, onTap }: SceneViewProps) {
   const { base, strokes, pins, position } = scene;
   const [loaded, setLoaded] = useState(false);
+  const taps = useRealTaps(onTap);
   const style = useMemo(() => topoStyle(base), [base]);
   const route = useMemo(() => routeOverlay(strokes), [strokes]);
   const patches = useMemo(() => positionOverlay(position), [position]);
@@ -52,19 +77,24 @@ export function LibreSceneView({ scene, camera, label, typeface, still, onTap }:
       compass={false}
       touchPitch={false}
       onDidFinishLoadingStyle={() => setLoaded(true)}
-      onRegionWillChange={({ nativeEvent }) => nativeEvent.userInteraction && camera.grab()}
+      onTouchStart={taps.expect}
+      onRegionWillChange={({ nativeEvent }) => {
+        if (!nativeEvent.userInteraction) return;
+        taps.forget();
+        camera.grab();
+      }}
       onRegionIsChanging={report}
       onRegionDidChange={report}
-      onPress={({ nativeEvent }) => onTap?.(pointAt(nativeEvent.lngLat))}
+      onPress={({ nativeEvent }) => taps.fromMap(pointAt(nativeEvent.lngLat))}
     >
       <RiggedCamera camera={camera} loaded={loaded} />
       <Images images={IMAGES} />
       <OverlaySource overlay={route} />
       <OverlaySource overlay={patches} />
       {pins.map((pin) => (
-        <PinMarker key={pin.key} pin={pin} typeface={typeface} onTap={onTap} />
+        <PinMarker key={pin.key} pin={pin} typeface={typeface} onTap={taps.fromPin} />
       ))}
-      {position && <PinMarker pin={position.dot} typeface={typeface} onTap={onTap} />}
+      {position && <PinMarker pin={position.dot} typeface={typeface} onTap={taps.fromPin} />}
     </LibreMap>
   );
 }

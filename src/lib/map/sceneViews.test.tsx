@@ -200,9 +200,22 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
       expect(rig.isFollowing()).toBe(false);
       expect(rig.current()).toEqual({ centre: { lat: 47.1, lon: 11.1 }, zoom: 9, bearingDeg: 30 });
 
+      await send(libre.map(), 'onTouchStart');
       await send(libre.map(), 'onPress', { lngLat: [11.1, 47.1] });
       await send(natives(libre.markers)[0], 'onPress', { lngLat: [11, 47] });
       expect(onTap.mock.calls).toEqual([[{ lat: 47.1, lon: 11.1 }], [tour.startPoint]]);
+    });
+
+    test('ignores the tap that the map reports when a tapped marker is removed', async () => {
+      const { onTap } = await libre.open();
+      await send(libre.map(), 'onTouchStart');
+      await send(natives(libre.markers)[0], 'onPress', { lngLat: [11, 47] });
+      await send(libre.map(), 'onPress', { lngLat: [11.1, 47.1] });
+
+      await send(libre.map(), 'onTouchStart');
+      await send(libre.map(), 'onRegionWillChange', { userInteraction: true });
+      await send(libre.map(), 'onPress', { lngLat: [11.1, 47.1] });
+      expect(onTap.mock.calls).toEqual([[tour.startPoint]]);
     });
   });
 });

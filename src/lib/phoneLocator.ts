@@ -1,4 +1,5 @@
 import type { Fix, LocationAccess, Locator } from '@core/position/locator';
+import { datingByPhone } from '@core/position/receiverClock';
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 
@@ -52,6 +53,7 @@ export const phoneLocator: Locator = {
     return fixFrom(await Location.getCurrentPositionAsync(options), Platform.OS);
   },
   async watch(onFix, onError) {
+    const dated = datingByPhone();
     const watch = await Location.watchPositionAsync(
       // Without a distance of 0, Android reports nothing until the user has moved 25 m.
       {
@@ -60,7 +62,7 @@ export const phoneLocator: Locator = {
         distanceInterval: 0,
         timeInterval: 2000,
       },
-      (location) => onFix(fixFrom(location, Platform.OS)),
+      (location) => onFix(dated(fixFrom(location, Platform.OS), Date.now())),
       onError,
     );
     return watch.remove;

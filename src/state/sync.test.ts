@@ -162,6 +162,7 @@ describe('an update', () => {
   test.each([
     ['a login page', () => wireFaults.page(200), 'portal'],
     ['a page that claims to be JSON', () => wireFaults.page(200, 'application/json'), 'damaged'],
+    ['half a manifest', () => wireFaults.cut(0.5), 'connection'],
     ['a manifest of no tours', (real) => wireFaults.json({ ...real, tourIds: [] }), 'damaged'],
     ['a newer format', (real) => wireFaults.json({ ...real, schema: 2 }), 'appTooOld'],
     ['a stale cache', () => on('manifest', wireFaults.json(host.manifests[0])), 'damaged'],

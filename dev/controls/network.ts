@@ -12,6 +12,7 @@ export function overruled<Value>(
 ): Signal<Value> {
   const current = () => rule(real.current());
   return {
+    ...real,
     current,
     subscribe(onChange) {
       let last = current();

@@ -11,7 +11,9 @@ import { syncTriggersOf } from './syncTriggers';
  */
 export const openApp = oncePerApp(async (services): Promise<void> => {
   const parts = [preferencesOf, subscriptionOf, contentOf, favouritesOf];
-  await Promise.allSettled(parts.map((partOf) => partOf(services).load()));
+  const reads = parts.map((partOf) => partOf(services).load());
+  // Whether the phone is offline decides whether an overdue subscription still opens.
+  await Promise.allSettled([...reads, services.online.known]);
   syncTriggersOf(services).watch();
   subscriptionOf(services).watch();
 });

@@ -14,6 +14,7 @@ import { subscriptionOf } from './subscription';
 const editionOf = (revision) =>
   anEdition({
     tours: ['free', 'p1', 'p2'].map((id) => aTour({ id, revision, isFree: id === 'free' })),
+    map: true,
   });
 
 let host, line, phone;
@@ -103,11 +104,12 @@ test('a restore finds the subscription of an earlier installation, or says there
   expect(readable()).toEqual(['old', 'old', 'old']);
 });
 
-test('a subscriber on an empty phone gets the list although the Pro archive is down', async () => {
+test('a subscriber on an empty phone gets the list and the map although the Pro archive is down', async () => {
   phone = testServices({ fetch: line.fetch });
   phone.store.setState(afterPayment('pro.yearly', TEST_NOW));
   line.verifier = 'down';
   expect(readable(await launched(phone))).toEqual(['old', false, false]);
+  expect(appOn(phone)).toMatchObject({ mapArchive: expect.anything(), failure: { status: 503 } });
 });
 
 describe('a subscriber', () => {
@@ -139,6 +141,32 @@ describe('a subscriber', () => {
     subscriptionOf(phone).followClock();
     await jest.advanceTimersByTimeAsync(5000);
     expect(appOn(phone).access).toEqual({ isPro: false, why: 'unconfirmed' });
+  });
+
+  test('four days past the expiry is locked from the first screen, though the system is slow to report flight mode', async () => {
+    phone.clock.advance(34 * DAY_MS);
+    phone = phone.restart();
+    let report;
+    phone.online.known = new Promise((resolve) => (report = resolve));
+    const firstScreen = openApp(phone).then(() => readable());
+    await jest.advanceTimersByTimeAsync(100);
+    phone.online.set(false);
+    report();
+    expect(await firstScreen).toEqual(['old', 'locked', 'locked']);
+  });
+
+  test('whose renewal the store cannot report is not locked for sending the old receipt', async () => {
+    phone.store.setState({ answer: 'fail' });
+    phone.clock.advance(31 * DAY_MS);
+    Object.assign(line, { version: 2, verifier: 'refusing' });
+    expect(readable(await launched(phone.restart()))).toEqual(['new', 'old', 'old']);
+  });
+
+  test('who deleted the offline data gets a free tour although the Pro archive is down', async () => {
+    await appOn(phone).deleteOfflineData();
+    line.verifier = 'down';
+    await appOn(phone).downloadTour('free');
+    expect(readable()).toEqual(['old', false, false]);
   });
 
   test('gains nothing by setting the clock back, and keeps the files for a renewal', async () => {

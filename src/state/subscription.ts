@@ -118,6 +118,7 @@ export const subscriptionOf = oncePerApp((services) => {
     // The receipt of a period that has ended would be refused, even if it has been renewed.
     followClock();
     if (isOverdue()) await asking;
+    if (isOverdue() && !storeInReach) return null;
     const { receipt, refused } = known();
     if (receipt === null || !isSubscribed(known())) return null;
     if (!refused && !store.getState().access.isPro) return null;

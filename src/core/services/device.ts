@@ -2,6 +2,8 @@
 export interface Signal<Value> {
   current(): Value;
   subscribe(onChange: () => void): () => void;
+  /** Where the value starts as an assumption: settles once the system has given the real one. */
+  known?: Promise<unknown>;
 }
 
 export interface Clock {

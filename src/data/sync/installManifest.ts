@@ -1,6 +1,7 @@
 import { checkCoverage } from '@core/content/coverage';
 import { archiveIn } from '@core/content/manifest';
-import { failureOf, SyncError } from '@core/sync/failure';
+import { failureOf, SyncError, type SyncFailure } from '@core/sync/failure';
+import { foldersNamedBy } from '@core/sync/installedEdition';
 import { wantsArchive } from '@core/sync/selection';
 import { readMapInfoIn } from '../content/archiveFiles';
 import { sweepLeftovers } from '../content/sweep';
@@ -20,21 +21,28 @@ async function installTours(job: SyncJob, { withPro }: { withPro: boolean }): Pr
   await swapIn(job, plans);
 }
 
-/** Both archives swap together. Where the receipt is refused, the free one advances alone. */
-async function installReadableTours(job: SyncJob): Promise<{ wasRefused: boolean }> {
+/**
+ * Both archives swap together. The free one goes on alone where the receipt is refused, or where
+ * the phone is at this version already. What stopped the Pro archive is then returned.
+ */
+async function installReadableTours(job: SyncJob): Promise<SyncFailure | null> {
+  const installed = () => readRecord(job.depot.database, 'edition');
   const withPro = job.proClaim !== null && wantsArchive(job.selection, 'pro');
   // An empty phone has no version to mix with, and its list should not wait for the Pro archive.
-  const isEmpty = (await readRecord(job.depot.database, 'edition')) === null;
-  if (withPro && isEmpty) await installTours(job, { withPro: false });
+  if (!withPro || !(await installed())) await installTours(job, { withPro: false });
+  if (!withPro) return null;
 
   try {
     await installTours(job, { withPro });
-    return { wasRefused: false };
+    return null;
   } catch (error) {
-    if (failureOf(error).kind !== 'refused') throw error;
-    await job.proClaim?.onVerdict('refused');
+    const failure = failureOf(error);
+    const { version, publishedAt } = (await installed()) ?? {};
+    const isCurrent = version === job.manifest.version && publishedAt === job.manifest.publishedAt;
+    if (failure.kind === 'refused') await job.proClaim?.onVerdict('refused');
+    else if (failure.kind !== 'server' || !isCurrent) throw error;
     await installTours(job, { withPro: false });
-    return { wasRefused: true };
+    return failure;
   }
 }
 
@@ -50,8 +58,8 @@ async function installMap(job: SyncJob): Promise<void> {
 
 /** A first install, an update, a resumed download and a repair are all this one procedure. */
 export async function installManifest(job: SyncJob): Promise<void> {
-  const { wasRefused } = await installReadableTours(job);
+  const proFailure = await installReadableTours(job);
   await installMap(job);
-  await sweepLeftovers(job.depot);
-  if (wasRefused) throw new SyncError({ kind: 'refused' });
+  await sweepLeftovers(job.depot, proFailure ? foldersNamedBy(job.manifest) : []);
+  if (proFailure) throw new SyncError(proFailure);
 }

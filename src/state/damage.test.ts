@@ -6,7 +6,6 @@ import { testServices } from '@testing/testServices';
 import { databaseOf } from './database';
 import { checkMapFiles, checkTourFiles } from './fileChecks';
 import { openApp } from './openApp';
-import { syncControlOf } from './syncControl';
 
 const ids = ['a', 'b', 'p'];
 const toursOf = (revision) => ids.map((id) => aTour({ id, revision, isFree: id !== 'p' }));
@@ -101,11 +100,12 @@ describe('an update', () => {
 
   test('that is rolled back keeps a star tapped during its import', async () => {
     let starring;
-    syncControlOf(phone).store.subscribe(({ phase }) => {
-      if (phase !== 'installing' || starring) return;
+    const { readText } = phone.files;
+    phone.files.readText = (path) => {
+      if (!path.includes('/tours/')) return readText(path);
       starring = appOn(phone).toggle('b');
-      jest.spyOn(phone.files, 'readText').mockRejectedValue(new Error('I/O error'));
-    });
+      return Promise.reject(new Error('I/O error'));
+    };
     await appOn(phone).retry();
     await starring;
 

@@ -50,3 +50,24 @@ test('an install and an update give way within every 50 ms, were each file to co
   expect(appOn(phone).version).toBe(2);
   expect(Math.max(...blocks)).toBeLessThanOrEqual(50);
 });
+
+test('a tour that is opened during an import waits for only a few rows, and is the old one', async () => {
+  await launched(phone);
+  await server.publish(editionOf('new'));
+  const { readText } = phone.files;
+  let imported = 0;
+  let opening;
+  phone.files.readText = (path) => {
+    if (path.includes('/tours/') && ++imported === 15) {
+      opening = appOn(phone)
+        .read('t0')
+        .then(({ tour }) => ({ revision: tour.revision, imported }));
+    }
+    return readText(path);
+  };
+  await appOn(phone).retry();
+
+  expect(await opening).toMatchObject({ revision: 'old' });
+  expect((await opening).imported).toBeLessThan(30);
+  expect(imported).toBe(TOUR_COUNT);
+});

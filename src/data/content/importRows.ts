@@ -10,8 +10,10 @@ import type { Sql } from '../database/sql';
 import type { LocalArchive } from './archiveFiles';
 import type { Depot } from './depot';
 
+export const TOUR_TABLES = ['listings', 'tours'];
+
 /** A card or a tour that belongs in the database. */
-interface DueRow {
+export interface DueRow {
   source: RecordSource;
   tourId: string;
   path: string;
@@ -71,11 +73,16 @@ function parseRow({ source, entry: { name }, photo }: DueRow, text: string): Tou
   return tour;
 }
 
-export async function importRow(depot: Depot, sql: Sql, row: DueRow): Promise<void> {
+export async function importRow(
+  depot: Depot,
+  sql: Sql,
+  row: DueRow,
+  asSource: string = row.source,
+): Promise<void> {
   await depot.giveWay();
   const body = await depot.files.readText(row.path);
   const card = parseRow(row, body);
-  const key = [row.source, row.tourId];
+  const key = [asSource, row.tourId];
   const search = searchColumn(card.name, card.summit);
   await sql.run(
     `INSERT OR REPLACE INTO listings (source, tour_id, archive, stamp, search, summary)
@@ -91,7 +98,7 @@ export async function importRow(depot: Depot, sql: Sql, row: DueRow): Promise<vo
 
 export async function dropRows(sql: Sql, source: RecordSource, tourIds: string[]): Promise<void> {
   if (tourIds.length === 0) return;
-  for (const table of ['listings', 'tours']) {
+  for (const table of TOUR_TABLES) {
     await sql.run(
       `DELETE FROM ${table} WHERE source = ? AND tour_id IN (SELECT value FROM json_each(?))`,
       [source, JSON.stringify(tourIds)],

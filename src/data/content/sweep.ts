@@ -4,6 +4,7 @@ import { wantsArchive, wantsEntry, type Selection } from '@core/sync/selection';
 import { readRecord, readSelection } from '../database/records';
 import { fileSizesIn, versionFolders } from './archiveFiles';
 import type { Depot } from './depot';
+import { discardStagedRows } from './stagedRows';
 
 async function removeUnwanted(depot: Depot, folder: string, selection: Selection): Promise<void> {
   if (selection === 'everything') return;
@@ -22,7 +23,7 @@ async function removeFolder(depot: Depot, folder: string): Promise<void> {
   await depot.files.remove(folder);
 }
 
-/** Removes every file that is neither in use nor in the folder of a download that can resume. */
+/** Removes all that is neither in use nor in the folder of a download that can resume. */
 export async function sweepLeftovers(depot: Depot, resumable: string[] = []): Promise<void> {
   const edition = await readRecord(depot.database, 'edition');
   const selection = await readSelection(depot.database);
@@ -35,4 +36,5 @@ export async function sweepLeftovers(depot: Depot, resumable: string[] = []): Pr
       await (isKept ? removeUnwanted(depot, folder, selection) : removeFolder(depot, folder));
     }
   }
+  await discardStagedRows(depot.database);
 }

@@ -20,6 +20,24 @@ test.each(Object.entries(vocabulary))(
   },
 );
 
+const phrasesOf = (words) =>
+  typeof words === 'string'
+    ? [words]
+    : Object.keys(words)
+        .sort()
+        .flatMap((key) => phrasesOf(words[key]));
+const phrasesIn = (language) =>
+  Object.values(vocabulary).flatMap((part) => phrasesOf(part[language]));
+
+test('each language sets its ellipsis in one way', () => {
+  expect(phrasesIn('en').filter((phrase) => /\s…|\.\.\./.test(phrase))).toEqual([]);
+  expect(phrasesIn('de').filter((phrase) => /[^\u00a0]…|\.\.\./.test(phrase))).toEqual([]);
+});
+
+test('German says Tourenführer or Bergführer, never the bare word', () => {
+  expect(phrasesIn('de').filter((phrase) => phrase.includes('Führer'))).toEqual([]);
+});
+
 test('numbers and dates are written as each language writes them', () => {
   const samples = (format) =>
     plain(format.metres(2817), format.distance(7440), format.day('2027-02-06', 'date'));

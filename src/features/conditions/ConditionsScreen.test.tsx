@@ -133,12 +133,12 @@ describe('the bulletin', () => {
     const { foreground, online } = await openBulletin();
     for (const signal of [foreground, online]) {
       await report('onLoadingFinish', {});
-      expect(screen.queryByText('Loading the bulletin')).toBeNull();
+      expect(screen.queryByText('Loading the bulletin…')).toBeNull();
       await settle(() => signal.set(false));
       expect(webView()).toBeUndefined();
       expect(screen.queryByText('Needs connection') !== null).toBe(signal === online);
       await settle(() => signal.set(true));
-      expect(screen.getByText('Loading the bulletin')).toBeOnTheScreen();
+      expect(screen.getByText('Loading the bulletin…')).toBeOnTheScreen();
     }
   });
 

@@ -7,7 +7,6 @@ import { useListedTours, useRegion } from '@state/catalogue';
 import { useFavouriteIds } from '@state/favourites';
 import { ChoiceRow } from '@ui/ActionRow';
 import { column } from '@ui/column';
-import { SearchField } from '@ui/SearchField';
 import { Text } from '@ui/Text';
 import { gap } from '@ui/tokens';
 import { useLocalSearchParams, useRouter } from 'expo-router';
@@ -16,6 +15,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SubScreen } from '../common/SubScreen';
+import { TourSearch } from '../common/TourSearch';
 
 const CENTRE_ID = '';
 
@@ -78,12 +78,7 @@ export function WeatherPlaceScreen() {
     <SubScreen title={t('picker.title')}>
       <View style={[column, styles.fill]}>
         <View style={styles.inset}>
-          <SearchField
-            label={t('picker.search')}
-            clearLabel={t('picker.clear')}
-            value={query}
-            onChange={setQuery}
-          />
+          <TourSearch value={query} onChange={setQuery} />
         </View>
         <FlashList
           data={entries}

@@ -35,9 +35,9 @@ export function useDayRows(point: GeoPoint, timeZone: string): DayRow[] {
     colour: value ? 'cold' : 'caption',
   });
 
-  function wind({ windMaxKmh, windFromDeg }: WeatherDay): DayCell {
+  function wind({ windMaxKmh, windFromDeg, gustMaxKmh }: WeatherDay): DayCell {
     const from = windFromDeg === null ? '' : ` ${t(`common:aspectShort.${aspectOf(windFromDeg)}`)}`;
-    return { first: number(windMaxKmh) + from };
+    return { first: number(windMaxKmh) + from, second: number(gustMaxKmh) };
   }
 
   function freezing(day: WeatherDay): DayCell {
@@ -61,7 +61,6 @@ export function useDayRows(point: GeoPoint, timeZone: string): DayRow[] {
     { label: t('rows.snow'), unit: 'cm', cell: (day) => amount(day.snowCm) },
     { label: t('rows.precipitation'), unit: 'mm', cell: (day) => amount(day.precipMm) },
     { label: t('rows.wind'), unit: 'km/h', cell: wind },
-    { label: t('rows.gusts'), unit: 'km/h', cell: (day) => ({ first: number(day.gustMaxKmh) }) },
     { label: t('rows.freezing'), unit: 'm', cell: freezing },
     { label: t('rows.sun'), cell: sun },
   ];

@@ -8,7 +8,7 @@ import { DialButtons } from './DialButtons';
 import { PositionCard } from './PositionCard';
 
 function Position() {
-  const { t } = useTranslation(['emergency', 'map']);
+  const { t } = useTranslation(['emergency', 'common']);
   const { shortfall, remedy } = useLocationAccess();
   const { fix, fresh } = useLiveFix();
   return (
@@ -18,9 +18,9 @@ function Position() {
           warning
           icon="map-marker-off-outline"
           title={
-            shortfall.kind === 'unasked' ? t('noPosition') : t(`map:shortfall.${shortfall.kind}`)
+            shortfall.kind === 'unasked' ? t('noPosition') : t(`common:location.${shortfall.kind}`)
           }
-          action={{ label: t(`map:shortfall.${shortfall.remedy}`), onPress: remedy }}
+          action={{ label: t(`common:location.${shortfall.remedy}`), onPress: remedy }}
         />
       )}
       {fix && <PositionCard fix={fix} fresh={fresh} />}

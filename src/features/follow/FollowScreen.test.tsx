@@ -24,7 +24,7 @@ test('shows the corrected altitude, what is left, the arrival and the daylight',
   await followHalfway();
   expect(screen.getByText('Altitude 2,000 m')).toBeVisible();
   expect(screen.getByLabelText('To the summit')).toHaveTextContent(/1\.8 km.*1:50 h/);
-  expect(screen.getByText("There about 10:50 at the guide's pace")).toBeVisible();
+  expect(screen.getByText("Arrival about 10:50 at the guide's pace")).toBeVisible();
   expect(screen.getByText(/^Daylight left 8:2\d h · sunset 17:2\d/)).toBeVisible();
 });
 

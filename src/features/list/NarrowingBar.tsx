@@ -9,11 +9,11 @@ import { useFormat } from '@i18n/useFormat';
 import { useFavouriteIds } from '@state/favourites';
 import { column } from '@ui/column';
 import { CountChip } from '@ui/CountChip';
-import { SearchField } from '@ui/SearchField';
 import { gap } from '@ui/tokens';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { TourSearch } from '../common/TourSearch';
 import { TerrainFilters } from './TerrainFilters';
 
 interface Props {
@@ -33,12 +33,7 @@ export function NarrowingBar({ filter, shown, month, onChange }: Props) {
   return (
     <View style={column}>
       <View style={styles.search}>
-        <SearchField
-          label={t('search')}
-          clearLabel={t('clearSearch')}
-          value={filter.query}
-          onChange={(query) => onChange({ query })}
-        />
+        <TourSearch value={filter.query} onChange={(query) => onChange({ query })} />
       </View>
       <ScrollView
         horizontal

@@ -27,7 +27,7 @@ const GLYPHS: Record<TourOrder, Glyph> = {
 };
 
 function LocationHint() {
-  const { t } = useTranslation('map', { keyPrefix: 'shortfall' });
+  const { t } = useTranslation('common', { keyPrefix: 'location' });
   const { shortfall, remedy } = useLocationAccess();
   if (!shortfall) return null;
   return (

@@ -62,6 +62,17 @@ test('distances are called straight-line, and neither a fix nor a star redraws a
   drawn().forEach((style, at) => expect(style).toBe(before[at]));
 });
 
+test('a position that never comes holds up no row, and leaves the distance sort disabled', async () => {
+  const services = await servicesWithContent({ tours });
+  const oneFix = jest.spyOn(services.locator, 'oneFix');
+  await renderApp(services);
+  expect(oneFix).toHaveBeenCalled();
+  expect(shownNames()).toHaveLength(3);
+
+  await press('button', /^Sort by/);
+  expect(screen.getByRole('radio', { name: 'Distance' })).toBeDisabled();
+});
+
 test("a notice shows on a locked tour with its date, and ends at the region's midnight", async () => {
   const notices = [
     aNotice({ tourIds: ['brunn'], to: '2027-02-06', checkedOn: '2027-02-03' }),
@@ -71,11 +82,11 @@ test("a notice shows on a locked tour with its date, and ends at the region's mi
   await renderApp(services);
   expect(row('Brunn').getByLabelText('Needs Pro')).toBeVisible();
   expect(row('Brunn').getByText(/Road closed · checked 3 Feb$/)).toBeVisible();
-  expect(row('Alm').getByText(/Wildlife zone from 7 Feb · fetched/)).toBeVisible();
+  expect(row('Alm').getByText(/Wildlife zone from 7 Feb · as of/)).toBeVisible();
 
   await settled(() => services.clock.set('2027-02-07T00:01+01:00'));
   expect(screen.queryByText(/Road closed/)).toBeNull();
-  expect(row('Alm').getByText(/Wildlife zone · fetched/)).toBeVisible();
+  expect(row('Alm').getByText(/Wildlife zone · as of/)).toBeVisible();
 });
 
 test('a favourite that the guide has changed is marked until it is opened', async () => {

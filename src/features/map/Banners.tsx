@@ -1,3 +1,4 @@
+import { isRunning } from '@core/sync/status';
 import { useRegion } from '@state/catalogue';
 import { useOnline } from '@state/device';
 import { useLiveFix, useLocationAccess } from '@state/position';
@@ -23,8 +24,8 @@ export function Banners({ offlineView }: { offlineView: boolean }) {
       {shortfall && (
         <Banner
           icon="map-marker-off-outline"
-          text={t(`shortfall.${shortfall.kind}`)}
-          action={{ label: t(`shortfall.${shortfall.remedy}`), onPress: remedy }}
+          text={t(`common:location.${shortfall.kind}`)}
+          action={{ label: t(`common:location.${shortfall.remedy}`), onPress: remedy }}
         />
       )}
       <FixBanner />
@@ -41,7 +42,7 @@ function DownloadBanner() {
   const { t } = useTranslation(['map', 'common']);
   const { phase, failure } = useSyncStatus();
   const { downloadAll } = useSyncActions();
-  if (phase !== 'idle' && phase !== 'cancelled') {
+  if (isRunning(phase)) {
     return <Banner icon="download-outline" text={t('downloading')} />;
   }
   return (

@@ -14,8 +14,8 @@ import { LineKey } from './LineKey';
 const LOCK_WORDS = {
   unsubscribed: 'card.locked',
   expired: 'card.locked',
-  unconfirmed: 'tour:locked.unconfirmed',
-  refused: 'tour:locked.refused',
+  unconfirmed: 'common:pro.unconfirmed',
+  refused: 'common:pro.refused',
 } as const;
 
 interface Props {
@@ -25,7 +25,7 @@ interface Props {
 }
 
 export function ChosenTourCard({ listed, view, onClose }: Props) {
-  const { t } = useTranslation(['map', 'tour', 'common']);
+  const { t } = useTranslation(['map', 'common']);
   const router = useRouter();
   const openTour = useOpenTour();
   return (
@@ -42,7 +42,7 @@ export function ChosenTourCard({ listed, view, onClose }: Props) {
             <PillButton
               size="least"
               icon="navigation-variant"
-              label={t('tour:follow')}
+              label={t('common:follow')}
               onPress={() => router.navigate(`/follow/${listed.card.id}`)}
             />
           </>

@@ -32,8 +32,8 @@ export function LayersSheet({ open, onClose }: { open: boolean; onClose(): void 
         />
         {hasGoogle && (
           <ToggleRow
-            title={t('layers.preferOffline')}
-            description={t('layers.preferOfflineDetail')}
+            title={t('common:offlineMap.always')}
+            description={t('common:offlineMap.detail')}
             on={preferOffline}
             onChange={(preferOfflineMap) => setPreferences({ preferOfflineMap })}
           />

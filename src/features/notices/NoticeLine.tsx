@@ -30,7 +30,7 @@ function Summary({ notices }: { notices: Notice[] }) {
     <Text kind="caption" colour="warning">
       <Icon name={NOTICE_GLYPHS[first.kind]} size={14} colour="warning" />
       {` ${[...headings].join(', ')}`}
-      {day && <Text kind="caption"> · {t(oldestCheck ? 'checked' : 'fetched', { day })}</Text>}
+      {day && <Text kind="caption"> · {t(oldestCheck ? 'checked' : 'asOf', { day })}</Text>}
     </Text>
   );
 }

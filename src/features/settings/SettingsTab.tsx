@@ -44,8 +44,8 @@ function PreferenceSections() {
         {hasOnlineMap && (
           <ToggleRow
             icon="map-outline"
-            title={t('offlineMap')}
-            description={t('offlineMapDetail')}
+            title={t('common:offlineMap.always')}
+            description={t('common:offlineMap.detail')}
             on={preferOfflineMap}
             onChange={(on) => save({ preferOfflineMap: on })}
           />

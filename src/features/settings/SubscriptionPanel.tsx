@@ -46,7 +46,7 @@ function StatusRow() {
 }
 
 export function SubscriptionPanel() {
-  const { t } = useTranslation(['settings', 'paywall']);
+  const { t } = useTranslation(['settings', 'common']);
   const router = useRouter();
   const openLink = useOpenLink();
   const { setup } = useServices();
@@ -63,7 +63,7 @@ export function SubscriptionPanel() {
           <ActionRow
             icon="lock-open-variant-outline"
             iconColour="accent"
-            title={t('subscription.unlock')}
+            title={t('common:pro.unlock')}
             onPress={() => router.navigate('/paywall')}
           />
         )}
@@ -75,7 +75,7 @@ export function SubscriptionPanel() {
         />
         <ActionRow
           icon="restore"
-          title={t('paywall:restore')}
+          title={t('common:pro.restore')}
           description={running ? t('subscription.restoring') : undefined}
           onPress={restore}
         />

@@ -137,7 +137,7 @@ describe('an open tour', () => {
     await press('GPX exportieren');
     expect(services.sharing.files[0].text).toContain('<trkpt lat="47.015000" lon="11.002000"');
     expect(services.sharing.files[0].text).toContain('Musterausgabe – nicht zur Navigation');
-    await press('Zum Parkplatz navigieren');
+    await press('Anfahrt zum Parkplatz');
     expect(services.links.opened).toEqual([
       'geo:0,0?q=47.25000,11.00000(P2%20%28Alm%29%20%26%20See)',
     ]);

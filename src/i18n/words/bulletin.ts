@@ -1,12 +1,15 @@
 import { bilingual } from '../bilingual';
+import { common } from './common';
+
+const { en, de } = common;
 
 export const bulletin = bilingual(
   {
     title: 'Avalanche bulletin',
     official: 'Official page · {{site}}',
-    needsConnection: 'Needs connection',
+    needsConnection: en.needsConnection,
     neverSaved: "The bulletin is never saved, so you can't mistake an old one for today's.",
-    loading: 'Loading the bulletin',
+    loading: 'Loading the bulletin…',
     failed: "Couldn't load the bulletin",
     failedDetail: 'The signal may be too weak, or the site may be down.',
     inBrowser: 'Open in the browser',
@@ -14,9 +17,10 @@ export const bulletin = bilingual(
   {
     title: 'Lawinen\u00adlagebericht',
     official: 'Offizielle Seite · {{site}}',
-    needsConnection: 'Verbindung nötig',
-    neverSaved: 'Der Bericht wird nie gespeichert, damit du keinen alten für den heutigen hältst.',
-    loading: 'Lagebericht wird geladen',
+    needsConnection: de.needsConnection,
+    neverSaved:
+      'Der Lagebericht wird nie gespeichert, damit du keinen alten für den heutigen hältst.',
+    loading: 'Lagebericht wird geladen\u00a0…',
     failed: 'Lagebericht nicht geladen',
     failedDetail: 'Vielleicht ist der Empfang zu schwach oder die Seite gestört.',
     inBrowser: 'Im Browser öffnen',

@@ -1,5 +1,6 @@
 import { bilingual } from '../bilingual';
 
+/** Words of more than one part. A part that needs one in a table of its own refers to it here. */
 export const common = bilingual(
   {
     tabs: {
@@ -13,7 +14,40 @@ export const common = bilingual(
     close: 'Close',
     cancel: 'Cancel',
     retry: 'Try again',
+    download: 'Download',
+    needsConnection: 'Needs connection',
     emergency: 'Emergency card',
+    safetyNotice: 'Safety notice',
+    follow: 'Follow tour',
+    search: { label: 'Tour or summit', clear: 'Clear search', noMatch: 'No tours match' },
+    terms: {
+      start: 'Start',
+      summit: 'Summit',
+      ascent: 'Ascent',
+      descent: 'Descent',
+      difficulty: 'Difficulty',
+      aspect: 'Aspect',
+    },
+    pro: {
+      unlock: 'Unlock with Pro',
+      restore: 'Restore purchases',
+      unconfirmed: 'Reconnect to confirm subscription',
+      refused: "Your subscription wasn't accepted",
+      notFound: 'No active subscription found',
+    },
+    location: {
+      unasked: 'See where you are',
+      denied: 'No access to your location',
+      servicesOff: 'Location is switched off',
+      approximate: 'Precise location is off',
+      ask: 'Allow location',
+      settings: 'Open settings',
+      searching: 'Finding your position…',
+    },
+    offlineMap: {
+      always: 'Always use the offline map',
+      detail: 'Saves data and loads nothing from Google.',
+    },
     sampleEdition: 'Sample edition – not for navigation',
     saveFailed: "Couldn't save that. Free some storage and try again.",
     linkFailed: 'No app on this phone could open that.',
@@ -65,7 +99,40 @@ export const common = bilingual(
     close: 'Schließen',
     cancel: 'Abbrechen',
     retry: 'Erneut versuchen',
+    download: 'Herunterladen',
+    needsConnection: 'Verbindung nötig',
     emergency: 'Notfallkarte',
+    safetyNotice: 'Sicherheits\u00adhinweis',
+    follow: 'Tour folgen',
+    search: { label: 'Tour oder Gipfel', clear: 'Suche löschen', noMatch: 'Keine passende Tour' },
+    terms: {
+      start: 'Start',
+      summit: 'Gipfel',
+      ascent: 'Aufstieg',
+      descent: 'Abfahrt',
+      difficulty: 'Schwierigkeit',
+      aspect: 'Exposition',
+    },
+    pro: {
+      unlock: 'Mit Pro freischalten',
+      restore: 'Käufe wieder\u00adherstellen',
+      unconfirmed: 'Geh online, um dein Abo zu bestätigen',
+      refused: 'Dein Abo wurde nicht anerkannt',
+      notFound: 'Kein aktives Abo gefunden',
+    },
+    location: {
+      unasked: 'Sieh, wo du bist',
+      denied: 'Kein Zugriff auf deinen Standort',
+      servicesOff: 'Standort ist ausgeschaltet',
+      approximate: 'Genauer Standort ist aus',
+      ask: 'Standort erlauben',
+      settings: 'Einstellungen öffnen',
+      searching: 'Standort wird gesucht\u00a0…',
+    },
+    offlineMap: {
+      always: 'Immer die Offline-Karte nutzen',
+      detail: 'Spart Daten und lädt nichts von Google.',
+    },
     sampleEdition: 'Musterausgabe – nicht zur Navigation',
     saveFailed: 'Speichern fehlgeschlagen. Gib Speicher frei und versuch es erneut.',
     linkFailed: 'Keine App auf diesem Handy konnte das öffnen.',
@@ -96,7 +163,7 @@ export const common = bilingual(
       unknown: 'Alter unbekannt',
     },
     failure: {
-      title: 'Diese Ansicht ist ausgefallen',
+      title: 'Hier ist etwas schiefgegangen',
       detail: 'Deine Touren und Favoriten sind weiterhin auf dem Handy.',
       home: 'Zurück zu den Touren',
     },

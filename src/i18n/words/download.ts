@@ -1,17 +1,20 @@
 import { bilingual } from '../bilingual';
+import { common } from './common';
+
+const { en, de } = common;
 
 export const download = bilingual(
   {
-    checking: 'Checking for updates',
-    tours: 'Downloading tours',
-    map: 'Downloading the map',
-    installing: 'Saving to this phone',
+    checking: 'Connecting…',
+    tours: 'Downloading tours…',
+    map: 'Downloading the map…',
+    installing: 'Saving to this phone…',
     share: '{{done}} of {{total}}',
     cancelled: { title: 'Download stopped', detail: 'It carries on from where it stopped.' },
     resume: 'Resume',
     noGuidebook: {
-      title: 'The guidebook comes first',
-      detail: 'Its download tells the app which region to show.',
+      title: 'No guidebook yet',
+      detail: 'Weather and bulletin follow once it has been downloaded.',
     },
     failure: {
       offline: {
@@ -28,7 +31,7 @@ export const download = bilingual(
       },
       server: { title: 'The server has a fault', detail: 'Try again in a few minutes.' },
       refused: {
-        title: "Your subscription wasn't accepted",
+        title: en.pro.refused,
         detail: 'Pro tours stay locked until it is. Try "Restore purchases" in Settings.',
       },
       appTooOld: {
@@ -47,16 +50,16 @@ export const download = bilingual(
     },
   },
   {
-    checking: 'Suche nach Neuem',
-    tours: 'Touren werden geladen',
-    map: 'Karte wird geladen',
-    installing: 'Wird gespeichert',
+    checking: 'Verbindung wird aufgebaut\u00a0…',
+    tours: 'Touren werden geladen\u00a0…',
+    map: 'Karte wird geladen\u00a0…',
+    installing: 'Wird gespeichert\u00a0…',
     share: '{{done}} von {{total}}',
     cancelled: { title: 'Download angehalten', detail: 'Er geht an derselben Stelle weiter.' },
     resume: 'Fortsetzen',
     noGuidebook: {
-      title: 'Zuerst kommt der Führer',
-      detail: 'Erst mit seinem Download kennt die App das Gebiet.',
+      title: 'Noch kein Tourenführer',
+      detail: 'Wetter und Lagebericht gibt es, sobald er geladen ist.',
     },
     failure: {
       offline: {
@@ -69,14 +72,14 @@ export const download = bilingual(
       },
       portal: {
         title: 'Dieses Netz verlangt eine Anmeldung',
-        detail: 'Melde dich im Browser am WLAN an oder nutze mobile Daten.',
+        detail: 'Melde dich im Browser beim WLAN an oder nutze mobile Daten.',
       },
       server: {
         title: 'Der Server hat eine Störung',
         detail: 'Versuch es in ein paar Minuten erneut.',
       },
       refused: {
-        title: 'Dein Abo wurde nicht anerkannt',
+        title: de.pro.refused,
         detail:
           'Pro-Touren bleiben so lange gesperrt. Versuch „Käufe wiederherstellen“ in den Einstellungen.',
       },

@@ -1,4 +1,7 @@
 import { bilingual } from '../bilingual';
+import { common } from './common';
+
+const { en, de } = common;
 
 export const emergency = bilingual(
   {
@@ -16,8 +19,8 @@ export const emergency = bilingual(
     taken: 'Position from {{time}}, {{age}}',
     old: 'Old position: {{age}}',
     oldDetail: 'You may have moved since. Tell the dispatcher how old it is.',
-    searching: 'Finding your position…',
-    searchingDetail: "Give the phone a clear view of the sky. Don't wait for it to call.",
+    searching: en.location.searching,
+    searchingDetail: 'Give the phone a clear view of the sky. Call now, even without a position.',
     noPosition: 'No position',
     near: 'Near {{place}}',
     from: '{{distance}} {{direction}} of {{place}}',
@@ -36,7 +39,7 @@ export const emergency = bilingual(
       'Emergency on a ski tour. Please call mountain rescue ({{numbers}}) and give them this position.',
     dispatcher: {
       title: 'Tell the dispatcher',
-      where: 'Where: the coordinates, place and altitude above',
+      where: 'Where you are: coordinates, place and altitude',
       what: 'What happened, and when',
       howMany: 'How many are injured or buried',
       weather: 'Weather, visibility and any cables, for the helicopter',
@@ -52,7 +55,7 @@ export const emergency = bilingual(
     },
   },
   {
-    notAlerted: 'Die App alarmiert niemanden. Ruf selbst an.',
+    notAlerted: 'Die App alarmiert niemanden. Ruf\u00a0selbst\u00a0an.',
     call: '{{number}} anrufen',
     european: 'Euronotruf, in jedem Netz',
     position: 'Dein Standort · WGS84',
@@ -66,7 +69,7 @@ export const emergency = bilingual(
     taken: 'Standort vom {{time}}, {{age}}',
     old: 'Alter Standort: {{age}}',
     oldDetail: 'Vielleicht bist du inzwischen woanders. Sag der Leitstelle, wie alt er ist.',
-    searching: 'Standort wird gesucht …',
+    searching: de.location.searching,
     searchingDetail: 'Halte das Handy unter freien Himmel. Warte mit dem Notruf nicht darauf.',
     noPosition: 'Kein Standort',
     near: 'Nahe {{place}}',
@@ -86,16 +89,17 @@ export const emergency = bilingual(
       'Notfall auf Skitour. Bitte ruf die Bergrettung ({{numbers}}) und gib diesen Standort durch.',
     dispatcher: {
       title: 'Das braucht die Leitstelle',
-      where: 'Wo: Koordinaten, Ort und Höhe von oben',
+      where: 'Wo bist du? Koordinaten, Ort und Höhe',
       what: 'Was ist wann passiert?',
       howMany: 'Wie viele sind verletzt oder verschüttet?',
-      weather: 'Wetter, Sicht und Seile oder Leitungen, für den Hubschrauber',
+      weather:
+        'Wie sind Wetter und Sicht? Gibt es Seile oder Leitungen, die den Hubschrauber gefährden?',
       who: 'Wer ruft an, mit welcher Nummer? Halte danach die Leitung frei.',
     },
     noSignal: {
       title: 'Ohne Empfang',
       retry:
-        'Versuch 112 von einer freieren oder höheren Stelle. Der Euronotruf nutzt jedes Netz, braucht aber eines.',
+        'Wähl 112 noch einmal an einer freien oder höheren Stelle. Der Euronotruf nutzt jedes Netz, braucht aber eines.',
       distress: 'Alpines Notsignal',
       distressDetail:
         '6 Zeichen pro Minute: pfeifen, leuchten oder rufen. Eine Minute Pause, dann wiederholen.',

@@ -1,15 +1,18 @@
 import { bilingual } from '../bilingual';
+import { common } from './common';
+
+const { en, de } = common;
 
 export const follow = bilingual(
   {
-    title: 'Follow tour',
+    title: en.follow,
     goal: { ascent: 'To the summit', descent: 'To the parking', retreat: 'To the parking' },
     byAscentLine: 'Back down the ascent line',
     height: { ascent: 'Up', descent: 'Down', retreat: 'Down' },
     distance: 'Distance',
-    time: 'Time, about',
+    time: 'Approx. time',
     altitude: 'Altitude {{altitude}}',
-    arrival: "There about {{time}} at the guide's pace",
+    arrival: "Arrival about {{time}} at the guide's pace",
     daylight: {
       beforeSunrise: 'Sunrise {{time}}',
       day: 'Daylight left {{left}} · sunset {{time}}',
@@ -28,24 +31,24 @@ export const follow = bilingual(
     mayLock: {
       title: 'Pro could lock during this tour',
       detail:
-        'With no connection, this tour stays open until {{moment}}. After that its route is hidden until your subscription is confirmed. The map and the emergency card keep working.',
+        'With no connection, this tour stays unlocked until {{moment}}. After that its route is hidden until your subscription is confirmed. The map and the emergency card keep working.',
       start: 'Start anyway',
     },
     unavailable: {
       locked: 'This tour is locked',
-      unconfirmed: 'Reconnect to confirm subscription',
-      absent: 'This tour is not on your phone',
+      unconfirmed: en.pro.unconfirmed,
+      absent: 'This tour is not on this phone',
       missing: 'This tour is not in the guidebook',
       open: 'Open the tour',
     },
   },
   {
-    title: 'Tour folgen',
+    title: de.follow,
     goal: { ascent: 'Bis zum Gipfel', descent: 'Bis zum Parkplatz', retreat: 'Bis zum Parkplatz' },
     byAscentLine: 'Zurück entlang der Aufstiegsroute',
     height: { ascent: 'Bergauf', descent: 'Bergab', retreat: 'Bergab' },
     distance: 'Strecke',
-    time: 'Zeit, etwa',
+    time: 'Dauer ca.',
     altitude: 'Höhe {{altitude}}',
     arrival: 'Ankunft laut Gehzeit gegen {{time}}',
     daylight: {
@@ -56,7 +59,7 @@ export const follow = bilingual(
     gps: {
       good: 'GPS ±{{accuracy}}',
       unknown: 'GPS ungenau',
-      old: 'GPS verloren',
+      old: 'GPS-Signal weg',
       none: 'Kein GPS',
     },
     noGuidance: 'Werte gibt es wieder mit einem aktuellen, genauen Standort.',
@@ -71,13 +74,13 @@ export const follow = bilingual(
     mayLock: {
       title: 'Pro könnte unterwegs gesperrt werden',
       detail:
-        'Ohne Verbindung bleibt diese Tour bis {{moment}} offen. Danach ist ihre Route verborgen, bis dein Abo bestätigt ist. Karte und Notfallkarte funktionieren weiter.',
+        'Ohne Verbindung bleibt diese Tour bis {{moment}} freigeschaltet. Danach ist ihre Route verborgen, bis dein Abo bestätigt ist. Karte und Notfallkarte funktionieren weiter.',
       start: 'Trotzdem starten',
     },
     unavailable: {
       locked: 'Diese Tour ist gesperrt',
-      unconfirmed: 'Geh online, um dein Abo zu bestätigen',
-      absent: 'Diese Tour ist nicht auf deinem Handy',
+      unconfirmed: de.pro.unconfirmed,
+      absent: 'Diese Tour ist nicht auf dem Handy',
       missing: 'Diese Tour steht nicht im Tourenführer',
       open: 'Tour öffnen',
     },

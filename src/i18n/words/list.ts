@@ -1,10 +1,11 @@
 import { bilingual } from '../bilingual';
+import { common } from './common';
+
+const { en, de } = common;
 
 export const list = bilingual(
   {
     title: 'Tours',
-    search: 'Tour or summit',
-    clearSearch: 'Clear search',
     count_one: '{{total}} tour',
     count_other: '{{total}} tours',
     countOf: '{{shown}} of {{tours}}',
@@ -19,8 +20,8 @@ export const list = bilingual(
       title: 'Sort by',
       button: 'Sort by: {{order}}',
       name: 'Name',
-      leastAscent: 'Ascent',
-      mostAscent: 'Ascent',
+      leastAscent: en.terms.ascent,
+      mostAscent: en.terms.ascent,
       distance: 'Distance',
     },
     orderDetail: {
@@ -33,11 +34,11 @@ export const list = bilingual(
     filter: {
       title: 'Filters',
       freeOnly: 'Free',
-      favouritesOnly: 'Favourites',
+      favouritesOnly: en.tabs.favourites,
       inSeasonOnly: 'In season',
-      difficulty: 'Difficulty',
-      ascent: 'Ascent',
-      aspect: 'Aspect',
+      difficulty: en.terms.difficulty,
+      ascent: en.terms.ascent,
+      aspect: en.terms.aspect,
       aspectNote: 'The main aspect. A tour also crosses slopes that face other ways.',
       anyAscent: 'Any',
       upTo: 'Up to {{to}}',
@@ -48,12 +49,12 @@ export const list = bilingual(
       show_other: 'Show {{shown}} tours',
     },
     noMatch: {
-      title: 'No tours match',
+      title: en.search.noMatch,
       detail: 'Try another name, or fewer filters.',
       action: 'Show all tours',
     },
     first: {
-      loading: 'Fetching the guidebook',
+      loading: 'Downloading the guidebook',
       loadingDetail: 'This happens once. Afterwards the tours work without signal.',
       offline: 'Connect once to get the tours',
       offlineDetail: 'There is no network now. The download starts by itself when there is one.',
@@ -62,8 +63,6 @@ export const list = bilingual(
   },
   {
     title: 'Touren',
-    search: 'Tour oder Gipfel',
-    clearSearch: 'Suche löschen',
     count_one: '{{total}} Tour',
     count_other: '{{total}} Touren',
     countOf: '{{shown}} von {{tours}}',
@@ -78,8 +77,8 @@ export const list = bilingual(
       title: 'Sortieren nach',
       button: 'Sortieren nach: {{order}}',
       name: 'Name',
-      leastAscent: 'Aufstieg',
-      mostAscent: 'Aufstieg',
+      leastAscent: de.terms.ascent,
+      mostAscent: de.terms.ascent,
       distance: 'Entfernung',
     },
     orderDetail: {
@@ -92,27 +91,27 @@ export const list = bilingual(
     filter: {
       title: 'Filter',
       freeOnly: 'Gratis',
-      favouritesOnly: 'Favoriten',
-      inSeasonOnly: 'In Saison',
-      difficulty: 'Schwierigkeit',
-      ascent: 'Aufstieg',
-      aspect: 'Exposition',
+      favouritesOnly: de.tabs.favourites,
+      inSeasonOnly: 'Jetzt Saison',
+      difficulty: de.terms.difficulty,
+      ascent: de.terms.ascent,
+      aspect: de.terms.aspect,
       aspectNote: 'Die Hauptexposition. Eine Tour quert auch anders ausgerichtete Hänge.',
       anyAscent: 'Beliebig',
       upTo: 'Bis {{to}}',
       atLeast: 'Ab {{from}}',
-      fromM: 'Kleinster Aufstieg',
-      toM: 'Größter Aufstieg',
-      show_one: '{{shown}} Tour anzeigen',
-      show_other: '{{shown}} Touren anzeigen',
+      fromM: 'Höhenmeter ab',
+      toM: 'Höhenmeter bis',
+      show_one: '{{shown}} Tour zeigen',
+      show_other: '{{shown}} Touren zeigen',
     },
     noMatch: {
-      title: 'Keine passende Tour',
+      title: de.search.noMatch,
       detail: 'Versuch einen anderen Namen oder weniger Filter.',
-      action: 'Alle Touren anzeigen',
+      action: 'Alle Touren zeigen',
     },
     first: {
-      loading: 'Der Führer wird geladen',
+      loading: 'Der Tourenführer wird geladen',
       loadingDetail: 'Das ist nur einmal nötig. Danach hast du die Touren auch ohne Empfang.',
       offline: 'Geh einmal online, um die Touren zu laden',
       offlineDetail: 'Du hast gerade kein Netz. Sobald es da ist, startet der Download von selbst.',

@@ -1,13 +1,17 @@
 import { bilingual } from '../bilingual';
+import { common } from './common';
+import { download } from './download';
+
+const { en, de } = common;
 
 export const map = bilingual(
   {
-    title: 'Map',
+    title: en.tabs.map,
     ofTour: 'Map of {{name}}',
     offline: 'Offline – base map may be missing',
     notDownloaded: 'No offline map on this phone',
-    download: 'Download',
-    downloading: 'Downloading the map…',
+    download: en.download,
+    downloading: download.en.map,
     downloadFailed: "Couldn't download the map",
     recentre: 'Centre on my position',
     zoomIn: 'Zoom in',
@@ -21,8 +25,6 @@ export const map = bilingual(
       style: 'Map style',
       terrain: 'Terrain',
       standard: 'Standard',
-      preferOffline: 'Always use the offline map',
-      preferOfflineDetail: 'Otherwise Google Maps is shown while you have a signal.',
     },
     slope: {
       title: 'Slope shading',
@@ -41,8 +43,8 @@ export const map = bilingual(
       spot: 'Marked place',
     },
     card: {
-      ascent: 'Ascent',
-      descent: 'Descent',
+      ascent: en.terms.ascent,
+      descent: en.terms.descent,
       key: 'The ascent is a solid line and the descent a dashed one.',
       locked: 'Route and parking come with Pro.',
       absent: 'Open the tour to download its route.',
@@ -53,24 +55,16 @@ export const map = bilingual(
       rough: 'Your approximate position',
       old: 'Last position: {{age}}',
       secondsAgo: '{{count}}\u00a0s ago',
-      searching: 'Finding your position…',
-    },
-    shortfall: {
-      unasked: 'See where you are',
-      denied: 'No access to your location',
-      servicesOff: 'Location is switched off',
-      approximate: 'Precise location is off',
-      ask: 'Allow location',
-      settings: 'Open settings',
+      searching: en.location.searching,
     },
   },
   {
-    title: 'Karte',
+    title: de.tabs.map,
     ofTour: 'Karte: {{name}}',
     offline: 'Offline – Grundkarte kann fehlen',
     notDownloaded: 'Keine Offline-Karte auf dem Handy',
-    download: 'Herunterladen',
-    downloading: 'Karte wird geladen …',
+    download: de.download,
+    downloading: download.de.map,
     downloadFailed: 'Karte nicht geladen',
     recentre: 'Auf meinen Standort zentrieren',
     zoomIn: 'Vergrößern',
@@ -84,8 +78,6 @@ export const map = bilingual(
       style: 'Kartenstil',
       terrain: 'Gelände',
       standard: 'Standard',
-      preferOffline: 'Immer die Offline-Karte',
-      preferOfflineDetail: 'Sonst siehst du Google Maps, solange du Empfang hast.',
     },
     slope: {
       title: 'Hangneigung',
@@ -93,7 +85,7 @@ export const map = bilingual(
       key: 'Hangneigung: Gelb ab 30°, Orange ab 35°, Rot ab 40°, Violett ab 45°',
       noData: 'Keine Daten',
       hatched: 'Schraffiert: keine Neigungsdaten',
-      zoomIn: 'Für Neigung näher zoomen',
+      zoomIn: 'Für Hangneigung hineinzoomen',
     },
     pins: {
       tours: '{{count}} Touren',
@@ -104,8 +96,8 @@ export const map = bilingual(
       spot: 'Markierte Stelle',
     },
     card: {
-      ascent: 'Aufstieg',
-      descent: 'Abfahrt',
+      ascent: de.terms.ascent,
+      descent: de.terms.descent,
       key: 'Der Aufstieg ist durchgezogen, die Abfahrt gestrichelt.',
       locked: 'Route und Parkplatz gibt es mit Pro.',
       absent: 'Öffne die Tour, um ihre Route zu laden.',
@@ -116,15 +108,7 @@ export const map = bilingual(
       rough: 'Dein ungefährer Standort',
       old: 'Letzter Standort: {{age}}',
       secondsAgo: 'vor {{count}}\u00a0Sek.',
-      searching: 'Standort wird gesucht …',
-    },
-    shortfall: {
-      unasked: 'Sieh, wo du bist',
-      denied: 'Kein Zugriff auf deinen Standort',
-      servicesOff: 'Ortung ist ausgeschaltet',
-      approximate: 'Genauer Standort ist aus',
-      ask: 'Standort erlauben',
-      settings: 'Einstellungen öffnen',
+      searching: de.location.searching,
     },
   },
 );

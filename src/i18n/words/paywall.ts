@@ -1,4 +1,7 @@
 import { bilingual } from '../bilingual';
+import { common } from './common';
+
+const { en, de } = common;
 
 export const paywall = bilingual(
   {
@@ -7,14 +10,14 @@ export const paywall = bilingual(
     benefits: {
       tours: 'All {{total}} tours instead of {{free}}',
       texts: 'Ascent, descent and parking, as the guide describes them',
-      offline: 'Every line on the map, offline',
+      offline: 'Every route on the map, offline too',
     },
     plans: 'Subscription',
     plan: { monthly: 'Monthly', yearly: 'Yearly' },
     per: { monthly: 'per month', yearly: 'per year' },
     buy: { monthly: 'Subscribe for {{price}} a month', yearly: 'Subscribe for {{price}} a year' },
-    loading: 'Asking the store for its prices',
-    restore: 'Restore purchases',
+    loading: 'Loading prices…',
+    restore: en.pro.restore,
     active: 'Pro is active',
     activeDetail: 'Every tour is unlocked.',
     unavailable: 'The store is unavailable',
@@ -30,7 +33,7 @@ export const paywall = bilingual(
       },
       restored: { title: 'Subscription restored', detail: 'The store has confirmed it.' },
       nothing: {
-        title: 'No active subscription found',
+        title: en.pro.notFound,
         detail: 'Use the store account that you subscribed with.',
       },
       unreachable: {
@@ -38,11 +41,11 @@ export const paywall = bilingual(
         detail: 'Check your connection and try again.',
       },
       unconfirmed: {
-        title: 'Reconnect to confirm subscription',
+        title: en.pro.unconfirmed,
         detail: "If it has renewed, there's no need to buy again.",
       },
       refused: {
-        title: "Your subscription wasn't accepted",
+        title: en.pro.refused,
         detail: 'Try "Restore purchases" before you buy again.',
       },
     },
@@ -59,11 +62,11 @@ export const paywall = bilingual(
   },
   {
     title: 'Firnspur Pro',
-    headline: 'Der ganze Führer',
+    headline: 'Der ganze Tourenführer',
     benefits: {
       tours: 'Alle {{total}} Touren statt {{free}}',
       texts: 'Aufstieg, Abfahrt und Parkplatz, vom Bergführer beschrieben',
-      offline: 'Jede Route auf der Karte, offline',
+      offline: 'Jede Route auf der Karte, auch ohne Empfang',
     },
     plans: 'Abo',
     plan: { monthly: 'Monatlich', yearly: 'Jährlich' },
@@ -72,12 +75,12 @@ export const paywall = bilingual(
       monthly: 'Für {{price}} pro Monat abonnieren',
       yearly: 'Für {{price}} pro Jahr abonnieren',
     },
-    loading: 'Preise werden geladen',
-    restore: 'Käufe wieder\u00adherstellen',
+    loading: 'Preise werden geladen\u00a0…',
+    restore: de.pro.restore,
     active: 'Pro ist aktiv',
     activeDetail: 'Alle Touren sind freigeschaltet.',
     unavailable: 'Der Store ist nicht verfügbar',
-    unavailableDetail: 'Prüfe deine Verbindung. Es hat sich nichts geändert.',
+    unavailableDetail: 'Prüf deine Verbindung. Es hat sich nichts geändert.',
     notice: {
       failed: {
         title: 'Der Store hat den Kauf nicht bestätigt',
@@ -90,19 +93,19 @@ export const paywall = bilingual(
       },
       restored: { title: 'Abo wieder\u00adhergestellt', detail: 'Der Store hat es bestätigt.' },
       nothing: {
-        title: 'Kein aktives Abo gefunden',
+        title: de.pro.notFound,
         detail: 'Nutze das Store-Konto, mit dem du abonniert hast.',
       },
       unreachable: {
         title: 'Store nicht erreichbar',
-        detail: 'Prüfe deine Verbindung und versuch es erneut.',
+        detail: 'Prüf deine Verbindung und versuch es erneut.',
       },
       unconfirmed: {
-        title: 'Geh online, um dein Abo zu bestätigen',
+        title: de.pro.unconfirmed,
         detail: 'Wurde es verlängert, musst du nicht neu kaufen.',
       },
       refused: {
-        title: 'Dein Abo wurde nicht anerkannt',
+        title: de.pro.refused,
         detail: 'Versuch „Käufe wiederherstellen“, bevor du neu kaufst.',
       },
     },
@@ -111,8 +114,8 @@ export const paywall = bilingual(
       android:
         'Verlängert sich automatisch zum selben Preis, abgerechnet über Google Play. Jederzeit vor Ablauf kündbar in deinen Google-Play-Abos.',
     },
-    staysFree_one: 'Ohne Pro bleiben {{count}} Tour, Karte, Wetter und Lagebericht kostenlos.',
-    staysFree_other: 'Ohne Pro bleiben {{count}} Touren, Karte, Wetter und Lagebericht kostenlos.',
+    staysFree_one: 'Ohne Pro bleiben {{count}} Tour, Karte, Wetter und Lagebericht gratis.',
+    staysFree_other: 'Ohne Pro bleiben {{count}} Touren, Karte, Wetter und Lagebericht gratis.',
     terms: 'Nutzungs\u00adbedingungen',
     privacy: 'Datenschutz\u00aderklärung',
   },

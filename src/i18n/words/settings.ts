@@ -1,4 +1,7 @@
 import { bilingual } from '../bilingual';
+import { common } from './common';
+
+const { en, de } = common;
 
 export const settings = bilingual(
   {
@@ -16,7 +19,7 @@ export const settings = bilingual(
       delete: 'Delete offline data',
       question: 'Delete offline data?',
       questionDetail:
-        "Tour texts, lines, photos, the map and forecasts leave this phone, so they won't open without signal. The list, your favourites and your subscription stay.",
+        "Tour texts, routes, photos, the map and forecasts leave this phone, so they won't open without signal. The list, your favourites and your subscription stay.",
       confirm: 'Delete',
       deleted: 'Offline data deleted',
       deleteFailed: "Couldn't delete the offline data. Try again.",
@@ -37,21 +40,18 @@ export const settings = bilingual(
         grace: "The store couldn't take the payment. Check your payment method by {{date}}.",
         unsubscribed: 'Free tours, map, weather and bulletin',
         expired: 'Pro tours are locked.',
-        unconfirmed: 'Reconnect to confirm subscription',
-        refused: "Our server refused the store's receipt. Try restoring it.",
+        unconfirmed: en.pro.unconfirmed,
+        refused: "Our server refused the store's receipt. Try restoring your purchases.",
       },
-      unlock: 'Unlock with Pro',
       manage: 'Manage subscription',
       restoring: 'Asking the store…',
     },
-    preferences: 'Language and units',
+    preferences: 'General',
     language: 'Language',
     units: 'Units',
     metric: 'Metric: m, km, °C',
-    offlineMap: 'Always use the offline map',
-    offlineMapDetail: 'Saves data and loads nothing from Google',
     safety: 'Safety',
-    safetyNotice: 'Safety notice',
+    safetyNotice: en.safetyNotice,
     about: {
       title: 'About and imprint',
       row: 'Publisher and data credits',
@@ -102,8 +102,8 @@ export const settings = bilingual(
       mapState: { installed: 'Geladen', absent: 'Nicht geladen', none: 'Nicht in dieser Ausgabe' },
       lastSync: 'Zuletzt geprüft',
       complete: 'Alle Touren sind auf dem Handy.',
-      freeComplete: 'Alle kostenlosen Touren sind auf dem Handy.',
-      downloadAll: 'Alles laden',
+      freeComplete: 'Alle Gratis-Touren sind auf dem Handy.',
+      downloadAll: 'Alles herunter\u00adladen',
       delete: 'Offline-Daten löschen',
       question: 'Offline-Daten löschen?',
       questionDetail:
@@ -117,7 +117,7 @@ export const settings = bilingual(
       status: {
         active: 'Pro – aktiv',
         grace: 'Pro – Nachfrist',
-        unsubscribed: 'Kostenlos',
+        unsubscribed: 'Gratis',
         expired: 'Pro – abgelaufen',
         unconfirmed: 'Pro – nicht bestätigt',
         refused: 'Pro – nicht anerkannt',
@@ -125,24 +125,21 @@ export const settings = bilingual(
       detail: {
         active: 'Bezahlt bis {{date}}',
         overdue: 'Geh bis {{date}} online, um die Verlängerung zu bestätigen.',
-        grace: 'Der Store konnte nicht abbuchen. Prüfe dein Zahlungsmittel bis {{date}}.',
-        unsubscribed: 'Kostenlose Touren, Karte, Wetter und Lagebericht',
+        grace: 'Der Store konnte nicht abbuchen. Prüf dein Zahlungsmittel bis {{date}}.',
+        unsubscribed: 'Gratis-Touren, Karte, Wetter und Lagebericht',
         expired: 'Pro-Touren sind gesperrt.',
-        unconfirmed: 'Geh online, um dein Abo zu bestätigen',
-        refused: 'Unser Server hat den Kaufbeleg abgelehnt. Stell ihn wieder her.',
+        unconfirmed: de.pro.unconfirmed,
+        refused: 'Unser Server hat den Kaufbeleg abgelehnt. Stell deine Käufe wieder her.',
       },
-      unlock: 'Mit Pro freischalten',
       manage: 'Abo verwalten',
-      restoring: 'Store wird gefragt…',
+      restoring: 'Store wird abgefragt\u00a0…',
     },
-    preferences: 'Sprache und Einheiten',
+    preferences: 'Allgemein',
     language: 'Sprache',
     units: 'Einheiten',
     metric: 'Metrisch: m, km, °C',
-    offlineMap: 'Immer die Offline-Karte',
-    offlineMapDetail: 'Spart Daten und lädt nichts von Google',
     safety: 'Sicherheit',
-    safetyNotice: 'Sicherheits\u00adhinweis',
+    safetyNotice: de.safetyNotice,
     about: {
       title: 'Info und Impressum',
       row: 'Herausgeber und Datenquellen',

@@ -1,14 +1,17 @@
 import { bilingual } from '../bilingual';
+import { common } from './common';
+
+const { en, de } = common;
 
 export const welcome = bilingual(
   {
     brand: 'Firnspur',
     step: 'Step {{step}} of {{steps}}',
     safety: {
-      title: 'Safety notice',
+      title: en.safetyNotice,
       lead: 'Tour data is guidance only. It does not replace the avalanche bulletin or your own judgement.',
       bulletin: 'Read the bulletin before every tour',
-      bulletinDetail: 'Lines are approximate, and the snow changes from day to day.',
+      bulletinDetail: 'Routes are approximate, and the snow changes from day to day.',
       gear: 'Carry transceiver, shovel and probe',
       gearDetail: 'Take a paper map too: cold drains a battery fast.',
       phone: 'Keep the phone 20\u00a0cm from your transceiver',
@@ -16,7 +19,7 @@ export const welcome = bilingual(
       accept: 'I understand',
     },
     location: {
-      title: 'See where you are',
+      title: en.location.unasked,
       lead: 'Firnspur uses your location only while the app is open.',
       map: 'Your position on the map',
       mapDetail: 'GPS works without signal.',
@@ -24,7 +27,7 @@ export const welcome = bilingual(
       emergencyDetail: 'Ready to read out to the dispatcher.',
       privacy: 'It stays on this phone',
       privacyDetail: 'We record no track and never receive your position.',
-      allow: 'Allow location',
+      allow: en.location.ask,
       skip: 'Not now',
     },
   },
@@ -32,10 +35,10 @@ export const welcome = bilingual(
     brand: 'Firnspur',
     step: 'Schritt {{step}} von {{steps}}',
     safety: {
-      title: 'Sicherheits\u00adhinweis',
-      lead: 'Tourdaten sind nur eine Orientierung. Sie ersetzen weder den Lawinen\u00adlagebericht noch dein eigenes Urteil.',
+      title: de.safetyNotice,
+      lead: 'Tourenangaben sind nur eine Orientierungs\u00adhilfe. Sie ersetzen weder den Lawinen\u00adlagebericht noch deine eigene Beurteilung.',
       bulletin: 'Lies vor jeder Tour den Lagebericht',
-      bulletinDetail: 'Linien sind ungefähr, und der Schnee ändert sich täglich.',
+      bulletinDetail: 'Routen sind nur ungefähr eingezeichnet, und der Schnee ändert sich täglich.',
       gear: 'Nimm LVS-Gerät, Schaufel und Sonde mit',
       gearDetail: 'Auch eine Papierkarte: Kälte leert den Akku schnell.',
       phone: 'Halte das Handy 20\u00a0cm vom LVS-Gerät entfernt',
@@ -43,15 +46,15 @@ export const welcome = bilingual(
       accept: 'Verstanden',
     },
     location: {
-      title: 'Sieh, wo du bist',
+      title: de.location.unasked,
       lead: 'Firnspur nutzt deinen Standort nur, solange die App offen ist.',
       map: 'Dein Standort auf der Karte',
       mapDetail: 'GPS funktioniert auch ohne Empfang.',
       emergency: 'Koordinaten für den Notruf',
       emergencyDetail: 'Zum Vorlesen für die Leitstelle.',
-      privacy: 'Er bleibt auf diesem Handy',
-      privacyDetail: 'Wir zeichnen keine Spur auf und erfahren deinen Standort nie.',
-      allow: 'Standort erlauben',
+      privacy: 'Dein Standort bleibt auf dem Handy',
+      privacyDetail: 'Wir zeichnen keinen Track auf und erfahren nie, wo du bist.',
+      allow: de.location.ask,
       skip: 'Jetzt nicht',
     },
   },

@@ -30,6 +30,8 @@ export interface SceneContent {
 interface Props extends SceneContent {
   rig: CameraRig;
   SceneView: ComponentType<SceneViewProps>;
+  /** A new key makes a new view. */
+  viewKey: number;
   onTilesLoaded(): void;
 }
 
@@ -52,6 +54,7 @@ export function LiveScene(props: Props) {
   if (!viewport) return null;
   return (
     <SceneView
+      key={props.viewKey}
       scene={{ base, strokes, pins, position }}
       camera={rig}
       label={tour ? t('ofTour', { name: tour.name }) : t('title')}

@@ -265,6 +265,18 @@ describe("Google's view", () => {
     expect(shown().scene).toMatchObject({ strokes: { length: 4 }, position: { dot: {} } });
   });
 
+  test('has to bring tiles again after a time out of sight', async () => {
+    const { foreground } = await openMap('/map', { google: true });
+    await after(() => shown().onTilesLoaded());
+    const atHome = screen.getByTestId('map');
+    await after(() => foreground.set(false), 5000);
+    await after(() => foreground.set(true));
+    expect([shown().name, screen.getByTestId('map') === atHome]).toEqual(['google', false]);
+
+    await after(() => {}, 3000);
+    expect(shown().name).toBe('offline');
+  });
+
   test('stays once it has tiles, leaves with the signal, and returns at the next visit', async () => {
     const { online } = await openMap('/map', { google: true });
     await after(() => shown().onTilesLoaded(), 5000);

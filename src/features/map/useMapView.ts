@@ -5,6 +5,22 @@ import { useServices } from '@state/services';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
+/**
+ * Each time that Google's view comes into sight, a new one has to bring tiles. One that had them at
+ * home would otherwise stay, blank, on one bar of signal.
+ */
+function useTileTrial(inSight: boolean) {
+  const [trial, setTrial] = useState({ inSight, serial: 0, hasTiles: false });
+  if (inSight !== trial.inSight) {
+    setTrial({ inSight, serial: trial.serial + (inSight ? 1 : 0), hasTiles: false });
+  }
+  return {
+    serial: trial.serial,
+    waiting: inSight && !trial.hasTiles,
+    onTilesLoaded: () => setTrial((last) => (last.hasTiles ? last : { ...last, hasTiles: true })),
+  };
+}
+
 /** Chooses between Google's view and the offline one. */
 export function useMapView(onTheMove: boolean) {
   const { GoogleMap, OfflineMap } = useServices().views;
@@ -17,9 +33,9 @@ export function useMapView(onTheMove: boolean) {
   if (visit !== lastVisit) setVisit(visit);
   const google = googleWillDo(visit, { slopeShading, preferOfflineMap, onTheMove }) && GoogleMap;
 
-  const [tilesLoaded, setTilesLoaded] = useState(false);
-  if (tilesLoaded && !google) setTilesLoaded(false);
-  const waiting = Boolean(google) && !tilesLoaded && visit.inFront && foreground;
+  const { serial, waiting, onTilesLoaded } = useTileTrial(
+    Boolean(google) && visit.inFront && foreground,
+  );
   useEffect(() => {
     if (!waiting) return;
     const giveUp = () => setVisit({ inFront: true, signalFailed: true });
@@ -30,6 +46,7 @@ export function useMapView(onTheMove: boolean) {
   return {
     SceneView: google || OfflineMap,
     offlineView: !google,
-    onTilesLoaded: () => setTilesLoaded(true),
+    viewKey: serial,
+    onTilesLoaded,
   };
 }

@@ -1,10 +1,11 @@
 import * as z from 'zod/mini';
 import { LANGUAGES, type Language } from './content/language';
+import { WAYS } from './follow/ways';
 import { jsonOrUndefined } from './json';
 
 const followingSchema = z.object({
   tourId: z.string(),
-  leg: z.enum(['ascent', 'descent', 'retreat']),
+  leg: z.enum(WAYS),
   alongM: z.number(),
   /** When the user was there, in milliseconds since 1970. */
   at: z.number(),

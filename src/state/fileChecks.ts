@@ -1,4 +1,5 @@
 import { readableSource, type ListedTour } from '@core/content/listedTour';
+import type { FileVerdict } from '@core/readiness/phoneChecks';
 import type { Services } from '@core/services/services';
 import { MINUTE_MS } from '@core/time/calendar';
 import { damagedFilesOfTour, isMapIntact, type TourFile } from '@data/content/verifyFiles';
@@ -8,8 +9,6 @@ import { CONTENT_KEY, contentOf } from './content';
 import { depotOf } from './database';
 import { useServices } from './services';
 import { useOfflineState } from './sync';
-
-type FileVerdict = 'checking' | 'verified' | 'absent' | 'damaged';
 
 interface TourFiles {
   tourId: string;

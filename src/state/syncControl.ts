@@ -1,7 +1,7 @@
 import { failureOf, type SyncFailure } from '@core/sync/failure';
 import { selectingTour } from '@core/sync/selection';
 import { DOWNLOAD_ALL_FLOOR_BYTES, requireSpace } from '@core/sync/space';
-import type { SyncProgress, SyncStatus } from '@core/sync/status';
+import { percentDone, type SyncProgress, type SyncStatus } from '@core/sync/status';
 import { deleteDownloads } from '@data/content/deleteDownloads';
 import { sweepLeftovers } from '@data/content/sweep';
 import { readSelection, writeRecord } from '@data/database/records';
@@ -12,9 +12,6 @@ import { depotOf } from './database';
 import { queryClientOf } from './queries';
 import { oncePerApp } from './services';
 import { refreshNotices, runSync } from './syncRun';
-
-const percentOf = (progress: SyncProgress | null) =>
-  progress && Math.floor((100 * progress.doneBytes) / progress.totalBytes);
 
 /** Runs syncs one at a time, and takes the user's orders about them. */
 export const syncControlOf = oncePerApp((services) => {
@@ -38,7 +35,7 @@ export const syncControlOf = oncePerApp((services) => {
   const listeners = {
     onInstalling: () => show('installing'),
     onProgress(progress: SyncProgress) {
-      const hasMoved = percentOf(progress) !== percentOf(store.getState().progress);
+      const hasMoved = percentDone(progress) !== percentDone(store.getState().progress);
       if (hasMoved) show('downloading', { progress });
     },
   };
@@ -105,7 +102,6 @@ export const syncControlOf = oncePerApp((services) => {
   const actions = {
     cancel,
     retry: () => requestForUser(),
-    repair: () => requestForUser(),
     downloadAll: () =>
       requestForUser(async () => {
         requireSpace(DOWNLOAD_ALL_FLOOR_BYTES, await depot.files.freeBytes());

@@ -1,4 +1,4 @@
-import type { SyncFailure } from '@core/sync/failure';
+import { isPassing } from '@core/sync/failure';
 import { MINUTE_MS } from '@core/time/calendar';
 import { contentOf } from './content';
 import { oncePerApp } from './services';
@@ -9,9 +9,6 @@ const FOREGROUND_PAUSE_MS = 15 * MINUTE_MS;
 const FIRST_RETRY_PAUSE_MS = 15_000;
 /** Keeps a disk that spoils every write from being repaired in a loop. */
 const REPAIR_PAUSE_MS = MINUTE_MS;
-
-/** These can end with no word from the system, which counts the phone as online throughout. */
-const PASSING_FAILURES: SyncFailure['kind'][] = ['connection', 'portal', 'server'];
 
 /** Decides when a sync starts without being asked for. */
 export const syncTriggersOf = oncePerApp((services) => {
@@ -27,7 +24,7 @@ export const syncTriggersOf = oncePerApp((services) => {
   function isDownloadStuck(): boolean {
     const { failure } = control.store.getState();
     const { edition, isBehind } = content.getState();
-    return (!edition || isBehind) && failure !== null && PASSING_FAILURES.includes(failure.kind);
+    return (!edition || isBehind) && failure !== null && isPassing(failure);
   }
 
   function retryIfDue(): void {

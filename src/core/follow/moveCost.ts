@@ -1,7 +1,7 @@
 import type { PlaceOnTour } from './ways';
 
 /** A place that the user may be at, in metres east and north of the tour's start. */
-export interface Whereabouts extends PlaceOnTour {
+export interface PossiblePlace extends PlaceOnTour {
   eastM: number;
   northM: number;
   /** How unlikely it is, as a negative logarithm: the likeliest has 0. */
@@ -28,8 +28,8 @@ const hasteCost = (metres: number, speed: number, seconds: number): number =>
 
 /** How unlikely it is that a skier got from one place on a tour to another in this time. */
 export function moveCost(
-  from: Whereabouts,
-  to: Whereabouts,
+  from: PossiblePlace,
+  to: PossiblePlace,
   seconds: number,
   ascentLengthM: number,
 ): number {

@@ -2,7 +2,7 @@ import type { GeoPoint } from '../geo/coordinates';
 import { pointAlong } from '../geo/measuredLine';
 import { METRES_PER_LATITUDE, metresPerLongitude } from '../geo/sphere';
 import { closestApproach } from './course';
-import { moveCost, type Whereabouts } from './moveCost';
+import { moveCost, type PossiblePlace } from './moveCost';
 import { WAYS, type PlaceOnTour, type TourWays } from './ways';
 
 /** A fix that is fresh and accurate enough to guide by. */
@@ -20,7 +20,7 @@ export interface Tracking {
   place: PlaceOnTour;
   /** When the user was last seen near a line. */
   seenAt: number;
-  candidates: Whereabouts[];
+  candidates: PossiblePlace[];
   /** From the last fix to the nearer line, and how many fixes in a row were clearly off both. */
   offsetM: number;
   strayFixes: number;
@@ -54,14 +54,14 @@ export function trackingFrom(
 }
 
 /** The stations near a fix, each with the cost of the fix having missed it by that much. */
-function candidatesNear(ways: TourWays, fix: GuidingFix, offsetM: number): Whereabouts[] {
+function candidatesNear(ways: TourWays, fix: GuidingFix, offsetM: number): PossiblePlace[] {
   const { east, north } = planeOf(ways);
   const [fixEastM, fixNorthM] = [east(fix), north(fix)];
   const scatterM = Math.max(LEAST_SCATTER_M, fix.accuracyM, offsetM / 3);
   const reachM = offsetM + 4 * scatterM;
 
   return WAYS.flatMap((leg) => {
-    const near: Whereabouts[] = [];
+    const near: PossiblePlace[] = [];
     for (const station of ways[leg].stations) {
       const northM = north(station);
       if (Math.abs(northM - fixNorthM) > reachM) continue;

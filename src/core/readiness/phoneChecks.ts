@@ -7,17 +7,17 @@ import { HOUR_MS } from '../time/calendar';
 const PRO_NEEDED_MS = 48 * HOUR_MS;
 const FORECAST_OLD_MS = 12 * HOUR_MS;
 
-type Verdict = 'checking' | 'verified' | 'absent' | 'damaged';
+export type FileVerdict = 'checking' | 'verified' | 'absent' | 'damaged';
 
 interface CheckedTour {
   tourId: string;
-  verdict: Verdict | 'locked';
+  verdict: FileVerdict | 'locked';
   damaged: readonly ('text' | 'photo')[];
 }
 
 interface PhoneFacts {
   tours: readonly CheckedTour[];
-  map: Verdict | 'none';
+  map: FileVerdict | 'none';
   needsPro: boolean;
   pro: ProAccess;
   /** When each tour's forecast was fetched: null for none, undefined while being read. */

@@ -28,3 +28,7 @@ export const damageIn = (file: string, detail: string): SyncError =>
 /** Requests and readers throw a SyncError, so anything else came from the disk or the database. */
 export const failureOf = (error: unknown): SyncFailure =>
   error instanceof SyncError ? error.failure : { kind: 'storage' };
+
+/** These can end with no word from the system, which counts the phone as online throughout. */
+export const isPassing = ({ kind }: SyncFailure): boolean =>
+  kind === 'connection' || kind === 'portal' || kind === 'server';

@@ -16,6 +16,12 @@ export interface SyncStatus {
   failure: SyncFailure | null;
 }
 
+export const isRunning = (phase: SyncStatus['phase']): boolean =>
+  phase !== 'idle' && phase !== 'cancelled';
+
+export const percentDone = (progress: SyncProgress | null): number | null =>
+  progress && Math.floor((100 * progress.doneBytes) / progress.totalBytes);
+
 export interface OfflineState {
   /** 0 before the first install. */
   contentVersion: number;

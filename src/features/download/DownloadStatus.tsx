@@ -1,4 +1,5 @@
 import type { SyncFailure } from '@core/sync/failure';
+import { percentDone } from '@core/sync/status';
 import { useFormat } from '@i18n/useFormat';
 import { useSyncActions, useSyncStatus } from '@state/sync';
 import { Callout } from '@ui/Callout';
@@ -62,7 +63,7 @@ export function DownloadStatus({ onRetry, cancellable }: Props) {
     <DownloadBar
       title={t(progress?.part ?? 'checking')}
       progress={progress}
-      percent={progress ? Math.floor((100 * progress.doneBytes) / progress.totalBytes) : 0}
+      percent={percentDone(progress) ?? 0}
       onCancel={cancellable ? actions.cancel : undefined}
     />
   );

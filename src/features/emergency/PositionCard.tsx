@@ -1,18 +1,17 @@
 import { numbersToDial } from '@core/emergency/numbers';
 import type { Fix } from '@core/position/locator';
 import { useRegion } from '@state/catalogue';
-import { useServices } from '@state/services';
 import { Callout } from '@ui/Callout';
 import { Card } from '@ui/Card';
 import { FigureRow, type Figure } from '@ui/FigureRow';
 import { PillButton } from '@ui/PillButton';
 import { Text } from '@ui/Text';
-import { useToast } from '@ui/ToastHost';
 import { gap } from '@ui/tokens';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { SampleLine } from '../common/SampleLine';
+import { useSharing } from '../common/useSharing';
 import { useFixWords } from './useFixWords';
 
 function Coordinates(props: { title: string; rows: Figure[]; kind: 'figure' | 'value' }) {
@@ -32,9 +31,8 @@ function Coordinates(props: { title: string; rows: Figure[]; kind: 'figure' | 'v
 }
 
 export function PositionCard({ fix, fresh }: { fix: Fix; fresh: boolean }) {
-  const { t } = useTranslation(['emergency', 'common']);
-  const { sharing } = useServices();
-  const toast = useToast();
+  const { t } = useTranslation('emergency');
+  const { shareText } = useSharing();
   const region = useRegion();
   const words = useFixWords(fix);
   const facts = [
@@ -55,7 +53,7 @@ export function PositionCard({ fix, fresh }: { fix: Fix; fresh: boolean }) {
       words.taken,
     ];
     const message = lines.filter(Boolean).join('\n').replaceAll('\u00a0', ' ');
-    sharing.shareText(message).catch(() => toast({ text: t('common:shareFailed') }));
+    void shareText(message);
   }
 
   return (

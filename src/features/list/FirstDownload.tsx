@@ -1,3 +1,4 @@
+import { isRunning } from '@core/sync/status';
 import { useOnline } from '@state/device';
 import { useSyncActions, useSyncStatus } from '@state/sync';
 import { EmptyPanel } from '@ui/EmptyPanel';
@@ -11,7 +12,7 @@ function Progress() {
   const { t } = useTranslation(['list', 'common']);
   const { phase, failure } = useSyncStatus();
   const { retry } = useSyncActions();
-  if (phase !== 'idle' && phase !== 'cancelled') {
+  if (isRunning(phase)) {
     return (
       <EmptyPanel title={t('first.loading')} detail={t('first.loadingDetail')}>
         <DownloadStatus />

@@ -14,12 +14,12 @@ export function useRemedies(): Remedies {
   const { t } = useTranslation('readiness');
   const toast = useToast();
   const router = useRouter();
-  const { downloadTour, downloadAll, repair } = useSyncActions();
+  const { downloadTour, downloadAll, retry } = useSyncActions();
   const refreshForecasts = useRefreshForecasts();
   return {
     downloadTours: (cards) => Promise.all(cards.map(({ id }) => downloadTour(id))),
     downloadAll,
-    repair,
+    repair: retry,
     unlock: async () => router.navigate('/paywall'),
     confirmPro: useConfirmPro(),
     allowLocation: useLocationAccess().remedy,

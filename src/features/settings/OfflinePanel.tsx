@@ -1,3 +1,4 @@
+import { isRunning } from '@core/sync/status';
 import { useProAccess } from '@state/pro';
 import { useOfflineState, useSyncActions, useSyncStatus } from '@state/sync';
 import { Callout } from '@ui/Callout';
@@ -21,7 +22,6 @@ function DownloadAll({ isComplete, wasAsked, onAsk }: DownloadAllProps) {
   const { phase, failure } = useSyncStatus();
   const { downloadAll } = useSyncActions();
   const { isPro } = useProAccess();
-  const isRunning = phase !== 'idle' && phase !== 'cancelled';
 
   function ask() {
     onAsk();
@@ -37,8 +37,8 @@ function DownloadAll({ isComplete, wasAsked, onAsk }: DownloadAllProps) {
       <PillButton
         icon="download"
         label={t('downloadAll')}
-        variant={isComplete || isRunning ? 'outlined' : 'filled'}
-        disabled={isRunning}
+        variant={isComplete || isRunning(phase) ? 'outlined' : 'filled'}
+        disabled={isRunning(phase)}
         onPress={ask}
       />
     </>

@@ -87,7 +87,7 @@ describe('an open tour', () => {
     await seen('Not known');
     expect(screen.queryByText('Steepest section')).toBeNull();
 
-    const chart = screen.getByRole('slider', { name: /^Elevation profile from 1,500 m/ });
+    const chart = screen.getByRole('adjustable', { name: /^Elevation profile from 1,500 m/ });
     const step = () =>
       fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
     step();
@@ -119,8 +119,23 @@ describe('an open tour', () => {
     expect(screen.getByRole('img', { name: spoken })).toBeVisible();
 
     await press('North-east · 2,200–2,350 m');
-    expect(app.getPathname()).toBe('/map');
+    expect(app.getPathname()).toBe(`${LINK}/map`);
     expect(preferencesOf(services).store.getState().slopeShading).toBe(true);
+  });
+
+  test.each([
+    ['Show on map', 'map', 'Back'],
+    ['Show on map', 'map', /^Firnkogel/],
+    ['Conditions', 'conditions', 'Back'],
+  ])('"%s" opens its %s above the page, and %s returns there', async (button, part, wayBack) => {
+    const app = await renderApp(await servicesWithContent(), LINK);
+    await seen('Show on map');
+    await press(button);
+    expect(app.getPathname()).toBe(`${LINK}/${part}`);
+    await press(wayBack);
+    expect(app.getPathname()).toBe(LINK);
+    await press('Back');
+    expect(app.getPathname()).toBe('/');
   });
 
   test('exports, navigates and shares in German with decimal points', async () => {

@@ -74,12 +74,16 @@ test('the weather is for a tour from its page or from the picker, favourites fir
   await phone.open(`/tour/${free.id}`);
   await page.getByRole('switch', { name: `Favourite: ${free.name}` }).click();
   await tap(page, /^Conditions$/);
-  await expect(place).toContainText(free.name);
+  await expect(shown(page, free.name)).toBeVisible();
   await expect(
     page.getByRole('img', { name: /^Freezing level between .*Summit.*Start/ }),
   ).toBeVisible();
   await expect(page.getByRole('link', { name: 'Open-Meteo.com' })).toBeVisible();
 
+  await tap(page, /^Back$/);
+  await expect(page.getByRole('heading', { name: free.name })).toBeVisible();
+  await tap(page, /^Back$/);
+  await openTab(page, 'Conditions');
   await place.click();
   await expect(page.getByRole('radio').nth(1)).toContainText(free.name);
   expect(await seriousFindings(page)).toEqual([]);

@@ -37,6 +37,9 @@ async function walkThroughTheApp(phone, tour) {
   await tap(page, 'End tour');
   await tap(page, 'Show on map');
   await expect(dot).toBeVisible();
+  await tap(page, /^Back$/);
+  await expect(dot).toBeHidden();
+  await tap(page, /^Back$/);
   await openTab(page, 'Favourites');
   await phone.open(`/conditions?tour=${tour.id}`);
   await expect(page.getByRole('img', { name: /^Freezing level.*Summit/ })).toBeVisible();

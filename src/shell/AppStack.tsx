@@ -27,6 +27,8 @@ function Screens() {
         <Stack.Protected guard={welcomed}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="tour/[id]" />
+          <Stack.Screen name="tour/[id]/map" />
+          <Stack.Screen name="tour/[id]/conditions" />
           <Stack.Screen name="follow/[id]" />
           <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
         </Stack.Protected>

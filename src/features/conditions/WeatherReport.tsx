@@ -14,7 +14,7 @@ import { Waiting } from '../common/Waiting';
 import { DayTable } from './DayTable';
 import { FreezingLevelCard } from './FreezingLevelCard';
 import { LatestFigures } from './LatestFigures';
-import { PlaceButton } from './PlaceButton';
+import { PlaceHeading } from './PlaceHeading';
 import { useChosenPlace } from './useChosenPlace';
 import { SourceLine, WeatherCredit } from './WeatherCredit';
 
@@ -54,7 +54,7 @@ interface Props {
   region: Region;
   tourId: string | undefined;
   inView: boolean;
-  onChangePlace(): void;
+  onChangePlace?(): void;
 }
 
 export function WeatherReport({ region, tourId, inView, onChangePlace }: Props) {
@@ -67,10 +67,10 @@ export function WeatherReport({ region, tourId, inView, onChangePlace }: Props) 
   return (
     <>
       <Card slate>
-        <PlaceButton
+        <PlaceHeading
           tourName={tourName}
           altitudeM={(forecast ?? spot).altitudeM}
-          onPress={onChangePlace}
+          onChange={onChangePlace}
         />
         {outlook && <LatestFigures outlook={outlook} timeZone={timeZone} />}
         {outlook && (

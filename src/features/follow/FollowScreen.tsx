@@ -5,14 +5,12 @@ import { useProAccess } from '@state/pro';
 import { useServices } from '@state/services';
 import { useTour, type TourView } from '@state/tour';
 import { Callout } from '@ui/Callout';
-import { IconAction } from '@ui/IconAction';
 import { PillButton } from '@ui/PillButton';
 import { gap } from '@ui/tokens';
 import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGoBack } from '../common/useGoBack';
 import { useOpenTour } from '../common/useOpenTour';
 import { LiveMap } from '../map/LiveMap';
@@ -29,9 +27,8 @@ function whyUnavailable(view: TourView) {
 /** The map and the position stay even where the tour locks or is gone. */
 export function FollowScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { t } = useTranslation(['follow', 'common']);
+  const { t } = useTranslation('follow');
   const { clock } = useServices();
-  const { bottom } = useSafeAreaInsets();
   const setPreferences = useSetPreferences();
   const goBack = useGoBack();
   const openTour = useOpenTour();
@@ -66,17 +63,9 @@ export function FollowScreen() {
     <LiveMap
       tour={tour}
       onTheMove
-      leading={
-        <IconAction
-          floating
-          size="gloved"
-          icon="arrow-left"
-          label={t('common:back')}
-          onPress={goBack}
-        />
-      }
+      onBack={goBack}
       panel={
-        <View style={[styles.panel, { paddingBottom: gap.m + bottom }]}>
+        <View style={styles.panel}>
           <ReceiverLine />
           {tour && outing && (
             <GuidancePanel key={`${id} ${tour.revision}`} tour={tour} outing={outing} onEnd={end} />
@@ -98,4 +87,6 @@ export function FollowScreen() {
   );
 }
 
-const styles = StyleSheet.create({ panel: { gap: gap.m, padding: gap.l } });
+const styles = StyleSheet.create({
+  panel: { gap: gap.m, paddingHorizontal: gap.l, paddingVertical: gap.m },
+});

@@ -1,9 +1,9 @@
 import { Icon, type Glyph } from '@ui/Icon';
-import { LookContext, useLargeText } from '@ui/look';
+import { useLargeText } from '@ui/look';
 import { Text } from '@ui/Text';
+import { TextScaleLimit } from '@ui/TextScaleLimit';
 import { gap, touch } from '@ui/tokens';
 import { Touchable } from '@ui/Touchable';
-import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 export const BANNER_DP = 28;
@@ -18,10 +18,9 @@ interface Props {
 }
 
 export function Banner({ icon, text, action }: Props) {
-  const { dark, textScale } = use(LookContext);
   const largeText = useLargeText();
   const content = (
-    <LookContext value={{ dark, textScale: Math.min(textScale, LARGEST_TEXT_SCALE) }}>
+    <TextScaleLimit most={LARGEST_TEXT_SCALE}>
       {!largeText && <Icon name={icon} size={16} />}
       <Text kind="smallBold" centred>
         {text}
@@ -31,7 +30,7 @@ export function Banner({ icon, text, action }: Props) {
           {action.label}
         </Text>
       )}
-    </LookContext>
+    </TextScaleLimit>
   );
   return action ? (
     <Touchable onPress={() => action.onPress()} style={[styles.banner, styles.target]}>

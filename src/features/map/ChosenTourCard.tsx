@@ -7,7 +7,6 @@ import { gap } from '@ui/tokens';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useOpenTour } from '../common/useOpenTour';
 import { TourRow } from '../list/TourRow';
 import { LineKey } from './LineKey';
 
@@ -21,19 +20,19 @@ const LOCK_WORDS = {
 interface Props {
   listed: ListedTour;
   view: TourView;
-  onClose(): void;
+  onOpen(id: string): void;
+  onClose?(): void;
 }
 
-export function ChosenTourCard({ listed, view, onClose }: Props) {
+export function ChosenTourCard({ listed, view, onOpen, onClose }: Props) {
   const { t } = useTranslation(['map', 'common']);
   const router = useRouter();
-  const openTour = useOpenTour();
   return (
     <View role="region" aria-label={listed.card.name} style={styles.card}>
       <TourRow
         tour={listed}
-        onPress={openTour}
-        action={<IconAction icon="close" label={t('common:close')} onPress={onClose} />}
+        onPress={onOpen}
+        action={onClose && <IconAction icon="close" label={t('common:close')} onPress={onClose} />}
       />
       <View style={styles.foot}>
         {view.status === 'open' && (

@@ -2,6 +2,7 @@ import type { Aim } from '@core/map/camera';
 import { usePreference } from '@state/preferences';
 import { column } from '@ui/column';
 import { themedStyles } from '@ui/look';
+import { TextScaleLimit } from '@ui/TextScaleLimit';
 import { corner, gap } from '@ui/tokens';
 import { useSize } from '@ui/useSize';
 import { useEffect, useMemo, type ReactNode } from 'react';
@@ -25,18 +26,20 @@ const BUTTONS_DP = 76;
 const CHIPS_DP = 44;
 const PIN_DP = 44;
 const SLOPE_KEY_DP = 34;
+/** Any larger, and the panel's figures would stack and push its buttons out of sight. */
+const PANEL_TEXT_SCALE = 1.3;
 
 interface Props extends SceneContent {
   /** Each new one moves the camera. Without it, the camera frames the tour. */
   aim?: Aim | null;
   /** The content of the panel over the bottom of the map. */
   panel?: ReactNode;
-  /** A button for the top left corner. */
-  leading?: ReactNode;
+  /** Given where the map lies above the tabs, and so reaches down to the home bar. */
+  onBack?(): void;
 }
 
 /** A map that fills its screen, with the user's position and all controls. */
-export function LiveMap({ aim, panel, leading, ...content }: Props) {
+export function LiveMap({ aim, panel, onBack, ...content }: Props) {
   const { tour, onTheMove = false } = content;
   const styles = useStyles();
   const safe = useSafeAreaInsets();
@@ -77,7 +80,7 @@ export function LiveMap({ aim, panel, leading, ...content }: Props) {
         </View>
       </View>
       <View style={[styles.over, { marginLeft: safe.left, marginRight: safe.right }]}>
-        <SideButtons rig={rig} roomDp={roomDp} leading={leading} onTheMove={onTheMove} />
+        <SideButtons rig={rig} roomDp={roomDp} onBack={onBack} onTheMove={onTheMove} />
         <View style={styles.chips}>
           <ScaleChip rig={rig} />
           <CreditsChip />
@@ -85,8 +88,13 @@ export function LiveMap({ aim, panel, leading, ...content }: Props) {
         {slope && <SlopeKey rig={rig} />}
       </View>
       {panel && (
-        <View onLayout={onPanelLayout} style={[column, styles.panel]}>
-          <ScrollView alwaysBounceVertical={false}>{panel}</ScrollView>
+        <View
+          onLayout={onPanelLayout}
+          style={[column, styles.panel, onBack && { paddingBottom: safe.bottom }]}
+        >
+          <ScrollView alwaysBounceVertical={false}>
+            <TextScaleLimit most={PANEL_TEXT_SCALE}>{panel}</TextScaleLimit>
+          </ScrollView>
         </View>
       )}
     </View>

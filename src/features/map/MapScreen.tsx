@@ -2,6 +2,7 @@ import type { ListedTour } from '@core/content/listedTour';
 import { useListedTour, useListedTours } from '@state/catalogue';
 import { useTour } from '@state/tour';
 import { useCallback, useState } from 'react';
+import { useOpenTour } from '../common/useOpenTour';
 import { ChosenTourCard } from './ChosenTourCard';
 import { LiveMap } from './LiveMap';
 import { SharedStartSheet } from './SharedStartSheet';
@@ -10,6 +11,7 @@ import { useMapChoice } from './useMapChoice';
 
 export function MapScreen() {
   const tours = useListedTours();
+  const openTour = useOpenTour();
   const [choice, setChoice] = useMapChoice();
   const chosenId = choice?.tourId ?? null;
   const listed = useListedTour(chosenId);
@@ -39,7 +41,14 @@ export function MapScreen() {
         starts={{ tours, chosenId, onChoose }}
         aim={aim}
         panel={
-          listed && <ChosenTourCard listed={listed} view={view} onClose={() => choose(null)} />
+          listed && (
+            <ChosenTourCard
+              listed={listed}
+              view={view}
+              onOpen={openTour}
+              onClose={() => choose(null)}
+            />
+          )
         }
       />
       <SharedStartSheet {...sheet} onChoose={choose} onClose={closeSheet} />

@@ -1,7 +1,7 @@
 import type { CameraRig } from '@core/map/cameraRig';
 import { IconAction } from '@ui/IconAction';
 import { gap, touch } from '@ui/tokens';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmergencyButton, NorthButton } from './CornerButtons';
@@ -17,22 +17,24 @@ interface Props {
   rig: CameraRig;
   /** The height that the buttons may take. */
   roomDp: number;
-  leading: ReactNode;
+  onBack?(): void;
   onTheMove: boolean;
 }
 
 /**
  * On the move, or under a tall panel, the slope switch is left to the layers and the compass shows
- * only on a turned map. With still less room, the layers take the compass's place.
+ * only on a turned map. The layers go left where room is short, and on the move always: there the
+ * panel's height changes, and a button must not.
  */
-export function SideButtons({ rig, roomDp, leading, onTheMove }: Props) {
-  const { t } = useTranslation('map');
+export function SideButtons({ rig, roomDp, onBack, onTheMove }: Props) {
+  const { t } = useTranslation(['map', 'common']);
   const [layersOpen, setLayersOpen] = useState(false);
   const turned = useFromRig(rig, () => Math.round(rig.current().bearingDeg) % 360 !== 0);
   const size = onTheMove ? 'gloved' : 'least';
   const places = roomDp / (touch[size] + gap.s);
   const full = places >= FULL_RAIL && !onTheMove;
   const cramped = places < FULL_RAIL - 1;
+  const layersLeft = cramped || onTheMove;
 
   const layersButton = (
     <IconAction
@@ -47,13 +49,22 @@ export function SideButtons({ rig, roomDp, leading, onTheMove }: Props) {
   return (
     <View style={styles.sides}>
       <View style={styles.side}>
-        {leading}
+        {onBack && (
+          <IconAction
+            floating
+            size={size}
+            icon="arrow-left"
+            label={t('common:back')}
+            onPress={onBack}
+          />
+        )}
         <EmergencyButton size={size} />
-        {full || turned ? <NorthButton rig={rig} size={size} /> : cramped && layersButton}
+        {layersLeft && !(cramped && turned) && layersButton}
+        {(full || turned) && <NorthButton rig={rig} size={size} />}
       </View>
       <View style={styles.side}>
         <RecentreButton rig={rig} size={size} />
-        {!cramped && layersButton}
+        {!layersLeft && layersButton}
         {full && <SlopeButton />}
         {places >= LEAST_FOR_ZOOM && <ZoomButtons rig={rig} size={size} />}
       </View>

@@ -12,9 +12,9 @@ export function ConditionsButton({ tourId }: { tourId: string }) {
   return (
     <PillButton
       variant="outlined"
-      icon="weather-partly-snowy"
+      icon="weather-partly-cloudy"
       label={t('conditions')}
-      onPress={() => router.dismissTo({ pathname: '/conditions', params: { tour: tourId } })}
+      onPress={() => router.navigate({ pathname: '/tour/[id]/conditions', params: { id: tourId } })}
       style={styles.action}
     />
   );
@@ -48,5 +48,5 @@ export function TourActions({ tour }: { tour: Tour }) {
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: gap.s },
   main: { width: '100%' },
-  action: { flexGrow: 1 },
+  action: { flexGrow: 1, paddingHorizontal: gap.s },
 });

@@ -5,8 +5,8 @@ import { useRouter } from 'expo-router';
 export function useShowOnMap(tourId: string): (place?: GeoPoint) => void {
   const router = useRouter();
   return (place) =>
-    router.dismissTo({
-      pathname: '/map',
-      params: { tour: tourId, ...(place && { lat: place.lat, lon: place.lon, slope: 1 }) },
+    router.navigate({
+      pathname: '/tour/[id]/map',
+      params: { id: tourId, ...(place && { lat: place.lat, lon: place.lon, slope: 1 }) },
     });
 }

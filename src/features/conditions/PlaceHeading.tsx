@@ -10,32 +10,37 @@ import { View } from 'react-native';
 interface Props {
   tourName: string | null;
   altitudeM: number;
-  onPress(): void;
+  /** Makes it a button. */
+  onChange?(): void;
 }
 
 /** Heads the dark card with the place and altitude that the forecast is for. */
-export function PlaceButton({ tourName, altitudeM, onPress }: Props) {
+export function PlaceHeading({ tourName, altitudeM, onChange }: Props) {
   const { t } = useTranslation('conditions');
   const styles = useStyles();
   const altitude = useFormat().metres(altitudeM);
   const name = tourName ?? t('centre');
   const height = t(tourName === null ? 'forCentre' : 'forSummit', { altitude });
+  const words = (
+    <>
+      <Text kind="value" colour="onSlate">
+        {name}
+      </Text>
+      <Text kind="small" colour="onSlateCaption">
+        {height}
+      </Text>
+    </>
+  );
+  if (!onChange) return <View>{words}</View>;
   return (
     <Touchable
       aria-label={`${name}. ${height}. ${t('changePlace')}`}
-      onPress={() => onPress()}
+      onPress={() => onChange()}
       style={styles.row}
     >
-      <View style={styles.words}>
-        <Text kind="value" colour="onSlate">
-          {name}
-        </Text>
-        <Text kind="small" colour="onSlateCaption">
-          {height}
-        </Text>
-      </View>
+      <View style={styles.words}>{words}</View>
       <View style={styles.disc}>
-        <Icon name="chevron-down" colour="onSlate" />
+        <Icon name="magnify" colour="onSlate" />
       </View>
     </Touchable>
   );

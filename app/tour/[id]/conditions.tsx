@@ -1,0 +1,1 @@
+export { TourConditionsScreen as default } from '@features/conditions/ConditionsScreen';

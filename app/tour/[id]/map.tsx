@@ -1,0 +1,1 @@
+export { TourMapScreen as default } from '@features/map/TourMapScreen';

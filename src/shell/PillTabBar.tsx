@@ -2,7 +2,7 @@ import { column } from '@ui/column';
 import { Icon } from '@ui/Icon';
 import { themedStyles } from '@ui/look';
 import { Text } from '@ui/Text';
-import { corner } from '@ui/tokens';
+import { corner, touch } from '@ui/tokens';
 import { Touchable } from '@ui/Touchable';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,7 @@ const TABS = [
   { route: 'index', word: 'list', icon: 'format-list-bulleted' },
   { route: 'map', word: 'map', icon: 'map-outline' },
   { route: 'favourites', word: 'favourites', icon: 'star-outline' },
-  { route: 'conditions', word: 'conditions', icon: 'weather-partly-snowy' },
+  { route: 'conditions', word: 'conditions', icon: 'weather-partly-cloudy' },
   { route: 'settings', word: 'settings', icon: 'cog-outline' },
 ] as const;
 
@@ -39,7 +39,7 @@ export function PillTabBar({ state, navigation, insets }: BottomTabBarProps) {
               <View key={String(active)} style={[styles.pill, active && styles.active]}>
                 <Icon name={icon} colour={active ? 'text' : 'caption'} />
               </View>
-              <Text kind="tag" colour={active ? 'text' : 'caption'}>
+              <Text kind="tag" colour={active ? 'text' : 'caption'} style={styles.label}>
                 {t(`tabs.${word}`)}
               </Text>
             </Touchable>
@@ -52,15 +52,17 @@ export function PillTabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 const useStyles = themedStyles((colours) => ({
   bar: { backgroundColor: colours.bar, borderTopWidth: 1, borderColor: colours.hairline },
-  tabs: { flexDirection: 'row', paddingHorizontal: 2 },
+  tabs: { flexDirection: 'row', paddingHorizontal: 3 },
   // Each tab starts from its label's width, so that the long German ones fit at 320 dp.
-  tab: { flexGrow: 1, minWidth: 52, alignItems: 'center', gap: 2, paddingVertical: 6 },
+  tab: { flexGrow: 1, minWidth: touch.least, alignItems: 'center', gap: 2, paddingVertical: 6 },
   pill: {
     width: 52,
     height: 30,
+    marginHorizontal: -2,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: corner.l,
   },
+  label: { marginHorizontal: 3, letterSpacing: -0.15 },
   active: { backgroundColor: colours.selection },
 }));

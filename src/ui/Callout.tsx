@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
-import { themedStyles } from './look';
+import { themedStyles, useLargeText } from './look';
 import { Text } from './Text';
 import { TextAction } from './TextAction';
 import { corner, gap } from './tokens';
@@ -18,10 +18,11 @@ interface Props {
 /** A remark within a screen, with what to do about it. */
 export function Callout({ icon, title, detail, warning, action, children }: Props) {
   const styles = useStyles();
+  const largeText = useLargeText();
   const ink = warning ? 'warning' : 'text';
   return (
     <View aria-live="polite" style={[styles.box, warning && styles.warning]}>
-      <Icon name={icon} size={20} colour={ink} />
+      {!largeText && <Icon name={icon} size={20} colour={ink} />}
       <View style={styles.words}>
         <Text kind="smallBold" colour={ink}>
           {title}

@@ -49,6 +49,7 @@ const useStyles = themedStyles((colours) => ({
     width: DISC,
     height: DISC,
     alignSelf: 'center',
+    marginBottom: gap.s,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: DISC / 2,
@@ -56,5 +57,5 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.hairline,
     backgroundColor: colours.card,
   },
-  actions: { gap: gap.s, marginTop: gap.s },
+  actions: { gap: gap.s, marginTop: gap.m },
 }));

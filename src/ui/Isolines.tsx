@@ -20,7 +20,7 @@ function hill(x: number, y: number, rings: number): string {
 
 const drawings = {
   header: { height: 150, path: hill(300, 28, 6), anchor: 'xMaxYMin meet' },
-  centre: { height: 340, path: hill(195, 170, 7), anchor: 'xMidYMin meet' },
+  centre: { height: 340, path: hill(190, 140, 6), anchor: 'xMidYMin meet' },
 };
 
 /** Faint contour lines behind a title or an empty screen. */

@@ -1,18 +1,17 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { Icon, type Glyph } from './Icon';
-import { useColours } from './look';
+import { useColours, useLargeText } from './look';
 import { Text } from './Text';
 import { corner, gap, touch, type ColourRole } from './tokens';
 import { Touchable } from './Touchable';
 
-type Variant = 'filled' | 'outlined' | 'plain' | 'danger';
+type Variant = 'filled' | 'outlined' | 'danger';
 
-const variants: Record<Variant, { ink: ColourRole; fill?: ColourRole; edge?: ColourRole }> = {
+const variants: Record<Variant, { ink: ColourRole; fill: ColourRole; edge?: ColourRole }> = {
   filled: { ink: 'onPrimary', fill: 'primary' },
   outlined: { ink: 'text', fill: 'card', edge: 'outline' },
-  plain: { ink: 'accent' },
-  danger: { ink: 'onDanger', fill: 'danger' },
+  danger: { ink: 'onDanger', fill: 'dangerFill' },
 };
 
 interface Props {
@@ -30,6 +29,7 @@ interface Props {
 export function PillButton(props: Props) {
   const { label, onPress, variant = 'filled', icon, size = 'main', busy, disabled, style } = props;
   const colours = useColours();
+  const largeText = useLargeText();
   const { ink, fill, edge } = variants[variant];
   return (
     <Touchable
@@ -39,14 +39,13 @@ export function PillButton(props: Props) {
       aria-busy={busy}
       style={[
         styles.pill,
-        { minHeight: touch[size] },
-        fill && { backgroundColor: colours[fill] },
+        { minHeight: touch[size], backgroundColor: colours[fill] },
         edge && { borderWidth: 1, borderColor: colours[edge] },
         style,
       ]}
     >
       {busy && <ActivityIndicator aria-hidden size={18} color={colours[ink]} />}
-      {!busy && icon && <Icon name={icon} size={20} colour={ink} />}
+      {!busy && !largeText && icon && <Icon name={icon} size={20} colour={ink} />}
       <Text kind="name" colour={ink} centred>
         {label}
       </Text>

@@ -9,6 +9,8 @@ import { gap, touch } from './tokens';
 
 interface Props {
   title: string;
+  /** One quiet line under the title. A screen reader hears when it changes. */
+  subtitle?: string;
   /** Left of the title: the way back. */
   leading?: ReactNode;
   actions?: ReactNode;
@@ -16,7 +18,7 @@ interface Props {
 }
 
 /** The ground of a screen, with its large title over faint contours. */
-export function Screen({ title, leading, actions, children }: Props) {
+export function Screen({ title, subtitle, leading, actions, children }: Props) {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   return (
@@ -28,9 +30,16 @@ export function Screen({ title, leading, actions, children }: Props) {
       <Isolines at="header" />
       <View style={[column, styles.header, !leading && styles.gutter]}>
         {leading}
-        <Text kind={leading ? 'headline' : 'title'} role="heading" style={styles.title}>
-          {title}
-        </Text>
+        <View style={styles.title}>
+          <Text kind={leading ? 'headline' : 'title'} role="heading">
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text kind="caption" aria-live="polite" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
         {actions}
       </View>
       {children}

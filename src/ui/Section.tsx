@@ -6,7 +6,7 @@ import { gap } from './tokens';
 export function Section({ title, children }: { title: string; children: ReactNode }) {
   return (
     <View style={styles.section}>
-      <Text kind="section" role="heading">
+      <Text kind="section" role="heading" style={styles.title}>
         {title}
       </Text>
       {children}
@@ -14,4 +14,7 @@ export function Section({ title, children }: { title: string; children: ReactNod
   );
 }
 
-const styles = StyleSheet.create({ section: { gap: gap.s, marginTop: gap.s } });
+const styles = StyleSheet.create({
+  section: { gap: gap.m, marginTop: gap.s },
+  title: { marginBottom: -gap.xs },
+});

@@ -9,13 +9,19 @@ interface Props {
   /** A link leaves the app. */
   role?: 'button' | 'link';
   colour?: ColourRole;
+  disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Underlined words with a target of full size. */
-export function TextAction({ label, onPress, role, colour, style }: Props) {
+export function TextAction({ label, onPress, role, colour, disabled, style }: Props) {
   return (
-    <Touchable role={role} onPress={() => onPress()} style={[styles.target, style]}>
+    <Touchable
+      role={role}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.target, style]}
+    >
       <Text kind="smallBold" colour={colour} style={styles.words}>
         {label}
       </Text>

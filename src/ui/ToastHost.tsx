@@ -12,7 +12,10 @@ interface Toast {
 }
 
 /** Long enough to take a glove off. */
-const SHOWN_MS = 8000;
+const LONG_MS = 8000;
+/** For a few words with nothing to press, which would only cover what lies beneath. */
+const BRIEF_MS = 3000;
+const FEW_LETTERS = 24;
 const ABOVE_TAB_BAR = 64;
 
 const ToastContext = createContext<(toast: Toast) => void>(() => {});
@@ -34,7 +37,7 @@ export function ToastHost({ children }: { children: ReactNode }) {
         <Snackbar
           key={toast.serial}
           visible
-          duration={SHOWN_MS}
+          duration={toast.action || toast.text.length > FEW_LETTERS ? LONG_MS : BRIEF_MS}
           onDismiss={dismiss}
           wrapperStyle={[column, styles.place]}
           style={styles.bar}
@@ -63,7 +66,7 @@ export function ToastHost({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   place: { bottom: ABOVE_TAB_BAR },
-  bar: { borderRadius: corner.m },
+  bar: { marginHorizontal: gap.l, borderRadius: corner.m },
   content: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: gap.l },
   text: { flexGrow: 1, flexBasis: 140 },
   action: { alignSelf: 'center', marginVertical: -gap.m },

@@ -14,7 +14,7 @@ const light = {
   accent: '#4F6330',
   onAccent: '#FBF8F2',
   selection: '#D6DEB8',
-  /** Dark in both themes: map buttons, summary cards, snackbars. */
+  /** Dark in both themes: map buttons, summary cards. */
   slate: '#2D3740',
   onSlate: '#F2ECE0',
   onSlateCaption: '#C3C9CE',
@@ -23,13 +23,13 @@ const light = {
   warning: '#8F4206',
   warningGround: '#F7E3C6',
   danger: '#B82222',
+  /** Stays a full red in the dark, where `danger` is paled in order to be read. */
+  dangerFill: '#C62828',
   onDanger: '#FFFFFF',
   star: '#A86A0C',
   contour: '#B9AE98',
   route: '#E8612C',
   routeEdge: '#5A1E0B',
-  position: '#2F7FC1',
-  profile: '#A86A0C',
   /** Figures on the colours of the slope classes, which are the same in both themes. */
   onSlope: '#14181C',
   onDarkSlope: '#FFFFFF',
@@ -60,10 +60,8 @@ const dark: Colours = {
   warning: '#E89A4A',
   warningGround: '#33261A',
   danger: '#FFB4AB',
-  onDanger: '#3B0A07',
   star: '#E3B04B',
   contour: '#4C5762',
-  profile: '#C98A2B',
   cold: '#8CC4F0',
   scrim: '#000000B3',
 };

@@ -11,19 +11,20 @@ export function LatestFigures({ outlook, timeZone }: { outlook: Outlook; timeZon
   const { reading, pastSnowCm } = outlook;
   if (!reading) return null;
 
-  const figure = (label: string, value: number | null, unit: string, digits = 0) => ({
-    label,
-    value: format.number(value, digits),
-    unit: value === null ? undefined : unit,
-  });
   const time = format.moment(reading.at, 'time', timeZone);
   return (
     <FigureRow
       onSlate
       kind="figure"
       figures={[
-        figure(reading.isCurrent ? t('now') : t('earlier', { time }), reading.tempC, '°C'),
-        figure(t('pastSnow'), pastSnowCm, 'cm', digitsOfAmount(pastSnowCm)),
+        {
+          label: reading.isCurrent ? t('now') : t('earlier', { time }),
+          value: format.quantity(reading.tempC, '°C'),
+        },
+        {
+          label: t('pastSnow'),
+          value: format.quantity(pastSnowCm, 'cm', digitsOfAmount(pastSnowCm)),
+        },
       ]}
     />
   );

@@ -14,7 +14,7 @@ export function SourceLine({ fetched }: { fetched: string }) {
   const openLink = useOpenLink();
   return (
     <View style={styles.line}>
-      <Text kind="caption" colour="onSlateCaption">
+      <Text kind="caption" colour="onSlateCaption" style={styles.fetched}>
         {fetched}
       </Text>
       <TextAction
@@ -47,5 +47,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: gap.s,
   },
-  link: { marginVertical: -gap.m },
+  fetched: { flexGrow: 1, flexBasis: '60%' },
+  link: { alignSelf: 'center', marginVertical: -gap.m },
 });

@@ -7,8 +7,10 @@ import { useListedTours, useRegion } from '@state/catalogue';
 import { useFavouriteIds } from '@state/favourites';
 import { ChoiceRow } from '@ui/ActionRow';
 import { column } from '@ui/column';
+import { EmptyPanel } from '@ui/EmptyPanel';
 import { Text } from '@ui/Text';
 import { gap } from '@ui/tokens';
+import { useScrollEdge } from '@ui/useScrollEdge';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -53,7 +55,7 @@ function useEntries(query: string): Entry[] {
 }
 
 export function WeatherPlaceScreen() {
-  const { t } = useTranslation('conditions');
+  const { t } = useTranslation(['conditions', 'common']);
   const router = useRouter();
   const { bottom } = useSafeAreaInsets();
   const { tour: chosenId = CENTRE_ID } = useLocalSearchParams<{ tour?: string }>();
@@ -77,10 +79,11 @@ export function WeatherPlaceScreen() {
   return (
     <SubScreen title={t('picker.title')}>
       <View style={[column, styles.fill]}>
-        <View style={styles.inset}>
+        <View style={styles.search}>
           <TourSearch value={query} onChange={setQuery} />
         </View>
         <FlashList
+          {...useScrollEdge()}
           data={entries}
           renderItem={renderEntry}
           keyExtractor={(entry) => ('id' in entry ? `/${entry.id}` : entry.heading)}
@@ -90,9 +93,13 @@ export function WeatherPlaceScreen() {
           keyboardDismissMode="on-drag"
           contentContainerStyle={{ paddingBottom: bottom + gap.l }}
           ListEmptyComponent={
-            <Text colour="caption" style={styles.inset}>
-              {t('picker.none')}
-            </Text>
+            <View style={styles.inset}>
+              <EmptyPanel
+                icon="binoculars"
+                title={t('common:search.noMatch')}
+                detail={t('picker.none')}
+              />
+            </View>
           }
         />
       </View>
@@ -102,5 +109,6 @@ export function WeatherPlaceScreen() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  search: { paddingHorizontal: gap.l, paddingVertical: gap.s },
   inset: { paddingHorizontal: gap.l, paddingTop: gap.m, paddingBottom: gap.xs },
 });

@@ -45,7 +45,7 @@ const useStyles = themedStyles((colours) => ({
     paddingHorizontal: gap.l,
     paddingVertical: gap.s,
     borderRadius: corner.l,
-    backgroundColor: colours.danger,
+    backgroundColor: colours.dangerFill,
   },
   words: { flex: 1 },
 }));

@@ -7,6 +7,7 @@ import { Screen } from '@ui/Screen';
 import { ScrollColumn } from '@ui/ScrollColumn';
 import { Text } from '@ui/Text';
 import { gap } from '@ui/tokens';
+import { useScrollEdge } from '@ui/useScrollEdge';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
@@ -30,6 +31,7 @@ function SavedTours({ favourites }: { favourites: readonly Favourite[] }) {
   const tourIds = useFavouriteIds();
   return (
     <FlatList
+      {...useScrollEdge()}
       data={favourites}
       keyExtractor={({ tourId }) => tourId}
       renderItem={({ item }) => <FavouriteRow favourite={item} />}

@@ -43,7 +43,7 @@ export function GuidancePanel({
           title={t('offLine', { distance: format.distance(strayedM) })}
         />
       )}
-      <View role="group" aria-label={t(`goal.${leg}`)}>
+      <View role="group" aria-label={t(`goal.${leg}`)} style={styles.goal}>
         <Text kind="label" aria-live="polite">
           {t(`goal.${leg}`)}
         </Text>
@@ -75,6 +75,7 @@ export function GuidancePanel({
 }
 
 const styles = StyleSheet.create({
+  goal: { gap: gap.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: gap.s },
   action: { flexGrow: 1, paddingHorizontal: gap.m },
 });

@@ -30,11 +30,7 @@ export function ReceiverLine() {
 
   return (
     <View style={styles.line}>
-      <View style={[styles.chip, styles.altitude]}>
-        <Text kind="name" colour="onPrimary">
-          {t('altitude', { altitude: format.metres(altitudeM) })}
-        </Text>
-      </View>
+      <Text kind="value">{t('altitude', { altitude: format.metres(altitudeM) })}</Text>
       <View style={[styles.chip, !sound && styles.doubtful]}>
         <Icon name={sound ? 'crosshairs-gps' : 'crosshairs-question'} size={16} colour={ink} />
         <Text kind="smallBold" colour={ink}>
@@ -46,7 +42,13 @@ export function ReceiverLine() {
 }
 
 const useStyles = themedStyles((colours) => ({
-  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: gap.s },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: gap.s,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -58,6 +60,5 @@ const useStyles = themedStyles((colours) => ({
     borderWidth: 1,
     borderColor: colours.hairline,
   },
-  altitude: { borderColor: colours.primary, backgroundColor: colours.primary },
   doubtful: { borderColor: colours.warningGround, backgroundColor: colours.warningGround },
 }));

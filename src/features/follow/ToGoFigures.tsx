@@ -22,10 +22,7 @@ export function ToGoFigures({ leg, toGo }: { leg: Way; toGo: StillToGo | null })
     label: string,
     amount: number | null | undefined,
     spell: (amount: number) => string,
-  ): Figure => {
-    const [value = DASH, unit] = typeof amount === 'number' ? spell(amount).split('\u00a0') : [];
-    return { label, value, unit };
-  };
+  ): Figure => ({ label, value: typeof amount === 'number' ? spell(amount) : DASH });
 
   return (
     <View onLayout={onLayout}>

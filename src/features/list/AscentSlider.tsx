@@ -13,13 +13,14 @@ import { themedStyles } from '@ui/look';
 import { Scrubber } from '@ui/Scrubber';
 import { sliderRole } from '@ui/sliderRole';
 import { Text } from '@ui/Text';
-import { gap } from '@ui/tokens';
+import { gap, touch } from '@ui/tokens';
 import { useSize } from '@ui/useSize';
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 const THUMB = 28;
+const GRIP_MARGIN = (touch.least - THUMB) / 2;
 const BARS_HEIGHT = 44;
 const ENDS = ['fromM', 'toM'] as const;
 
@@ -85,7 +86,7 @@ export function AscentSlider(props: { range: AscentRange; onChange(range: Ascent
           {ENDS.map((end) => (
             <View
               key={end}
-              style={[styles.thumb, { left: xOf(end) }]}
+              style={[styles.grip, { left: xOf(end) }]}
               {...sliderRole({
                 label: t(`filter.${end}`),
                 min: scale.fromM,
@@ -94,7 +95,9 @@ export function AscentSlider(props: { range: AscentRange; onChange(range: Ascent
                 text: format.metres(ends[end]),
                 onStep: (by) => move(end, ends[end] + by * ASCENT_STEP_M),
               })}
-            />
+            >
+              <View style={styles.thumb} />
+            </View>
           ))}
         </View>
       </Scrubber>
@@ -133,10 +136,9 @@ const useStyles = themedStyles((colours) => ({
     borderTopRightRadius: 2,
     backgroundColor: colours.hairline,
   },
-  chosen: { backgroundColor: colours.accent },
+  chosen: { backgroundColor: colours.outline },
+  grip: { position: 'absolute', bottom: gap.s, margin: -GRIP_MARGIN, padding: GRIP_MARGIN },
   thumb: {
-    position: 'absolute',
-    bottom: gap.s,
     width: THUMB,
     height: THUMB,
     borderRadius: THUMB / 2,

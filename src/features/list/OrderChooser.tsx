@@ -2,16 +2,13 @@ import { TOUR_ORDERS, type TourOrder } from '@core/list/tourOrder';
 import { useLocationAccess } from '@state/position';
 import { ChoiceRow } from '@ui/ActionRow';
 import { Callout } from '@ui/Callout';
-import { Card } from '@ui/Card';
-import { Icon, type Glyph } from '@ui/Icon';
-import { useLargeText } from '@ui/look';
+import type { Glyph } from '@ui/Icon';
+import { IconAction } from '@ui/IconAction';
+import { RowGroup } from '@ui/RowGroup';
 import { Sheet } from '@ui/Sheet';
-import { Text } from '@ui/Text';
-import { gap, touch } from '@ui/tokens';
-import { Touchable } from '@ui/Touchable';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 
 interface Props {
   order: TourOrder;
@@ -41,29 +38,24 @@ function LocationHint() {
 
 export const OrderChooser = memo(function OrderChooser({ order, hasPosition, onChoose }: Props) {
   const { t } = useTranslation(['list', 'common']);
-  const largeText = useLargeText();
   const [open, setOpen] = useState(false);
-  const name = t(`order.${order}`);
   return (
     <>
-      <Touchable
-        aria-label={t('order.button', { order: name })}
-        style={styles.button}
+      <IconAction
+        icon={GLYPHS[order]}
+        label={t('order.button', { order: t(`order.${order}`) })}
         onPress={() => {
           Keyboard.dismiss();
           setOpen(true);
         }}
-      >
-        <Icon name={GLYPHS[order]} />
-        {!largeText && <Text kind="name">{name}</Text>}
-      </Touchable>
+      />
       <Sheet
         open={open}
         title={t('order.title')}
         closeLabel={t('common:close')}
         onClose={() => setOpen(false)}
       >
-        <Card flush role="radiogroup" aria-label={t('order.title')}>
+        <RowGroup role="radiogroup" aria-label={t('order.title')}>
           {TOUR_ORDERS.map((option) => {
             const disabled = option === 'distance' && !hasPosition;
             return (
@@ -81,21 +73,9 @@ export const OrderChooser = memo(function OrderChooser({ order, hasPosition, onC
               />
             );
           })}
-        </Card>
+        </RowGroup>
         {!hasPosition && <LocationHint />}
       </Sheet>
     </>
   );
-});
-
-const styles = StyleSheet.create({
-  button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: gap.xs,
-    minHeight: touch.least,
-    minWidth: touch.least,
-    paddingHorizontal: gap.m,
-  },
 });

@@ -3,9 +3,11 @@ import { ASPECTS } from '@core/geo/aspect';
 import { NO_FILTER, terrainFilterCount, type TourFilter } from '@core/list/tourFilter';
 import { useFormat } from '@i18n/useFormat';
 import { CountChip } from '@ui/CountChip';
+import { useLargeText } from '@ui/look';
 import { PillButton } from '@ui/PillButton';
 import { Sheet } from '@ui/Sheet';
 import { Text } from '@ui/Text';
+import { TextAction } from '@ui/TextAction';
 import { gap } from '@ui/tokens';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +15,7 @@ import { AscentSlider } from './AscentSlider';
 
 interface GroupProps<Value> {
   title: string;
-  columns: 2 | 4;
+  columns: 1 | 2 | 4;
   options: { value: Value; label: string; spoken?: string }[];
   chosen: readonly Value[];
   onChange(chosen: Value[]): void;
@@ -29,7 +31,7 @@ function ChipGroup<Value extends string>(props: GroupProps<Value>) {
           const on = chosen.includes(value);
           const next = on ? chosen.filter((other) => other !== value) : [...chosen, value];
           return (
-            <View key={value} style={columns === 2 ? styles.half : styles.quarter}>
+            <View key={value} style={[styles.cell, { flexBasis: `${80 / columns}%` }]}>
               <CountChip {...words} on={on} onPress={() => onChange(next)} />
             </View>
           );
@@ -51,9 +53,8 @@ function Footer({ filter, matches, onChange, onClose }: Props) {
   const shown = useFormat().number(matches);
   const { difficulties, aspects, ascent } = NO_FILTER;
   return (
-    <View style={styles.wrapping}>
-      <PillButton
-        variant="plain"
+    <View style={styles.footer}>
+      <TextAction
         label={t('reset')}
         disabled={terrainFilterCount(filter) === 0}
         onPress={() => onChange({ difficulties, aspects, ascent })}
@@ -71,6 +72,7 @@ function Footer({ filter, matches, onChange, onClose }: Props) {
 export function TerrainFilters(props: Props) {
   const { filter, onChange, onClose } = props;
   const { t } = useTranslation(['list', 'common']);
+  const largeText = useLargeText();
   return (
     <Sheet
       open
@@ -81,7 +83,7 @@ export function TerrainFilters(props: Props) {
     >
       <ChipGroup
         title={t('filter.difficulty')}
-        columns={2}
+        columns={largeText ? 1 : 2}
         options={DIFFICULTIES.map((value) => ({ value, label: t(`common:difficulty.${value}`) }))}
         chosen={filter.difficulties}
         onChange={(difficulties) => onChange({ difficulties })}
@@ -89,7 +91,7 @@ export function TerrainFilters(props: Props) {
       <AscentSlider range={filter.ascent} onChange={(ascent) => onChange({ ascent })} />
       <ChipGroup
         title={t('filter.aspect')}
-        columns={4}
+        columns={largeText ? 2 : 4}
         options={ASPECTS.map((value) => ({
           value,
           label: t(`common:aspectShort.${value}`),
@@ -104,9 +106,9 @@ export function TerrainFilters(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: gap.s, rowGap: gap.xs },
-  half: { flexGrow: 1, minWidth: '45%' },
-  quarter: { flexGrow: 1, minWidth: '21%' },
-  lesser: { flexGrow: 1 },
-  main: { flexGrow: 8 },
+  wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: gap.s },
+  cell: { flexGrow: 1 },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: gap.l },
+  lesser: { alignSelf: 'center' },
+  main: { flexGrow: 1 },
 });

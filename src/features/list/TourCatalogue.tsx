@@ -1,16 +1,42 @@
 import type { ListedTour } from '@core/content/listedTour';
 import { isNarrowed, NO_FILTER, toursMatching, type TourFilter } from '@core/list/tourFilter';
 import { inOrder, type TourOrder } from '@core/list/tourOrder';
+import { useFormat } from '@i18n/useFormat';
+import { useRegion } from '@state/catalogue';
 import { useFavouriteIds } from '@state/favourites';
 import { useSortOrigin } from '@state/position';
+import { IconAction } from '@ui/IconAction';
+import { useLargeText } from '@ui/look';
 import { Screen } from '@ui/Screen';
+import { TextAction } from '@ui/TextAction';
+import { gap } from '@ui/tokens';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useRegionToday } from '../common/useRegionToday';
 import { NarrowingBar } from './NarrowingBar';
 import { OrderChooser } from './OrderChooser';
-import { ResultLine } from './ResultLine';
 import { TourRows } from './TourRows';
+
+/** How many of the tours a search or filter leaves or, without one, the size of the book. */
+function useResultCount(total: number, left: number | null): string {
+  const { t } = useTranslation('list');
+  const format = useFormat();
+  const region = useRegion();
+  const largeText = useLargeText();
+  const tours = t('count', { count: total, total: format.number(total) });
+  if (left !== null) return t('countOf', { shown: format.number(left), tours });
+  return region && !largeText ? `${tours} · ${format.bookText(region.name)}` : tours;
+}
+
+function ResetAction({ onPress }: { onPress(): void }) {
+  const label = useTranslation('list').t('reset');
+  return useLargeText() ? (
+    <IconAction icon="filter-remove-outline" label={label} onPress={onPress} />
+  ) : (
+    <TextAction label={label} onPress={onPress} style={styles.reset} />
+  );
+}
 
 export function TourCatalogue({ tours }: { tours: readonly ListedTour[] }) {
   const { t } = useTranslation('list');
@@ -29,12 +55,20 @@ export function TourCatalogue({ tours }: { tours: readonly ListedTour[] }) {
     [sorted, filter, favouriteIds, month],
   );
   const change = (changes: Partial<TourFilter>) => setFilter((last) => ({ ...last, ...changes }));
+  const narrowed = isNarrowed(filter);
+  const count = useResultCount(tours.length, narrowed ? shown.length : null);
   const reset = () => setFilter(NO_FILTER);
 
   return (
     <Screen
       title={t('title')}
-      actions={<OrderChooser order={order} hasPosition={position !== null} onChoose={setOrder} />}
+      subtitle={count}
+      actions={
+        <>
+          {narrowed && <ResetAction onPress={reset} />}
+          <OrderChooser order={order} hasPosition={position !== null} onChoose={setOrder} />
+        </>
+      }
     >
       <NarrowingBar filter={filter} shown={shown} month={month} onChange={change} />
       <TourRows
@@ -42,14 +76,9 @@ export function TourCatalogue({ tours }: { tours: readonly ListedTour[] }) {
         origin={origin}
         choice={JSON.stringify([filter, order])}
         onReset={reset}
-        header={
-          <ResultLine
-            shown={shown.length}
-            total={tours.length}
-            onReset={isNarrowed(filter) ? reset : undefined}
-          />
-        }
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ reset: { alignSelf: 'center', paddingHorizontal: gap.s } });

@@ -73,6 +73,20 @@ test('a position that never comes holds up no row, and leaves the distance sort 
   expect(screen.getByRole('radio', { name: 'Distance' })).toBeDisabled();
 });
 
+test('the distance sort stays disabled while the position call hangs, and the list works', async () => {
+  const services = await servicesWithContent({ tours });
+  const oneFix = jest.spyOn(services.locator, 'oneFix');
+  await renderApp(services);
+  expect(oneFix).toHaveBeenCalledTimes(1);
+  expect(shownNames()).toHaveLength(3);
+  await press('button', /^Sort by/);
+  expect(screen.getByRole('radio', { name: 'Distance' })).toBeDisabled();
+  expect(screen.getByText('Needs your position')).toBeOnTheScreen();
+
+  await settled(() => services.locator.emit(aFix()));
+  expect(screen.getByRole('radio', { name: 'Distance' })).toBeEnabled();
+});
+
 test("a notice shows on a locked tour with its date, and ends at the region's midnight", async () => {
   const notices = [
     aNotice({ tourIds: ['brunn'], to: '2027-02-06', checkedOn: '2027-02-03' }),

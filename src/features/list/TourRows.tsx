@@ -7,10 +7,13 @@ import { column } from '@ui/column';
 import { EmptyPanel } from '@ui/EmptyPanel';
 import { PillButton } from '@ui/PillButton';
 import { gap } from '@ui/tokens';
-import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { useScrollEdge } from '@ui/useScrollEdge';
+import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { SampleLine } from '../common/SampleLine';
 import { useOpenTour } from '../common/useOpenTour';
+import { BackgroundDownload } from './BackgroundDownload';
 import { TourRow } from './TourRow';
 
 interface Props {
@@ -19,7 +22,6 @@ interface Props {
   origin: GeoPoint | null;
   /** Stands for what the user asked to see. A new choice is shown from its top. */
   choice: string;
-  header: ReactElement;
   onReset(): void;
 }
 
@@ -30,7 +32,7 @@ const BEYOND_EDGE = 150;
 function NoMatch({ onReset }: Pick<Props, 'onReset'>) {
   const { t } = useTranslation('list');
   return (
-    <View style={styles.empty}>
+    <View style={styles.inset}>
       <EmptyPanel icon="binoculars" title={t('noMatch.title')} detail={t('noMatch.detail')}>
         <PillButton label={t('noMatch.action')} onPress={onReset} />
       </EmptyPanel>
@@ -38,9 +40,18 @@ function NoMatch({ onReset }: Pick<Props, 'onReset'>) {
   );
 }
 
+function Remarks() {
+  return (
+    <View style={styles.inset}>
+      <BackgroundDownload />
+      <SampleLine />
+    </View>
+  );
+}
+
 const idOf = ({ card }: ListedTour) => card.id;
 
-export function TourRows({ tours, origin, choice, header, onReset }: Props) {
+export function TourRows({ tours, origin, choice, onReset }: Props) {
   const { t } = useTranslation('list');
   const format = useFormat();
   const openTour = useOpenTour();
@@ -62,11 +73,12 @@ export function TourRows({ tours, origin, choice, header, onReset }: Props) {
     <View style={[column, styles.rows]}>
       <FlashList
         ref={list}
+        {...useScrollEdge()}
         data={tours}
         drawDistance={BEYOND_EDGE}
         keyExtractor={idOf}
         renderItem={renderRow}
-        ListHeaderComponent={header}
+        ListHeaderComponent={Remarks}
         ListEmptyComponent={<NoMatch onReset={onReset} />}
         maintainVisibleContentPosition={NO_ANCHOR}
         keyboardShouldPersistTaps="handled"
@@ -76,4 +88,4 @@ export function TourRows({ tours, origin, choice, header, onReset }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ rows: { flex: 1 }, empty: { paddingHorizontal: gap.l } });
+const styles = StyleSheet.create({ rows: { flex: 1 }, inset: { paddingHorizontal: gap.l } });

@@ -1,7 +1,7 @@
 import { usePreference, useSetPreferences } from '@state/preferences';
 import { useServices } from '@state/services';
 import { ToggleRow } from '@ui/ActionRow';
-import { Card } from '@ui/Card';
+import { RowGroup } from '@ui/RowGroup';
 import { Segments } from '@ui/Segments';
 import { Sheet } from '@ui/Sheet';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +23,7 @@ export function LayersSheet({ open, onClose }: { open: boolean; onClose(): void 
         value={layer}
         onChange={(mapLayer) => setPreferences({ mapLayer })}
       />
-      <Card flush>
+      <RowGroup>
         <ToggleRow
           title={t('slope.title')}
           description={t('slope.detail')}
@@ -38,7 +38,7 @@ export function LayersSheet({ open, onClose }: { open: boolean; onClose(): void 
             onChange={(preferOfflineMap) => setPreferences({ preferOfflineMap })}
           />
         )}
-      </Card>
+      </RowGroup>
     </Sheet>
   );
 }

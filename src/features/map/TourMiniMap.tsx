@@ -1,5 +1,5 @@
 import type { Tour } from '@core/content/tour';
-import type { GeoPoint } from '@core/geo/coordinates';
+import { pointOf, type GeoPoint } from '@core/geo/coordinates';
 import { useMapArchive } from '@state/catalogue';
 import { useServices } from '@state/services';
 import { themedStyles, useDark } from '@ui/look';
@@ -16,6 +16,13 @@ import { framingTour, useTourMarks } from './useTourMarks';
 /** The parking sign hangs below its place. */
 const MARGINS = { top: gap.xl, right: gap.xxl, bottom: 44, left: gap.xxl };
 
+/** The scale keeps away from the end of the tour that lies lower in the frame. */
+function freeCornerOf({ parking, ascentLine }: Tour) {
+  const top = pointOf(ascentLine.at(-1)!);
+  const risesEastwards = (top.lat - parking.lat) * (top.lon - parking.lon) > 0;
+  return risesEastwards ? { right: gap.s } : { left: gap.s };
+}
+
 /** A still picture of the tour on the offline map. */
 export function TourMiniMap({ tour, marker }: { tour: Tour; marker: GeoPoint | null }) {
   const { OfflineMap } = useServices().views;
@@ -25,6 +32,7 @@ export function TourMiniMap({ tour, marker }: { tour: Tour; marker: GeoPoint | n
   const dark = useDark();
   const [size, onLayout] = useSize();
   const aim = useMemo(() => framingTour(tour), [tour]);
+  const scaleSide = useMemo(() => freeCornerOf(tour), [tour]);
   const rig = useCameraRig(size, MARGINS, aim);
   const aimed = useFromRig(rig, rig.viewport) !== null;
   const marks = useTourMarks(tour, marker, false);
@@ -44,7 +52,7 @@ export function TourMiniMap({ tour, marker }: { tour: Tour; marker: GeoPoint | n
             label={t('ofTour', { name: tour.name })}
             typeface={faceOf(800)}
           />
-          <View style={styles.scale}>
+          <View style={[styles.scale, scaleSide]}>
             <ScaleChip rig={rig} />
           </View>
         </>
@@ -58,8 +66,8 @@ const useStyles = themedStyles((colours) => ({
     height: 220,
     overflow: 'hidden',
     pointerEvents: 'none',
-    borderRadius: corner.m,
+    borderRadius: corner.l,
     backgroundColor: colours.well,
   },
-  scale: { position: 'absolute', left: gap.s, bottom: gap.s },
+  scale: { position: 'absolute', bottom: gap.s },
 }));

@@ -1,17 +1,20 @@
+import { BrandMark } from '@ui/BrandMark';
 import { Card } from '@ui/Card';
 import { Icon, type Glyph } from '@ui/Icon';
 import { useLargeText } from '@ui/look';
 import { Text } from '@ui/Text';
 import { gap } from '@ui/tokens';
-import { BrandMark } from '@ui/BrandMark';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 function Benefit({ icon, text }: { icon: Glyph; text: string }) {
+  const largeText = useLargeText();
   return (
     <View style={styles.row}>
-      <Icon name={icon} size={24} colour="accent" />
-      <Text style={styles.words}>{text}</Text>
+      {!largeText && <Icon name={icon} size={24} colour="onSlateCaption" />}
+      <Text colour="onSlate" style={styles.words}>
+        {text}
+      </Text>
     </View>
   );
 }
@@ -20,12 +23,12 @@ export function Benefits({ tourCount, freeCount }: { tourCount: number; freeCoun
   const { t } = useTranslation('paywall');
   const largeText = useLargeText();
   return (
-    <Card>
+    <Card slate>
       <View style={[styles.row, styles.head]}>
-        <Text kind="headline" role="heading" style={styles.words}>
+        <Text kind="headline" colour="onSlate" role="heading" style={styles.words}>
           {t('headline')}
         </Text>
-        {!largeText && <BrandMark size={56} />}
+        {!largeText && <BrandMark size={56} ink="onSlate" />}
       </View>
       {tourCount > 0 && (
         <Benefit

@@ -13,34 +13,41 @@ import { CheckRow } from './CheckRow';
 
 const DOWNLOADS: Remedy[] = ['downloadTours', 'downloadAll', 'repair'];
 
-export function CheckList({
-  checks,
-  cards,
-}: {
+interface Props {
   checks: PhoneCheck[];
   cards: readonly TourSummary[];
-}) {
-  const { t } = useTranslation('readiness');
-  const router = useRouter();
+}
+
+/** Each check with its fix, and the download that a fix has started. */
+export function CheckRows({ checks, cards }: Props) {
   const online = useOnline();
   const lacksFiles = checks.some(
     (check) => check.state === 'short' && DOWNLOADS.includes(check.remedy),
   );
   return (
+    <View style={styles.checks}>
+      {checks.map((check) => (
+        <CheckRow key={check.finding} check={check} cards={cards} />
+      ))}
+      {online && lacksFiles && (
+        <View style={styles.inset}>
+          <DownloadStatus />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function CheckList(props: Props) {
+  const { t } = useTranslation('readiness');
+  const router = useRouter();
+  const online = useOnline();
+  return (
     <>
-      <View style={styles.checks}>
-        <Text kind="caption" style={styles.inset}>
-          {t('scope')}
-        </Text>
-        {checks.map((check) => (
-          <CheckRow key={check.finding} check={check} cards={cards} />
-        ))}
-        {online && lacksFiles && (
-          <View style={styles.inset}>
-            <DownloadStatus />
-          </View>
-        )}
-      </View>
+      <Text kind="caption" style={styles.scope}>
+        {t('scope')}
+      </Text>
+      <CheckRows {...props} />
       <Divider />
       <ActionRow
         icon="landslide-outline"
@@ -53,6 +60,7 @@ export function CheckList({
 }
 
 const styles = StyleSheet.create({
-  checks: { paddingVertical: gap.s },
+  scope: { paddingHorizontal: gap.l, paddingTop: gap.m },
+  checks: { paddingVertical: gap.xs },
   inset: { paddingHorizontal: gap.l, paddingVertical: gap.xs },
 });

@@ -4,8 +4,8 @@ import { useFormat } from '@i18n/useFormat';
 import { useClock, useOnline } from '@state/device';
 import { Icon } from '@ui/Icon';
 import { useLargeText } from '@ui/look';
-import { PillButton } from '@ui/PillButton';
 import { Text } from '@ui/Text';
+import { TextAction } from '@ui/TextAction';
 import { gap } from '@ui/tokens';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -49,11 +49,9 @@ function RemedyButton({ remedy, cards }: Pick<Props, 'cards'> & { remedy: Remedy
   const remedies = useRemedies();
   const [busy, mend] = useBusy(() => remedies[remedy](cards));
   return (
-    <PillButton
-      variant="plain"
-      size="least"
+    <TextAction
       label={t(`remedy.${remedy}`)}
-      busy={busy}
+      disabled={busy}
       onPress={mend}
       style={styles.remedy}
     />
@@ -71,7 +69,7 @@ export function CheckRow({ check, cards }: Props) {
   const needsNames = check.tourIds && cards.length > (remedy ? 1 : concerned.length);
   return (
     <View style={styles.row}>
-      <Icon size={20} {...STATE_SIGNS[check.state]} />
+      <Icon {...STATE_SIGNS[check.state]} />
       <View style={[styles.body, across && styles.across]}>
         <View style={[styles.words, across && styles.fill]}>
           <Text kind={remedy ? 'smallBold' : 'small'}>{words}</Text>
@@ -87,8 +85,8 @@ export function CheckRow({ check, cards }: Props) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: gap.m, paddingHorizontal: gap.l },
   body: { flex: 1, alignItems: 'flex-start' },
-  across: { flexDirection: 'row', alignItems: 'center', gap: gap.l },
+  across: { flexDirection: 'row', alignItems: 'center', gap: gap.s },
   words: { maxWidth: '100%', paddingVertical: 10 },
   fill: { flex: 1 },
-  remedy: { marginHorizontal: -gap.l },
+  remedy: { alignSelf: 'auto' },
 });

@@ -13,7 +13,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { CheckList } from './CheckList';
+import { CheckList, CheckRows } from './CheckList';
 import { usePhoneChecks } from './usePhoneChecks';
 
 /** The signs show a phone, so that a tick cannot be taken for a verdict on the day. */
@@ -23,26 +23,38 @@ const SIGNS = {
   short: { name: 'cellphone-information', colour: 'warning' },
 } as const;
 
-function Summary(props: { cards: TourSummary[]; open: boolean; onToggle(): void }) {
-  const { cards, open, onToggle } = props;
+interface SummaryProps {
+  cards: TourSummary[];
+  /** A forecast that is on its way is no shortfall, and must not push the tours down. */
+  fetching: boolean;
+  open: boolean;
+  onToggle(): void;
+}
+
+/** Folded, it still shows what falls short, so that each fix is one tap away. */
+function Summary({ cards, fetching, open, onToggle }: SummaryProps) {
   const { t } = useTranslation('readiness');
   const largeText = useLargeText();
   const checks = usePhoneChecks(cards);
-  const count = checks.filter(({ state }) => state === 'short').length;
-  const unfinished = checks.some(({ state }) => state === 'checking');
+  const shortfalls = checks.filter(
+    (check) => check.state === 'short' && !(fetching && check.remedy === 'refreshForecast'),
+  );
+  const count = shortfalls.length;
+  const unfinished = checks.some(({ state }) => state === 'checking' || state === 'short');
   const state = count > 0 ? 'short' : unfinished ? 'checking' : 'ready';
   return (
     <Card flush>
       <Touchable aria-expanded={open} onPress={onToggle} style={styles.head}>
-        {!largeText && <Icon size={26} {...SIGNS[state]} />}
+        {!largeText && <Icon {...SIGNS[state]} />}
         <View style={styles.words}>
           <Text kind="label">{t('title')}</Text>
           <Text kind="name">{t(state, { count })}</Text>
         </View>
         <Icon name={open ? 'chevron-up' : 'chevron-down'} colour="caption" />
       </Touchable>
-      {open && <Divider />}
+      {(open || count > 0) && <Divider />}
       {open && <CheckList checks={checks} cards={cards} />}
+      {!open && count > 0 && <CheckRows checks={shortfalls} cards={cards} />}
     </Card>
   );
 }
@@ -59,6 +71,7 @@ export function ReadySummary({ tourIds }: { tourIds: ReadonlySet<string> }) {
   const foreground = useForeground();
   const [visit, setVisit] = useState(0);
   const [open, setOpen] = useState(false);
+  const [fetches, setFetches] = useState(0);
 
   useFocusEffect(
     useCallback(() => {
@@ -67,11 +80,21 @@ export function ReadySummary({ tourIds }: { tourIds: ReadonlySet<string> }) {
   );
   useFocusEffect(
     useCallback(() => {
-      if (online && foreground) void refreshForecasts(cards);
+      if (!online || !foreground) return;
+      setFetches((running) => running + 1);
+      void refreshForecasts(cards).then(() => setFetches((running) => running - 1));
     }, [online, foreground, refreshForecasts, cards]),
   );
 
-  return <Summary key={visit} cards={cards} open={open} onToggle={() => setOpen(!open)} />;
+  return (
+    <Summary
+      key={visit}
+      cards={cards}
+      fetching={fetches > 0}
+      open={open}
+      onToggle={() => setOpen(!open)}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

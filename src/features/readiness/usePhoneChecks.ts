@@ -1,11 +1,17 @@
 import type { TourSummary } from '@core/content/listedTour';
 import { phoneChecks, type PhoneCheck } from '@core/readiness/phoneChecks';
 import { MINUTE_MS } from '@core/time/calendar';
+import { summitSpot } from '@core/weather/spot';
 import { useNow } from '@state/device';
 import { useMapFiles, useTourFiles } from '@state/fileChecks';
 import { useForecastTimes } from '@state/forecasts';
 import { useLocationAccess } from '@state/position';
 import { useProAccess } from '@state/pro';
+
+/** Tours to one summit share a forecast, and a query may be watched only once in a set. */
+function onePerSummit(cards: readonly TourSummary[]): TourSummary[] {
+  return [...new Map(cards.map((card) => [JSON.stringify(summitSpot(card)), card])).values()];
+}
 
 export function usePhoneChecks(cards: readonly TourSummary[]): PhoneCheck[] {
   return phoneChecks({
@@ -13,7 +19,7 @@ export function usePhoneChecks(cards: readonly TourSummary[]): PhoneCheck[] {
     needsPro: cards.some(({ isFree }) => !isFree),
     map: useMapFiles(),
     pro: useProAccess(),
-    forecastsAt: useForecastTimes(cards),
+    forecastsAt: useForecastTimes(onePerSummit(cards)),
     location: useLocationAccess().access,
     now: useNow(MINUTE_MS),
   });

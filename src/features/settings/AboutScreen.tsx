@@ -2,12 +2,13 @@ import type { Region } from '@core/content/region';
 import { useFormat } from '@i18n/useFormat';
 import { useRegion } from '@state/catalogue';
 import { useServices } from '@state/services';
+import { ActionRow } from '@ui/ActionRow';
 import { BrandMark } from '@ui/BrandMark';
 import { Card } from '@ui/Card';
+import { RowGroup } from '@ui/RowGroup';
 import { ScrollColumn } from '@ui/ScrollColumn';
 import { Section } from '@ui/Section';
 import { Text } from '@ui/Text';
-import { TextAction } from '@ui/TextAction';
 import { gap } from '@ui/tokens';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -22,11 +23,15 @@ function Imprint({ region }: { region: Region | null }) {
   if (!region?.publisher) return <Text>{t(region ? 'noImprint' : 'notYet')}</Text>;
   const { name, address, email } = region.publisher;
   return (
-    <>
-      <Text kind="name">{name}</Text>
-      <Text selectable>{address}</Text>
-      <TextAction role="link" label={email} onPress={() => openLink(`mailto:${email}`)} />
-    </>
+    <RowGroup>
+      <ActionRow icon="domain" title={name} description={address} />
+      <ActionRow
+        external
+        icon="email-outline"
+        title={email}
+        onPress={() => openLink(`mailto:${email}`)}
+      />
+    </RowGroup>
   );
 }
 
@@ -53,11 +58,16 @@ export function AboutScreen() {
           </View>
         </Section>
         <Section title={t('credits')}>
-          {region?.credits.map((credit) => (
-            <Text key={credit}>{credit}</Text>
-          ))}
-          <WeatherCredit />
-          <Text kind="caption">{t('ownCredits')}</Text>
+          <View>
+            <Card>
+              {[...(region?.credits ?? []), t('ownCredits')].map((credit) => (
+                <Text key={credit} kind="small">
+                  {credit}
+                </Text>
+              ))}
+            </Card>
+            <WeatherCredit />
+          </View>
         </Section>
       </ScrollColumn>
     </SubScreen>

@@ -1,23 +1,10 @@
 import type { OfflineState } from '@core/sync/status';
 import { DASH } from '@i18n/format';
 import { useFormat } from '@i18n/useFormat';
+import { FactList } from '@ui/FactList';
 import { FigureRow } from '@ui/FigureRow';
-import { Text } from '@ui/Text';
-import { gap } from '@ui/tokens';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
-
-function Fact({ label, value }: { label: string; value: string }) {
-  return (
-    <View accessible style={styles.fact}>
-      <Text kind="small" colour="caption">
-        {label}
-      </Text>
-      <Text kind="smallBold">{value}</Text>
-    </View>
-  );
-}
 
 export function OfflineFacts({ state }: { state: OfflineState }) {
   const { t } = useTranslation('settings', { keyPrefix: 'offline' });
@@ -33,24 +20,16 @@ export function OfflineFacts({ state }: { state: OfflineState }) {
         ]}
       />
       <Divider />
-      <View style={styles.facts}>
-        <Fact label={t('version')} value={onceInstalled(String(contentVersion))} />
-        <Fact label={t('map')} value={onceInstalled(t(`mapState.${map}`))} />
-        <Fact
-          label={t('lastSync')}
-          value={lastSyncAt ? format.moment(Date.parse(lastSyncAt), 'dateTime') : DASH}
-        />
-      </View>
+      <FactList
+        facts={[
+          { label: t('version'), value: onceInstalled(String(contentVersion)) },
+          { label: t('map'), value: onceInstalled(t(`mapState.${map}`)) },
+          {
+            label: t('lastSync'),
+            value: lastSyncAt ? format.moment(Date.parse(lastSyncAt), 'dateTime') : DASH,
+          },
+        ]}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  facts: { gap: gap.xs },
-  fact: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: gap.m,
-  },
-});

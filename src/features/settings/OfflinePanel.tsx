@@ -5,9 +5,13 @@ import { Callout } from '@ui/Callout';
 import { Card } from '@ui/Card';
 import { PillButton } from '@ui/PillButton';
 import { Question } from '@ui/Question';
+import { TextAction } from '@ui/TextAction';
 import { useToast } from '@ui/ToastHost';
+import { gap } from '@ui/tokens';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Waiting } from '../common/Waiting';
 import { DownloadStatus } from '../download/DownloadStatus';
 import { OfflineFacts } from './OfflineFacts';
 
@@ -61,13 +65,16 @@ function DeleteOfflineData({ onDelete }: { onDelete(): void }) {
 
   return (
     <>
-      <PillButton
-        icon="trash-can-outline"
-        label={t('offline.delete')}
-        variant="outlined"
-        busy={step === 'deleting'}
-        onPress={() => setStep('asking')}
-      />
+      {step === 'deleting' ? (
+        <Waiting label={t('offline.deleting')} />
+      ) : (
+        <TextAction
+          label={t('offline.delete')}
+          colour="danger"
+          onPress={() => setStep('asking')}
+          style={styles.delete}
+        />
+      )}
       <Question
         destructive
         open={step === 'asking'}
@@ -98,3 +105,5 @@ export function OfflinePanel() {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ delete: { alignSelf: 'center', marginVertical: -gap.s } });

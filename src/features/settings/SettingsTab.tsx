@@ -2,15 +2,17 @@ import type { Preferences } from '@core/preferences';
 import { usePreference, useSetPreferences } from '@state/preferences';
 import { useServices } from '@state/services';
 import { ActionRow, ToggleRow } from '@ui/ActionRow';
+import { RowGroup } from '@ui/RowGroup';
 import { Screen } from '@ui/Screen';
 import { ScrollColumn } from '@ui/ScrollColumn';
 import { Section } from '@ui/Section';
 import { Segments } from '@ui/Segments';
 import { useToast } from '@ui/ToastHost';
+import { gap } from '@ui/tokens';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { OfflinePanel } from './OfflinePanel';
-import { RowGroup } from './RowGroup';
 import { SubscriptionPanel } from './SubscriptionPanel';
 
 /** Each in its own language, so that anyone finds the way back. */
@@ -33,13 +35,18 @@ function PreferenceSections() {
 
   return (
     <Section title={t('preferences')}>
-      <Segments
-        label={t('language')}
-        options={LANGUAGE_NAMES}
-        value={language}
-        onChange={(next) => save({ language: next })}
-      />
       <RowGroup>
+        <View>
+          <ActionRow icon="translate" title={t('language')} />
+          <View style={styles.language}>
+            <Segments
+              label={t('language')}
+              options={LANGUAGE_NAMES}
+              value={language}
+              onChange={(next) => save({ language: next })}
+            />
+          </View>
+        </View>
         <ActionRow icon="ruler" title={t('units')} description={t('metric')} />
         {hasOnlineMap && (
           <ToggleRow
@@ -112,3 +119,5 @@ export function SettingsTab() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ language: { paddingHorizontal: gap.l, paddingBottom: gap.l } });

@@ -3,13 +3,13 @@ import { useClock } from '@state/device';
 import { useEntitlement, useProAccess } from '@state/pro';
 import { useServices } from '@state/services';
 import { ActionRow } from '@ui/ActionRow';
+import { RowGroup } from '@ui/RowGroup';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useOpenLink } from '../common/useOpenLink';
 import { manageSubscriptionUrl } from '../paywall/storeLinks';
 import { StoreRemark } from '../paywall/StoreRemark';
 import { useCheckout } from '../paywall/useCheckout';
-import { RowGroup } from './RowGroup';
 
 function StatusRow() {
   const { t } = useTranslation('settings', { keyPrefix: 'subscription' });
@@ -59,7 +59,7 @@ export function SubscriptionPanel() {
     <>
       <RowGroup>
         <StatusRow />
-        {!access.isPro && access.why !== 'unconfirmed' && (
+        {!access.isPro && (access.why === 'unsubscribed' || access.why === 'expired') && (
           <ActionRow
             icon="lock-open-variant-outline"
             iconColour="accent"

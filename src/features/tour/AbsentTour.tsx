@@ -1,9 +1,9 @@
 import type { TourCard } from '@core/content/tour';
 import { useOnline } from '@state/device';
 import { useSyncActions, useSyncStatus } from '@state/sync';
-import { Card } from '@ui/Card';
+import { Callout } from '@ui/Callout';
 import { PillButton } from '@ui/PillButton';
-import { Text } from '@ui/Text';
+import { Section } from '@ui/Section';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +22,7 @@ function Fetching({ tourId }: { tourId: string }) {
     }, [online, downloadTour, tourId]),
   );
 
-  if (!online) return <Text kind="small">{t('offline')}</Text>;
+  if (!online) return <Callout icon="cloud-off-outline" title={t('offline')} />;
   if (phase !== 'idle' || failure) return <DownloadStatus onRetry={download} />;
   return <PillButton icon="download" label={t('download')} onPress={download} />;
 }
@@ -32,10 +32,9 @@ export function AbsentTour({ card }: { card: TourCard }) {
   const { t } = useTranslation('tour');
   return (
     <TourPreview card={card}>
-      <Card>
-        <Text kind="name">{t('absent.title')}</Text>
+      <Section title={t('absent.title')}>
         <Fetching tourId={card.id} />
-      </Card>
+      </Section>
     </TourPreview>
   );
 }

@@ -1,19 +1,17 @@
 import type { TourSummary } from '@core/content/listedTour';
-import { hoursAndMinutes } from '@core/time/duration';
 import { seasonRuns } from '@core/tour/seasonRuns';
 import { DASH, type Formats } from '@i18n/format';
 import { useFormat } from '@i18n/useFormat';
 import { Card } from '@ui/Card';
-import type { Figure } from '@ui/FigureRow';
-import { themedStyles, useTextStyle } from '@ui/look';
+import { FactList } from '@ui/FactList';
+import { FigureRow } from '@ui/FigureRow';
 import { Text } from '@ui/Text';
-import { gap } from '@ui/tokens';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { SampleLine } from '../common/SampleLine';
 import { useTourFacts } from '../list/useTourFacts';
 
-const LONGEST_LABEL_EM = 6.2;
 /** A name of more letters would take three lines of the largest type. */
 const LONG_NAME = 36;
 
@@ -25,29 +23,9 @@ function seasonText(months: number[], format: Formats): string {
   return runs.join(', ') || DASH;
 }
 
-/** Cells of equal width, so that two rows of them form a grid. They wrap as the text grows. */
-function Cells({ kind, cells }: { kind: 'value' | 'name'; cells: Figure[] }) {
-  const styles = useStyles();
-  const minWidth = useTextStyle('caption').fontSize! * LONGEST_LABEL_EM;
-  return (
-    <View style={styles.cells}>
-      {cells.map(({ label, value, unit }) => (
-        <View key={label} accessible style={[styles.cell, { minWidth }]}>
-          <Text kind="caption">{label}</Text>
-          <Text kind={kind}>
-            {value}
-            {unit && <Text kind="smallBold">{`\u00a0${unit}`}</Text>}
-          </Text>
-        </View>
-      ))}
-    </View>
-  );
-}
-
 export function TourHeader({ card }: { card: TourSummary }) {
   const { t } = useTranslation(['tour', 'common']);
   const format = useFormat();
-  const styles = useStyles();
   const { difficulty } = useTourFacts(card);
   return (
     <>
@@ -61,18 +39,17 @@ export function TourHeader({ card }: { card: TourSummary }) {
         <SampleLine />
       </View>
       <Card>
-        <Cells
+        <FigureRow
           kind="value"
-          cells={[
-            { label: t('summit'), value: format.number(card.summitAltitudeM), unit: 'm' },
-            { label: t('ascent'), value: format.number(card.ascentM), unit: 'm' },
-            { label: t('ascentTime'), value: hoursAndMinutes(card.durationH), unit: 'h' },
+          figures={[
+            { label: t('summit'), value: format.metres(card.summitAltitudeM) },
+            { label: t('ascent'), value: format.metres(card.ascentM) },
+            { label: t('ascentTime'), value: format.hours(card.durationH) },
           ]}
         />
-        <View style={styles.rule} />
-        <Cells
-          kind="name"
-          cells={[
+        <Divider />
+        <FactList
+          facts={[
             { label: t('difficulty'), value: difficulty },
             { label: t('aspect'), value: t(`common:aspect.${card.aspect}`) },
             { label: t('season'), value: seasonText(card.seasonMonths, format) },
@@ -83,9 +60,4 @@ export function TourHeader({ card }: { card: TourSummary }) {
   );
 }
 
-const useStyles = themedStyles((colours) => ({
-  names: { gap: 2 },
-  cells: { flexDirection: 'row', flexWrap: 'wrap', columnGap: gap.xs, rowGap: gap.s },
-  cell: { flex: 1 },
-  rule: { height: 1, backgroundColor: colours.hairline },
-}));
+const styles = StyleSheet.create({ names: { gap: 2 } });

@@ -54,6 +54,7 @@ export function TourPage({ tourId, name, picture, children }: Props) {
 
   return (
     <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      {!picture && !solid && <Isolines at="header" />}
       <View style={styles.fill}>
         <Bar tourId={tourId} name={name} solid={solid} floating={Boolean(picture) && !solid} />
         <ScrollView
@@ -67,7 +68,7 @@ export function TourPage({ tourId, name, picture, children }: Props) {
           }}
         >
           <View onLayout={onPictureLayout} style={styles.top}>
-            {picture ?? <Isolines at="header" />}
+            {picture}
           </View>
           <View style={[styles.content, { paddingBottom: gap.xxl + bottom }]}>
             <SeenDepthContext value={depth}>{children}</SeenDepthContext>

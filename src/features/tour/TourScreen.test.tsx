@@ -196,7 +196,6 @@ describe('ready to go', () => {
     const services = await launched(before.restart());
 
     await renderApp(services, '/favourites');
-    await press('Ready to go?');
     await seen('Picture is missing or damaged');
     await seen('Firnkogel, Zirm');
     await press('Zirm');
@@ -220,9 +219,9 @@ describe('ready to go', () => {
     services.locator.setAccess({ status: 'unasked' });
     await renderApp(services, '/favourites');
     await seen('1 thing to do on this phone');
-    await press('Ready to go?');
     await press('Turn on');
     await seen('This phone is set for no signal');
+    await press('Ready to go?');
     await seen('Read the avalanche bulletin');
 
     await returnAfter(59);

@@ -1,11 +1,10 @@
 import { useLocationAccess } from '@state/position';
 import { usePreference, useSetPreferences } from '@state/preferences';
 import { ActionRow } from '@ui/ActionRow';
-import { Card } from '@ui/Card';
 import { PillButton } from '@ui/PillButton';
+import { RowGroup } from '@ui/RowGroup';
 import { Text } from '@ui/Text';
 import { useTranslation } from 'react-i18next';
-import { Divider } from 'react-native-paper';
 import { useBusy } from '../common/useBusy';
 import { SafetyNotice } from './SafetyNotice';
 import { WelcomeStep } from './WelcomeStep';
@@ -39,19 +38,17 @@ function LocationStep() {
       actions={
         <>
           {/* Above the main button, so that a double tap on the last step cannot skip this one. */}
-          <PillButton label={t('skip')} variant="plain" onPress={finish} />
+          <PillButton label={t('skip')} variant="outlined" onPress={finish} />
           <PillButton label={t('allow')} disabled={asking} onPress={ask} />
         </>
       }
     >
       <Text>{t('lead')}</Text>
-      <Card flush>
+      <RowGroup>
         <ActionRow icon="crosshairs-gps" title={t('map')} description={t('mapDetail')} />
-        <Divider />
         <ActionRow icon="phone-outline" title={t('emergency')} description={t('emergencyDetail')} />
-        <Divider />
         <ActionRow icon="cellphone-lock" title={t('privacy')} description={t('privacyDetail')} />
-      </Card>
+      </RowGroup>
     </WelcomeStep>
   );
 }

@@ -21,6 +21,7 @@ export const settings = bilingual(
       questionDetail:
         "Tour texts, routes, photos, the map and forecasts leave this phone, so they won't open without signal. The list, your favourites and your subscription stay.",
       confirm: 'Delete',
+      deleting: 'Deleting…',
       deleted: 'Offline data deleted',
       deleteFailed: "Couldn't delete the offline data. Try again.",
     },
@@ -109,6 +110,7 @@ export const settings = bilingual(
       questionDetail:
         'Tourentexte, Routen, Fotos, Karte und Prognosen werden vom Handy entfernt und fehlen dann ohne Empfang. Liste, Favoriten und Abo bleiben.',
       confirm: 'Löschen',
+      deleting: 'Wird gelöscht\u00a0…',
       deleted: 'Offline-Daten gelöscht',
       deleteFailed: 'Löschen fehlgeschlagen. Versuch es erneut.',
     },

@@ -40,7 +40,7 @@ export const tour = bilingual(
     absent: {
       title: 'Not on this phone yet',
       download: 'Download tour',
-      offline: "It downloads here as soon as you're online.",
+      offline: "The tour downloads as soon as you're online.",
     },
     missing: {
       title: 'Tour not found',
@@ -138,7 +138,7 @@ export const tour = bilingual(
     absent: {
       title: 'Noch nicht auf dem Handy',
       download: 'Tour laden',
-      offline: 'Sie wird hier geladen, sobald du online bist.',
+      offline: 'Die Tour wird geladen, sobald du online bist.',
     },
     missing: {
       title: 'Tour nicht gefunden',

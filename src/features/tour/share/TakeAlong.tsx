@@ -2,11 +2,10 @@ import type { Tour } from '@core/content/tour';
 import { tourGpx } from '@core/export/tourGpx';
 import { useRegion } from '@state/catalogue';
 import { ActionRow } from '@ui/ActionRow';
-import { Card } from '@ui/Card';
+import { RowGroup } from '@ui/RowGroup';
 import { Section } from '@ui/Section';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Divider } from 'react-native-paper';
 import { PlanSheet } from './PlanSheet';
 import { useSharing } from '../../common/useSharing';
 
@@ -23,21 +22,20 @@ export function TakeAlong({ tour }: { tour: Tour }) {
 
   return (
     <Section title={t('takeAlong.title')}>
-      <Card flush>
+      <RowGroup>
         <ActionRow
           icon="watch-export"
           title={t('takeAlong.gpx')}
           description={t('takeAlong.gpxDetail')}
           onPress={exportGpx}
         />
-        <Divider />
         <ActionRow
           icon="message-text-clock-outline"
           title={t('takeAlong.plan')}
           description={t('takeAlong.planDetail')}
           onPress={() => setPlanning(true)}
         />
-      </Card>
+      </RowGroup>
       {planning && region && (
         <PlanSheet tour={tour} region={region} onClose={() => setPlanning(false)} />
       )}

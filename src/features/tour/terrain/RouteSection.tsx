@@ -80,5 +80,5 @@ export function RouteSection({ tour }: { tour: Tour }) {
 }
 
 const useStyles = themedStyles((colours) => ({
-  map: { minHeight: 220, borderRadius: corner.m, backgroundColor: colours.well },
+  map: { minHeight: 220, borderRadius: corner.l, backgroundColor: colours.well },
 }));

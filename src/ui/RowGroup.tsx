@@ -1,11 +1,12 @@
-import { Card } from '@ui/Card';
-import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement } from 'react';
+import type { ViewProps } from 'react-native';
 import { Divider } from 'react-native-paper';
+import { Card } from './Card';
 
 /** Rows in one card, with a line between each two. */
-export function RowGroup({ children }: { children: ReactNode }) {
+export function RowGroup({ children, ...rest }: ViewProps) {
   return (
-    <Card flush>
+    <Card flush {...rest}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((row, at) => (

@@ -93,7 +93,7 @@ const de: typeof en = {
   yearly: 'jedes Jahr',
   from: 'ab',
   until: 'bis',
-  notices: { road_closed: 'Straße gesperrt', wildlife: 'Wildruhezone', other: 'Hinweis' },
+  notices: { road_closed: 'Straße gesperrt', wildlife: 'Wildschutzzone', other: 'Hinweis' },
   difficulties: {
     easy: 'Leicht',
     moderate: 'Mittel',

@@ -20,13 +20,16 @@ const refuses = (parse, cause, texts) =>
 describe('metres', () => {
   reads(metresFrom, 1250, ['1250', '1.250', "1'250", '1’250', '1,250', '1 250', '1\u202f250']);
   reads(metresFrom, 1250, ['1250,0', '1249.6', '1.250,00', '1,250.00', '1250 m', '1.250 Hm']);
-  refuses(metresFrom, /Give metres/, ['3.5', '1.25', '12.500', '1.250.000', '900-1100', '4100 ft']);
+  refuses(metresFrom, /Give metres/, ['12.500', '1.250.000', '900-1100', '4100 ft']);
+  refuses(metresFrom, /If 1250 m is meant.*thousands mark/, ['1.25', '1,25']);
   refuses(metresFrom, /Give metres/, ['-900', '0', '0x400']);
 });
 
 describe('hours', () => {
   reads(hoursFrom, 3.5, ['3.5', '3,5', '3,50', '3:30', '03:30:00', '3:30 h', '3½', '3 ½ Std.']);
   reads(hoursFrom, 3.5, ['3 1/2', '3h30', '3 Std. 30 Min.', '3,5 Stunden', '210 min']);
+  reads(hoursFrom, 3.5, ['03:30:00 AM', '3:30 AM']);
+  reads(hoursFrom, 0.75, ['12:45:00 AM']);
   reads(hoursFrom, 1.25, ['1.250', '1,25', '1¼']);
   refuses(hoursFrom, /ambiguous.*colon/, ['3.30', '2,45', '4.15 Std.']);
   refuses(hoursFrom, /one ascent time/, ['3-4', '3:75', '210', '0', '03. Mai', '1 5', '3 30']);
@@ -107,4 +110,9 @@ test('any typed text gives a value or a message, never NaN or a crash', () => {
     }
   });
   fc.assert(property, { seed: 1, numRuns: 3000 });
+});
+
+describe('the kind of a notice, as the app words it', () => {
+  reads(noticeKindFrom, 'wildlife', ['Wildschutzzone', 'Wildlife zone']);
+  reads(noticeKindFrom, 'road_closed', ['Straße gesperrt', 'Road closed']);
 });

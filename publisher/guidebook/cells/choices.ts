@@ -75,7 +75,7 @@ export function ratingFrom(text: string): { difficulty: Difficulty; grade: strin
 export const noticeKindFrom = oneOf<Notice['kind']>(
   {
     road_closed: ['closed road', 'road closure', 'Straßensperre', 'Straße gesperrt'],
-    wildlife: ['wildlife zone', 'Wildruhezone', 'Wildschutz', 'Wildschutzgebiet'],
+    wildlife: ['wildlife zone', 'Wildruhezone', 'Wildschutz', 'Wildschutzzone', 'Wildschutzgebiet'],
     other: ['Sonstiges', 'Anderes', 'Hinweis'],
   },
   {

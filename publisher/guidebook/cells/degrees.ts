@@ -25,8 +25,8 @@ function degreesFrom(text: string, hemispheres: Signs, examples: string): number
   const degrees = sign * (decimalOf(whole) + sixtieths[0]! / 60 + sixtieths[1]! / 3600);
   if (Math.abs(degrees) <= 180 && sixtieths.every((part) => part < 60)) return keptDegrees(degrees);
   throw unreadableCell(text, {
-    de: `Erwartet sind Grad (WGS84), keine Landeskoordinaten. Beispiele: ${examples}. Falls das Tabellenprogramm die Zahl verändert hat, formatiere die Spalte als Text.`,
-    en: `Give degrees (WGS84), not a national grid. Examples: ${examples}. If the spreadsheet has changed the number, format the column as text.`,
+    de: `Erwartet sind Grad (WGS84), keine Landeskoordinaten. Beispiele: ${examples}. Falls das Tabellenprogramm die Zahl verändert hat, tippe sie neu ein, mit ° dahinter.`,
+    en: `Give degrees (WGS84), not a national grid. Examples: ${examples}. If the spreadsheet has changed the number, type it again with ° after it.`,
   });
 }
 

@@ -8,11 +8,14 @@ const LONGEST_H = 24;
 const METRE_UNIT = / ?(h?m\.?|meter|metres|meters|höhenmeter|m ?ü\.? ?[ma]\.?)$/i;
 /** Exactly three digits after a mark are thousands: no tour climbs a metre and a quarter. */
 const GROUPED_METRES = /^(\d{1,3})([.,'’‘`´ ])(\d{3})(?:(?!\2)[.,](\d+))?$/;
+const CLIPPED_THOUSANDS = /^[1-8][.,]\d\d?$/;
 const DECIMAL = /^\d+([.,]\d+)?$/;
 
 const HOUR_UNIT = String.raw`(?:h|hrs?|hours?|std|stunden?)\.?`;
 const MINUTE_UNIT = String.raw`(?:m|min|minutes|minuten)\.?`;
 const CLOCK_HOURS = new RegExp(String.raw`^(\d+):([0-5]\d)(?::00)?(?:${HOUR_UNIT})?$`);
+/** An American spreadsheet saves a typed 3:30 as a time of day. */
+const MORNING_CLOCK = /^(?:12|(0?[1-9]|1[01])):([0-5]\d)(?::00)?am$/;
 const SPELT_HOURS = new RegExp(String.raw`^(\d+)${HOUR_UNIT}([0-5]?\d)(?:${MINUTE_UNIT})?$`);
 const BARE_MINUTES = /^()(\d+)min(?:utes|uten|\.)?$/;
 const FRACTIONS: [RegExp, string][] = [
@@ -30,6 +33,13 @@ export function metresFrom(text: string): number {
   const [grouped, thousands, , rest, fraction = '0'] = GROUPED_METRES.exec(digits) ?? [];
   const metres = Math.round(decimalOf(grouped ? `${thousands}${rest}.${fraction}` : digits));
   if (metres >= LOWEST_M && metres <= HIGHEST_M) return metres;
+  if (CLIPPED_THOUSANDS.test(digits)) {
+    const meantM = Math.round(decimalOf(digits) * 1000);
+    throw unreadableCell(text, {
+      de: `Falls ${meantM} m gemeint sind, hat das Tabellenprogramm das Tausenderzeichen als Komma gelesen. Tippe die Meter ohne Trennzeichen ein.`,
+      en: `If ${meantM} m is meant, the spreadsheet took the thousands mark for a decimal point. Type the metres without a mark.`,
+    });
+  }
   throw unreadableCell(text, {
     de: `Erwartet sind Meter zwischen ${LOWEST_M} und ${HIGHEST_M}, etwa 1250.`,
     en: `Give metres between ${LOWEST_M} and ${HIGHEST_M}, such as 1250.`,
@@ -41,10 +51,11 @@ export function hoursFrom(text: string): number {
     .toLowerCase()
     .replace(/(?<!\d)\s|\s(?!\d)/g, '')
     .replace(/^\./, '0.');
-  const clock =
-    CLOCK_HOURS.exec(compact) ?? SPELT_HOURS.exec(compact) ?? BARE_MINUTES.exec(compact);
+  const clock = [CLOCK_HOURS, MORNING_CLOCK, SPELT_HOURS, BARE_MINUTES]
+    .map((spelling) => spelling.exec(compact))
+    .find(Boolean);
   const minutes = clock
-    ? Number(clock[1]) * 60 + Number(clock[2])
+    ? Number(clock[1] ?? 0) * 60 + Number(clock[2])
     : Math.round(decimalHours(compact.replace(new RegExp(`${HOUR_UNIT}$`), '')) * 60);
   if (minutes > 0 && minutes <= LONGEST_H * 60) return minutes / 60;
   throw unreadableCell(text, {

@@ -3,7 +3,7 @@ import type { GeoPoint } from '@core/geo/coordinates';
 import { greatCircleM } from '@core/geo/sphere';
 import { GuideError } from '../../problem';
 import type { Reporter } from '../reporter';
-import { heightsOf, withSmoothHeights } from './heights';
+import { climbedM, heightsOf, withSmoothHeights } from './heights';
 import { distancesAlongM, secondsBetween, type TrackPoint } from './trackPoint';
 
 /** A coarse model can put the highest point this far above the real summit beside it. */
@@ -11,6 +11,8 @@ const MODEL_ERROR_M = 150;
 /** A climb this small is noise, or the few steps from a summit's cross. */
 const NO_CLIMB_M = 50;
 const SAME_WAY_M = 40;
+/** More climbing than this beyond the way to the top is a second ascent, not a dip. */
+const SECOND_ASCENT = { metres: 300, share: 0.8 };
 
 export interface LegClues {
   parking: GeoPoint | undefined;
@@ -25,6 +27,7 @@ export function legsOfTrack(
 ): Record<Leg, TrackPoint[]> {
   const shape = shapeOf(points);
   if (!shape) return upAndBack(awayFromParking(points, clues.parking));
+  warnOfSecondAscent(shape, report);
   const { top, climbM, lossM } = shape;
   if (lossM <= climbM / 2) return upAndBack(points);
   if (!startsAtTop(shape, clues.statedAscentM)) {
@@ -49,6 +52,8 @@ interface Shape {
   /** From the first point to the top, and from there to the last. */
   climbM: number;
   lossM: number;
+  /** Every rise along the whole track, added up. */
+  allClimbsM: number;
 }
 
 function shapeOf(points: TrackPoint[]): Shape | null {
@@ -56,7 +61,12 @@ function shapeOf(points: TrackPoint[]): Shape | null {
   if (!heightsM) return null;
   const top = turningPoint(points, heightsM, indexOfLargest(heightsM));
   const topM = heightsM[top]!;
-  return { top, climbM: topM - heightsM[0]!, lossM: topM - heightsM.at(-1)! };
+  return {
+    top,
+    climbM: topM - heightsM[0]!,
+    lossM: topM - heightsM.at(-1)!,
+    allClimbsM: climbedM(heightsM),
+  };
 }
 
 /** Where a track passes its highest point twice, the summit is where it turns round in between. */
@@ -81,6 +91,17 @@ function startsAtTop({ climbM, lossM }: Shape, statedAscentM: number | null): bo
   if (climbM <= NO_CLIMB_M) return true;
   if (statedAscentM === null) return climbM <= MODEL_ERROR_M;
   return Math.abs(statedAscentM - lossM) < Math.abs(statedAscentM - climbM);
+}
+
+/** On the map, a second lap or a second copy of the track hides under the first. */
+function warnOfSecondAscent({ climbM, lossM, allClimbsM }: Shape, report: Reporter): void {
+  const againM = Math.round(allClimbsM - climbM);
+  if (againM < SECOND_ASCENT.metres || againM < SECOND_ASCENT.share * Math.max(climbM, lossM))
+    return;
+  report.warn({
+    de: `Der Track steigt außer zum Gipfel noch weitere ${againM} m. Falls die Datei eine zweite Runde oder den Track doppelt enthält, kürze sie.`,
+    en: `Besides the way to its top, the track climbs another ${againM} m. If the file holds a second lap, or the track twice, trim it.`,
+  });
 }
 
 function warnOfDoubtfulTurn(points: TrackPoint[], { climbM, lossM }: Shape, report: Reporter) {

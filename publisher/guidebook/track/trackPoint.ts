@@ -1,4 +1,4 @@
-import type { GeoPoint, Line } from '@core/geo/coordinates';
+import type { GeoPoint } from '@core/geo/coordinates';
 import { measured } from '@core/geo/measuredLine';
 
 export interface TrackPoint extends GeoPoint {
@@ -7,11 +7,9 @@ export interface TrackPoint extends GeoPoint {
   timeMs: number | null;
 }
 
-export const lineThrough = (points: GeoPoint[]): Line => points.map(({ lat, lon }) => [lat, lon]);
-
 /** The distance from the first point to each. */
 export const distancesAlongM = (points: GeoPoint[]): number[] =>
-  measured(lineThrough(points)).alongM;
+  measured(points.map(({ lat, lon }) => [lat, lon])).alongM;
 
 /** NaN where a time is missing, which fails every comparison. */
 export const secondsBetween = (from: TrackPoint, to: TrackPoint): number =>

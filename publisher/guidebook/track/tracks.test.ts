@@ -103,6 +103,12 @@ describe('a planned line', () => {
     expect(await readGpx(gpx, { ascent_m: '1040' })).toMatchObject({ ascentM: 1040 });
   });
 
+  test('that goes up and down twice is reported', async () => {
+    const lap = [...TEST_ASCENT, ...OTHER_WAY_DOWN];
+    expect((await readGpx(testGpx(lap))).problems).toEqual([]);
+    expect((await readGpx(testGpx(lap, lap))).problems).toEqual(like(/^Warning.*another 1000 m/));
+  });
+
   test('from a lift keeps its short climb and long descent', async () => {
     const gpx = testGpx([[0, 2600, 2380], ...OTHER_WAY_DOWN]);
     const stated = await readGpx(gpx, { ascent_m: '120' });

@@ -9,8 +9,15 @@ const CORE = path.join(PUBLISHER, '..', 'src', 'core');
 /** An import of our own code, or the file of a worker. Types have no effect on results. */
 const OWN_MODULE = /(?:^import (?!type )[^']*|require\.resolve\(\s*)'(@core\/|(?=\.))([^']+)'/gm;
 
+const knownCode = new Map<string, Promise<string>>();
+
 /** Of a module and all that it uses, so that an updated tool never serves an older one's work. */
-export async function codeFingerprint(publisherModule: string): Promise<string> {
+export function codeFingerprint(publisherModule: string): Promise<string> {
+  if (!knownCode.has(publisherModule)) knownCode.set(publisherModule, hashOfCode(publisherModule));
+  return knownCode.get(publisherModule)!;
+}
+
+async function hashOfCode(publisherModule: string): Promise<string> {
   const hash = createHash('sha256');
   const modules = new Set([path.join(PUBLISHER, publisherModule)]);
   for (const name of modules) {

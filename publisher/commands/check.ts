@@ -20,8 +20,8 @@ export const checkCommand = (terminal: Terminal): Command =>
     .argument('<folder>', GUIDEBOOK_FOLDER[terminal.language])
     .option('--json', AS_JSON[terminal.language])
     .action(async (folder: string, { json }: { json?: boolean }) => {
-      const { checkGuidebook } = await import('../guidebook/checkGuidebook');
-      const reading = await checkGuidebook(terminal.pathOf(folder), terminal.progress);
+      const { readGuidebook } = await import('../guidebook/readGuidebook');
+      const reading = await readGuidebook(terminal.pathOf(folder), terminal.progress);
       if (json) {
         terminal.print(JSON.stringify(checkReport(reading, terminal.language), null, 2));
       } else {

@@ -69,3 +69,11 @@ test('an elevation model is decoded again only when it has changed', async () =>
   expect((await readInTurn(gentle, gentle)).made).toBe(0);
   expect((await readInTurn(gentle, steep)).made).toBe(2);
 });
+
+test('a forest file that has become unreadable is an error, and is left out', async () => {
+  const { settings, files } = await bookOnSlope(0.3);
+  const book = (forest) => ({ settings, files: { ...files, 'terrain/forest.geojson': forest } });
+  const { guidebook, problems } = await readInTurn(book('{"features":[]}'), book('{"featu'));
+  expect(problems).toMatchObject([{ level: 'error', file: 'terrain/forest.geojson' }]);
+  expect(guidebook.terrain.cover).toEqual({});
+});

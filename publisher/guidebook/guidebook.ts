@@ -9,7 +9,8 @@ type Derived = 'sketch' | 'revision' | 'forecastPoint' | 'photo' | 'profile' | '
 
 /** A tour as the guide's files give it. */
 export interface SourceTour extends Omit<Tour, Derived> {
-  photo: { path: string; credit: string | null } | null;
+  /** The fingerprint changes with the file, and with the code that prepares it. */
+  photo: { path: string; fingerprint: string; credit: string | null } | null;
   /** The track's own heights, smoothed, one for each vertex of the lines. */
   trackAltitudesM: Record<Leg, number[]> | null;
 }

@@ -37,6 +37,8 @@ export const TOURS_LAYOUT = layout({
   optional: ['ascent_m', 'descent_track', 'photo', 'photo_credit'],
 });
 
+export type TourRow = RowOf<typeof TOURS_LAYOUT>;
+
 export const PARKINGS_LAYOUT = layout({
   name: 'parkings',
   values: {

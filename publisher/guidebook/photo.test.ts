@@ -4,13 +4,14 @@ import path from 'node:path';
 import sharp from 'sharp';
 import { testPhoto } from '@testing/guidebookFolder';
 import { scratchFolders } from '@testing/scratchFolders';
-import { preparePhoto } from './photo';
+import { inspectPhoto, preparePhoto } from './photo';
 
 const newFolder = scratchFolders();
 
-function prepare(name, bytes) {
+async function prepare(name, bytes) {
   const file = path.join(newFolder(), name);
   writeFileSync(file, bytes);
+  await inspectPhoto(file);
   return preparePhoto(file);
 }
 

@@ -4,6 +4,7 @@ import { GuideError } from '../problem';
 import { LIMITS } from './limits';
 
 const MOST_BYTES = 250_000;
+const THUMBNAIL_PX = 200;
 const FORMATS = ['jpeg', 'png', 'webp', 'tiff', 'heif'];
 
 /** Tried in turn until one is small enough. The last fits whatever the picture shows. */
@@ -21,7 +22,7 @@ const openPhoto = (file: string) => sharp(file, { failOn: 'error', limitInputPix
 const within = (sidePx: number) =>
   ({ width: sidePx, height: sidePx, fit: 'inside', withoutEnlargement: true }) as const;
 
-/** Refuses what the file's header gives away, without decoding the picture. */
+/** Refuses a file that `preparePhoto` could not use. */
 export async function inspectPhoto(file: string): Promise<void> {
   const name = path.basename(file);
   const facts = await openPhoto(file)
@@ -40,13 +41,15 @@ export async function inspectPhoto(file: string): Promise<void> {
       en: `${name} has more than the limit of ${LIMITS.photoMegapixels} megapixels.`,
     });
   }
+  // Only decoding finds a file that was cut short, and a thumbnail decodes fastest.
+  await decodePhoto(file, THUMBNAIL_PX);
 }
 
 /** The photo's pixels: upright, in sRGB and no larger than needed. */
-export const decodePhoto = (file: string) =>
+const decodePhoto = (file: string, sidePx: number) =>
   openPhoto(file)
     .autoOrient()
-    .resize(within(RENDITIONS[0].sidePx))
+    .resize(within(sidePx))
     .flatten({ background: 'white' })
     .raw()
     .toBuffer({ resolveWithObject: true })
@@ -56,8 +59,7 @@ export const decodePhoto = (file: string) =>
 export async function preparePhoto(
   file: string,
 ): Promise<{ bytes: Uint8Array; extension: string }> {
-  await inspectPhoto(file);
-  const { data, info } = await decodePhoto(file);
+  const { data, info } = await decodePhoto(file, RENDITIONS[0].sidePx);
   const raw = { width: info.width, height: info.height, channels: info.channels };
   let bytes: Uint8Array = data;
   for (const { sidePx, quality } of RENDITIONS) {

@@ -4,7 +4,7 @@ import { greatCircleM } from '@core/geo/sphere';
 import { hoursAndMinutes } from '@core/time/duration';
 import type { Words } from '../problem';
 import type { SourceTour } from './guidebook';
-import type { RowOf, TOURS_LAYOUT } from './layouts';
+import type { TourRow } from './layouts';
 import type { TourLines } from './track/traceLines';
 
 const FAR_M = 500;
@@ -107,11 +107,7 @@ const DOUBTS = [
 ] as const;
 
 /** Warns where a tour's numbers, lines and parking disagree. What the guide stated still stands. */
-export function warnOfDoubts(
-  tour: SourceTour,
-  climb: TourLines['climb'],
-  row: RowOf<typeof TOURS_LAYOUT>,
-): void {
+export function warnOfDoubts(tour: SourceTour, climb: TourLines['climb'], row: TourRow): void {
   for (const [column, doubt] of DOUBTS) {
     const message = doubt(tour, climb);
     if (message) row.at(column).warn(message);

@@ -180,3 +180,13 @@ describe('places.geojson', () => {
     expect((await readPlaces(place({}, coordinates))).problems).toEqual(like(problem));
   });
 });
+
+test("a copied row that kept another summit's track is reported, and a variant is not", async () => {
+  const copied = { track: 'nordkar.gpx' };
+  const { problems } = await read({
+    tours: [{}, { ...copied, id: 'variant' }, { ...copied, id: 'next', summit: 'Rotkogel' }],
+  });
+  expect(problems).toEqual([
+    expect.stringMatching(/^Warning: tours.csv, row 4, column track: .*row 2.*Weißkogel/),
+  ]);
+});

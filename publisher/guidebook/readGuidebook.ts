@@ -2,6 +2,7 @@ import { dayAt } from '@core/time/calendar';
 import { noCache, type ResultSource } from '../cache/resultCache';
 import type { Problem } from '../problem';
 import { noProgress, type ReportProgress } from '../progress';
+import type { BookSource } from './bookSource';
 import type { Guidebook } from './guidebook';
 import { NOTICES_LAYOUT, PARKINGS_LAYOUT, TOURS_LAYOUT } from './layouts';
 import { readNotices } from './notices';
@@ -36,7 +37,7 @@ export async function readGuidebook(
 }
 
 async function readContents(
-  { folder, report, cache }: { folder: SourceFolder; report: Reporter; cache: ResultSource },
+  { folder, report, cache }: BookSource,
   settings: BookSettings,
   progress: ReportProgress,
 ): Promise<Guidebook | null> {

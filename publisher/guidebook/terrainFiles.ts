@@ -1,7 +1,8 @@
-import { terrainFingerprint } from '../cache/fingerprints';
-import type { ResultSource } from '../cache/resultCache';
+import { codeFingerprint, terrainFingerprint } from '../cache/fingerprints';
+import { sha256OfFile } from '../release/sha256';
 import { COVER_LAYERS } from '../terrain/ground';
 import type { ElevationFile, Ground, TerrainSource } from '../terrain/ground';
+import type { BookSource } from './bookSource';
 import type { BookTerrain } from './guidebook';
 import type { Reporter } from './reporter';
 import type { BookSettings } from './settings';
@@ -12,15 +13,16 @@ const terrainReader = () => import('../terrain/openGround');
 
 /** Null for a book without an elevation model, and once one is reported as unreadable. */
 export async function openTerrain(
-  { folder, report, cache }: { folder: SourceFolder; report: Reporter; cache: ResultSource },
+  source: BookSource,
   settings: BookSettings,
 ): Promise<BookTerrain | null> {
+  const { folder, cache } = source;
   if (settings.elevationModels.length === 0) {
     warnOfUnlistedModel(folder, settings);
     return null;
   }
   const found = findModels(folder, settings);
-  const files = { models: found.map(({ model }) => model), cover: findCover(folder, report) };
+  const files = { models: found.map(({ model }) => model), cover: await soundCover(source) };
   const fingerprint = await terrainFingerprint(files);
   let isSound = found.length === settings.elevationModels.length;
   for (const [index, { model, at }] of found.entries()) {
@@ -65,12 +67,19 @@ function warnOfUnlistedModel(folder: SourceFolder, settings: BookSettings): void
   });
 }
 
-function findCover(folder: SourceFolder, report: Reporter): TerrainSource['cover'] {
+async function soundCover({ folder, report, cache }: BookSource): Promise<TerrainSource['cover']> {
   const cover: TerrainSource['cover'] = {};
   for (const layer of COVER_LAYERS) {
     const name = `terrain/${layer}.geojson`;
-    const file = folder.has(name) && report.at({ file: name }).attempt(() => folder.file(name));
-    if (file) cover[layer] = file.path;
+    if (!folder.has(name)) continue;
+    await report.at({ file: name }).attemptAsync(async () => {
+      const { path } = folder.file(name);
+      const inputs = [await codeFingerprint('terrain/cover'), await sha256OfFile(path)];
+      await cache.resultOf(inputs, async () => {
+        await (await import('../terrain/cover')).readCover(path);
+      });
+      cover[layer] = path;
+    });
   }
   return cover;
 }

@@ -39,13 +39,15 @@ export function terrainFigure(tour: Tour, language: Language) {
         <rect width="24" height="24" style="fill:${fill}" /></svg
       >${label}</span
     >`;
+  const { ascent, descent } = tour.profile;
+  const knowsSlopes = [...ascent.slopesDeg, ...descent.slopesDeg].some((deg) => deg !== null);
+  const classKeys = STEEPNESS_CLASSES.map(({ colour, fromDeg }) => key(colour, `${fromDeg}°`));
   return html`<figure class="card">
     ${profileChart(tour, tour.profile, language)}
     <figcaption>
       <span>${steepestGround(tour.steepGround, language)}</span>
       <span class="legend">
-        ${key(UNKNOWN, words.unknown)} ${key(GENTLE, words.belowSteep)}
-        ${STEEPNESS_CLASSES.map(({ colour, fromDeg }) => key(colour, `${fromDeg}°`))}
+        ${key(UNKNOWN, words.unknown)} ${knowsSlopes && [key(GENTLE, words.belowSteep), classKeys]}
       </span>
     </figcaption>
   </figure>`;

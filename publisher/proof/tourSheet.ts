@@ -104,7 +104,7 @@ function seasonInWords(months: number[], locale: string): string {
 
 function picture({ photo, summit }: Tour, language: Language) {
   const words = proofWords[language];
-  if (!photo) return html`<p class="picture quiet">${words.noPicture}</p>`;
+  if (!photo) return html`<figure><p class="picture quiet">${words.noPicture}</p></figure>`;
   return html`<figure>
     <img class="picture" src="${photo.entry}" alt="${summit}" />
     <figcaption>${photo.isDrawn ? words.drawn : photo.credit}</figcaption>

@@ -40,6 +40,7 @@ test("a tour's page has its picture, map, profile, numbers, both texts, notices 
   ]) {
     expect(page('tour-nordkar.html')).toContain(part);
   }
+  expect(page('tour-nordkar.html')).not.toContain('35°');
   expect(page('tour-index.html')).not.toMatch(/duration_h|binding/);
   expect(page('book.html').match(/<article/g)).toHaveLength(2);
 
@@ -86,4 +87,13 @@ test('it is written neither among other files nor where a content folder is publ
   await expect(proof({}, { out: path.join(content, 'public', 'proof') })).rejects.toThrow(
     'public part',
   );
+});
+
+test('a photo that was cut short is placed in its row, and the other tours are proofed', async () => {
+  const { out, page } = await proof({
+    tours: [{ photo: 'cut.jpg' }, { id: 'sound' }],
+    files: { 'photos/cut.jpg': (await testPhoto()).subarray(0, -200) },
+  });
+  expect(page('index.html')).toMatch(/cut.jpg is damaged.*tours.csv, row 2, column photo/s);
+  expect(readdirSync(out)).toContain('tour-sound.html');
 });

@@ -4,7 +4,6 @@ import type { Guidebook, SourceTour } from '../guidebook/guidebook';
 import { inBatches } from '../inBatches';
 import type { ReportProgress } from '../progress';
 import type { EditionTour } from '../release/edition';
-import { sha256OfFile } from '../release/sha256';
 import { UNKNOWN_GROUND } from '../terrain/ground';
 import type { ViewInputs } from '../view/subject';
 import { shapeOf } from './tourShape';
@@ -50,15 +49,13 @@ async function terrainFacts({ guidebook, cache, progress }: Workshop) {
 
 /** They stay in the cache, and are loaded from it one at a time. */
 async function photos({ guidebook, cache, progress }: Workshop) {
-  const code = await codeFingerprint('guidebook/photo');
   const tours = guidebook.tours.filter(({ photo }) => photo);
   return inBatches(tours, async (tour, done): Promise<[SourceTour, TourPicture]> => {
-    const file = tour.photo!.path;
-    const inputs = [code, await sha256OfFile(file)];
+    const { path, fingerprint } = tour.photo!;
     const prepared = () =>
-      cache.resultOf(inputs, async () => {
+      cache.resultOf(['prepared', fingerprint], async () => {
         progress(RESIZING, done, tours.length);
-        return (await import('../guidebook/photo')).preparePhoto(file);
+        return (await import('../guidebook/photo')).preparePhoto(path);
       });
     const { extension } = await prepared();
     return [tour, { extension, bytes: async () => (await prepared()).bytes }];

@@ -1,5 +1,6 @@
 import type { Language } from '@core/content/language';
 import { GuideError } from '../../problem';
+import type { BookSource } from '../bookSource';
 import { LIMITS } from '../limits';
 import type { Reporter } from '../reporter';
 import { bytesOf, textOf, type SourceFile, type SourceFolder } from '../sourceFolder';
@@ -10,10 +11,8 @@ import { checkHeadings, findSheet, type Sheet } from './header';
 import { isEntry } from './rowShape';
 import { TableRow } from './tableRow';
 
-export interface TableSource {
-  folder: SourceFolder;
+export interface TableSource extends BookSource {
   language: Language;
-  report: Reporter;
 }
 
 /** The rows of a table that hold entries, or undefined once it is reported as unreadable. */

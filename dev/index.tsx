@@ -1,10 +1,12 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
-import type { ComponentType } from 'react';
 import { Platform } from 'react-native';
+import { useResolved } from './controls/useResolved';
 
-// The phone's native libraries fail on import in a browser, so only one side may be evaluated.
-const { DevApp }: { DevApp: ComponentType } =
-  Platform.OS === 'web' ? require('./browser/DevApp') : require('./phone/DevApp');
+// The phone's native libraries fail on import in a browser, so only one side may be loaded.
+const loading = Platform.OS === 'web' ? import('./browser/DevApp') : import('./phone/DevApp');
 
-registerRootComponent(DevApp);
+registerRootComponent(function DevEntry() {
+  const side = useResolved(loading);
+  return side && <side.DevApp />;
+});

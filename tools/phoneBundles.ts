@@ -1,6 +1,6 @@
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
-import { runExpo } from '../dev/scripts/expo';
+import { exportEntry } from '../dev/scripts/expo';
 import { cachePath } from '../dev/scripts/places';
 
 export interface PhoneBundle {
@@ -21,21 +21,7 @@ export async function exportPhoneBundles(entry: 'release' | 'dev'): Promise<Phon
   // Hermes' compiler is not built for Linux on Arm.
   const bytecode =
     process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-  await runExpo(
-    [
-      'export',
-      entry === 'dev' ? 'dev' : '.',
-      '-p',
-      'ios',
-      '-p',
-      'android',
-      '--source-maps',
-      '--output-dir',
-      out,
-      ...bytecode,
-    ],
-    { SERVER_URL: 'https://example.org' },
-  );
+  await exportEntry(entry, out, ['-p', 'ios', '-p', 'android', '--source-maps', ...bytecode]);
 
   const json = (name: string) => JSON.parse(readFileSync(path.join(out, name), 'utf8'));
   const size = (name: string) => statSync(path.join(out, name)).size;

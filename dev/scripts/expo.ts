@@ -5,14 +5,23 @@ import { PROJECT_ROOT } from './places';
 /** Expo's tools would otherwise look for updates, report usage and download a debugger. */
 const SELF_CONTAINED = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 
-export const startExpo = (args: string[], env: Record<string, string> = {}): ChildProcess =>
+export const startExpo = (args: string[], env: Record<string, string>): ChildProcess =>
   spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     cwd: PROJECT_ROOT,
     env: { ...process.env, ...SELF_CONTAINED, ...env },
     stdio: ['ignore', 'inherit', 'inherit'],
   });
 
-export async function runExpo(args: string[], env?: Record<string, string>): Promise<void> {
-  const [code] = await once(startExpo(args, env), 'exit');
+/** Makes an optimised build of one of the two entry points. */
+export async function exportEntry(
+  entry: 'release' | 'dev',
+  out: string,
+  options: string[],
+): Promise<void> {
+  const args = ['export', ...options, '--output-dir', out, entry === 'dev' ? 'dev' : '.'];
+  const [code] = await once(startExpo(args, { SERVER_URL: 'https://server.invalid' }), 'exit');
   if (code !== 0) throw new Error(`"expo ${args.join(' ')}" failed.`);
 }
+
+export const exportForBrowser = (out: string): Promise<void> =>
+  exportEntry('dev', out, ['--platform', 'web']);

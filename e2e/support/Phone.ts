@@ -72,6 +72,7 @@ export class Phone {
     this.page = this.context.pages()[0]!;
     await this.prepare?.(this.page);
     await this.page.goto(APP_ORIGIN + link, { timeout: 0 });
+    await this.page.waitForFunction(() => 'firnspur' in globalThis);
     return this.page;
   }
 

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { publishInto, sampleGuidebook } from '../../dev/scripts/content';
-import { runExpo } from '../../dev/scripts/expo';
+import { exportForBrowser } from '../../dev/scripts/expo';
 import { publishedEdition, WEB_BUILD } from './built';
 
 async function publishEditions(): Promise<void> {
@@ -9,5 +9,5 @@ async function publishEditions(): Promise<void> {
   if (realData) await publishInto(publishedEdition('davos'), path.resolve(realData, 'davos'));
 }
 
-void runExpo(['export', 'dev', '--platform', 'web', '--output-dir', WEB_BUILD]);
+void exportForBrowser(WEB_BUILD);
 void publishEditions();

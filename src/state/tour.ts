@@ -4,12 +4,13 @@ import type { LockReason, ProAccess } from '@core/pro/access';
 import type { Services } from '@core/services/services';
 import { folderInUse } from '@core/sync/installedEdition';
 import { readCardRow, readTourRow } from '@data/content/tourRows';
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { queryOptions, skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useListedTour } from './catalogue';
 import { CONTENT_KEY, contentOf } from './content';
 import { databaseOf } from './database';
 import { useProAccess } from './pro';
+import { queryClientOf } from './queries';
 import { useServices } from './services';
 
 type OpenTour = { status: 'open'; tour: Tour; photoAddress: string | null; updatedAt: string };
@@ -51,6 +52,14 @@ async function readPublicPart(services: Services, { card }: ListedTour): Promise
 export const readListedTour = async (services: Services, listed: ListedTour) =>
   (await readWholeTour(services, listed)) ?? readPublicPart(services, listed);
 
+const tourQuery = (services: Services, listed: ListedTour | undefined) =>
+  queryOptions({
+    // A lock changes the source, so what was read under Pro is out of reach at once.
+    queryKey: [CONTENT_KEY, 'tour', listed?.card.id, listed && readableSource(listed)],
+    queryFn: listed ? () => readListedTour(services, listed) : skipToken,
+    staleTime: Infinity,
+  });
+
 function viewOf(
   listed: ListedTour | undefined,
   read: OpenTour | AbsentTour | undefined,
@@ -68,11 +77,12 @@ export function useTour(id: string | null | undefined): TourView {
   const services = useServices();
   const listed = useListedTour(id);
   const access = useProAccess();
-  const { data } = useQuery({
-    // A lock changes the source, so what was read under Pro is out of reach at once.
-    queryKey: [CONTENT_KEY, 'tour', id, listed && readableSource(listed)],
-    queryFn: listed ? () => readListedTour(services, listed) : skipToken,
-    staleTime: Infinity,
-  });
+  const { data } = useQuery(tourQuery(services, listed));
   return useMemo(() => viewOf(listed, data, access), [listed, data, access]);
+}
+
+/** Called as a finger comes down, it has the tour read by the time that the finger lifts. */
+export function useReadAhead(listed: ListedTour): () => void {
+  const services = useServices();
+  return () => void queryClientOf(services).prefetchQuery(tourQuery(services, listed));
 }

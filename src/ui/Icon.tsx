@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { memo } from 'react';
 import { useColours } from './look';
 import type { ColourRole } from './tokens';
 
@@ -11,8 +12,8 @@ interface Props {
 }
 
 /** Hidden from screen readers: the words beside it, or the control's label, carry the meaning. */
-export function Icon({ name, size = 22, colour = 'text' }: Props) {
+export const Icon = memo(function Icon({ name, size = 22, colour = 'text' }: Props) {
   return (
     <MaterialCommunityIcons aria-hidden name={name} size={size} color={useColours()[colour]} />
   );
-}
+});

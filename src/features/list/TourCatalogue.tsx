@@ -9,10 +9,8 @@ import { IconAction } from '@ui/IconAction';
 import { useLargeText } from '@ui/look';
 import { Screen } from '@ui/Screen';
 import { TextAction } from '@ui/TextAction';
-import { gap } from '@ui/tokens';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useRegionToday } from '../common/useRegionToday';
 import { NarrowingBar } from './NarrowingBar';
 import { OrderChooser } from './OrderChooser';
@@ -34,11 +32,15 @@ function ResetAction({ onPress }: { onPress(): void }) {
   return useLargeText() ? (
     <IconAction icon="filter-remove-outline" label={label} onPress={onPress} />
   ) : (
-    <TextAction label={label} onPress={onPress} style={styles.reset} />
+    <TextAction centred label={label} onPress={onPress} />
   );
 }
 
-export function TourCatalogue({ tours }: { tours: readonly ListedTour[] }) {
+export const TourCatalogue = memo(function TourCatalogue({
+  tours,
+}: {
+  tours: readonly ListedTour[];
+}) {
   const { t } = useTranslation('list');
   const [filter, setFilter] = useState(NO_FILTER);
   const [chosenOrder, setOrder] = useState<TourOrder>('name');
@@ -79,6 +81,4 @@ export function TourCatalogue({ tours }: { tours: readonly ListedTour[] }) {
       />
     </Screen>
   );
-}
-
-const styles = StyleSheet.create({ reset: { alignSelf: 'center', paddingHorizontal: gap.s } });
+});

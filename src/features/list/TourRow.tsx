@@ -1,4 +1,5 @@
 import type { ListedTour } from '@core/content/listedTour';
+import { useReadAhead } from '@state/tour';
 import { themedStyles, useLargeText } from '@ui/look';
 import { Text } from '@ui/Text';
 import { gap } from '@ui/tokens';
@@ -26,9 +27,10 @@ export const TourRow = memo(function TourRow({ tour, onPress, note, action }: Pr
   const styles = useStyles();
   const largeText = useLargeText();
   const { figures, character, spoken } = useTourFacts(card);
+  const readAhead = useReadAhead(tour);
   return (
     <View style={styles.row}>
-      <Touchable onPress={() => onPress(card.id)} style={styles.opener}>
+      <Touchable onPressIn={readAhead} onPress={() => onPress(card.id)} style={styles.opener}>
         <View style={styles.words}>
           <Text kind="name">{card.name}</Text>
           <View role="group" aria-label={spoken}>

@@ -43,7 +43,12 @@ export function CountChip({ label, on, onPress, count, icon, role = 'checkbox', 
 }
 
 const useStyles = themedStyles((colours) => ({
-  target: { minHeight: touch.least, minWidth: touch.least, justifyContent: 'center' },
+  target: {
+    minHeight: touch.least,
+    minWidth: touch.least,
+    justifyContent: 'center',
+    paddingVertical: gap.xs,
+  },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

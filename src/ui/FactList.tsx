@@ -8,7 +8,7 @@ import { gap } from './tokens';
 export function FactList({ facts }: { facts: Figure[] }) {
   const across = !useLargeText();
   return (
-    <View style={styles.facts}>
+    <View style={{ gap: across ? gap.xs : gap.m }}>
       {facts.map(({ label, value }) => (
         <View key={label} accessible style={across && styles.fact}>
           <Text kind="small" colour="caption">
@@ -22,7 +22,6 @@ export function FactList({ facts }: { facts: Figure[] }) {
 }
 
 const styles = StyleSheet.create({
-  facts: { gap: gap.xs },
   fact: {
     flexDirection: 'row',
     flexWrap: 'wrap',

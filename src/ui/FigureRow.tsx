@@ -3,6 +3,8 @@ import { themedStyles, useLargeText } from './look';
 import { Text } from './Text';
 import { gap, type ColourRole, type TextKind } from './tokens';
 
+const RULE_GAP = 10;
+
 export interface Figure {
   label: string;
   value: string;
@@ -25,32 +27,36 @@ function Amount({ value, kind, ink }: { value: string; kind: TextKind; ink: Colo
   );
 }
 
-/** Large figures side by side, each over its label. Large text puts them one below the other. */
+/** Large figures side by side, each over its label. Large text stacks them, labels first. */
 export function FigureRow({ figures, kind = 'headline', onSlate }: Props) {
   const styles = useStyles();
   const across = !useLargeText();
   return (
-    <View style={[styles.figures, across && styles.across]}>
-      {figures.map(({ label, value }, at) => (
-        <View
-          key={label}
-          accessible
-          style={across && [styles.share, at > 0 && styles.ruled, onSlate && styles.slateRule]}
-        >
-          <Amount value={value} kind={kind} ink={onSlate ? 'onSlate' : 'text'} />
-          <Text kind="caption" colour={onSlate ? 'onSlateCaption' : 'caption'}>
-            {label}
-          </Text>
-        </View>
-      ))}
+    <View style={styles.frame}>
+      <View style={[styles.figures, across && styles.across]}>
+        {figures.map(({ label, value }) => (
+          <View
+            key={label}
+            accessible
+            style={across ? [styles.ruled, onSlate && styles.slateRule] : styles.stacked}
+          >
+            <Amount value={value} kind={kind} ink={onSlate ? 'onSlate' : 'text'} />
+            <Text kind="caption" colour={onSlate ? 'onSlateCaption' : 'caption'}>
+              {label}
+            </Text>
+          </View>
+        ))}
+      </View>
     </View>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
-  figures: { gap: gap.m },
-  across: { flexDirection: 'row', gap: gap.xs },
-  share: { flexGrow: 1, flexShrink: 1 },
-  ruled: { borderLeftWidth: 1, borderColor: colours.hairline, paddingLeft: gap.m },
+  frame: { overflow: 'hidden' },
+  figures: { rowGap: gap.m },
+  // Each figure has a rule on its left. That of the first in a line lies outside the frame.
+  across: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginLeft: -RULE_GAP - 1 },
+  ruled: { flexGrow: 1, borderLeftWidth: 1, borderColor: colours.hairline, paddingLeft: RULE_GAP },
+  stacked: { flexDirection: 'column-reverse' },
   slateRule: { borderColor: colours.outline },
 }));

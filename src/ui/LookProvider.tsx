@@ -21,7 +21,7 @@ function paperTheme(dark: boolean): Omit<MD3Theme, 'animation'> {
     colors: {
       ...base.colors,
       primary: colours.accent,
-      onPrimary: colours.onAccent,
+      onPrimary: colours.onPrimary,
       secondaryContainer: colours.selection,
       onSecondaryContainer: colours.text,
       background: colours.ground,

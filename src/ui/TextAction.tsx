@@ -9,18 +9,19 @@ interface Props {
   /** A link leaves the app. */
   role?: 'button' | 'link';
   colour?: ColourRole;
+  centred?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Underlined words with a target of full size. */
-export function TextAction({ label, onPress, role, colour, disabled, style }: Props) {
+export function TextAction({ label, onPress, role, colour, centred, disabled, style }: Props) {
   return (
     <Touchable
       role={role}
       disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.target, style]}
+      style={[styles.target, centred && styles.centred, style]}
     >
       <Text kind="smallBold" colour={colour} style={styles.words}>
         {label}
@@ -37,5 +38,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     alignSelf: 'flex-start',
   },
+  centred: { alignSelf: 'center', alignItems: 'center' },
   words: { textDecorationLine: 'underline' },
 });

@@ -48,6 +48,7 @@ export function ToastHost({ children }: { children: ReactNode }) {
             </Text>
             {toast.action && (
               <TextAction
+                centred
                 label={toast.action.label}
                 colour="onPrimary"
                 style={styles.action}
@@ -69,5 +70,5 @@ const styles = StyleSheet.create({
   bar: { marginHorizontal: gap.l, borderRadius: corner.m },
   content: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: gap.l },
   text: { flexGrow: 1, flexBasis: 140 },
-  action: { alignSelf: 'center', marginVertical: -gap.m },
+  action: { marginVertical: -gap.m },
 });

@@ -10,14 +10,15 @@ const TEXT = {
   selection: ['text'],
   warningGround: ['text', 'caption', 'warning'],
   primary: ['onPrimary'],
-  accent: ['onAccent'],
-  danger: ['onDanger'],
+  dangerFill: ['onDanger'],
   slate: ['onSlate', 'onSlateCaption'],
 };
 const GRAPHICS = {
-  ground: ['outline', 'star', 'primary'],
-  card: ['outline', 'star', 'profile', 'position', 'route'],
-  well: ['accent', 'primary'],
+  ground: ['outline', 'star', 'primary', 'cold', 'dangerFill'],
+  card: ['outline', 'star', 'primary', 'route'],
+  well: ['primary'],
+  hairline: ['accent'],
+  selection: ['accent'],
   slate: ['onSlateActive', 'route'],
 };
 

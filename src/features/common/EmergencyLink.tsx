@@ -10,6 +10,7 @@ export function EmergencyLink() {
   const router = useRouter();
   return (
     <TextAction
+      centred
       label={t('emergency')}
       colour="danger"
       style={styles.link}
@@ -18,4 +19,4 @@ export function EmergencyLink() {
   );
 }
 
-const styles = StyleSheet.create({ link: { alignSelf: 'center', marginBottom: -gap.l } });
+const styles = StyleSheet.create({ link: { marginBottom: -gap.l } });

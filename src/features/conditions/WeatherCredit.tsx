@@ -19,6 +19,7 @@ export function SourceLine({ fetched }: { fetched: string }) {
       </Text>
       <TextAction
         role="link"
+        centred
         label="Open-Meteo"
         colour="onSlateCaption"
         onPress={() => openLink(SOURCE_URL)}
@@ -48,5 +49,5 @@ const styles = StyleSheet.create({
     columnGap: gap.s,
   },
   fetched: { flexGrow: 1, flexBasis: '60%' },
-  link: { alignSelf: 'center', marginVertical: -gap.m },
+  link: { marginVertical: -gap.m },
 });

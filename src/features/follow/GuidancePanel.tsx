@@ -2,7 +2,7 @@ import type { Tour } from '@core/content/tour';
 import type { Outing } from '@core/follow/outing';
 import { stillToGo } from '@core/follow/stillToGo';
 import { isOnTour, strayedByM } from '@core/follow/tracker';
-import { waysOf } from '@core/follow/ways';
+import { waysOf, type Way } from '@core/follow/ways';
 import { retracesAscent } from '@core/geo/retrace';
 import { useFormat } from '@i18n/useFormat';
 import { Callout } from '@ui/Callout';
@@ -12,20 +12,32 @@ import { gap } from '@ui/tokens';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { PanelContent } from '../map/PanelContent';
 import { KeepAwakeSwitch } from './KeepAwakeSwitch';
+import { ReceiverLine } from './ReceiverLine';
 import { TimeLines } from './TimeLines';
 import { ToGoFigures } from './ToGoFigures';
 import { useTracking } from './useTracking';
 
-export function GuidancePanel({
-  tour,
-  outing,
-  onEnd,
-}: {
+function Actions({ leg, onTurn, onEnd }: { leg: Way; onTurn(): void; onEnd(): void }) {
+  const { t } = useTranslation('follow');
+  const look = { size: 'gloved', style: styles.action } as const;
+  return (
+    <>
+      <PillButton {...look} label={t(leg === 'ascent' ? 'turnRound' : 'goUp')} onPress={onTurn} />
+      <PillButton {...look} variant="outlined" label={t('end')} onPress={onEnd} />
+      <KeepAwakeSwitch />
+    </>
+  );
+}
+
+interface Props {
   tour: Tour;
   outing: Outing;
   onEnd(): void;
-}) {
+}
+
+export function GuidancePanel({ tour, outing, onEnd }: Props) {
   const { t } = useTranslation('follow');
   const format = useFormat();
   const ways = useMemo(() => waysOf(tour), [tour]);
@@ -35,7 +47,8 @@ export function GuidancePanel({
   const strayedM = isGuided ? strayedByM(tracking) : null;
 
   return (
-    <>
+    <PanelContent footer={<Actions leg={leg} onTurn={turnRound} onEnd={onEnd} />}>
+      <ReceiverLine />
       {strayedM !== null && (
         <Callout
           warning
@@ -54,28 +67,11 @@ export function GuidancePanel({
       </View>
       {!isGuided && <Text kind="small">{t('noGuidance')}</Text>}
       <TimeLines place={tour.startPoint} hoursToGo={toGo?.hours ?? null} />
-      <View style={styles.actions}>
-        <PillButton
-          size="gloved"
-          label={t(leg === 'ascent' ? 'turnRound' : 'goUp')}
-          onPress={turnRound}
-          style={styles.action}
-        />
-        <PillButton
-          size="gloved"
-          variant="outlined"
-          label={t('end')}
-          onPress={onEnd}
-          style={styles.action}
-        />
-        <KeepAwakeSwitch />
-      </View>
-    </>
+    </PanelContent>
   );
 }
 
 const styles = StyleSheet.create({
   goal: { gap: gap.xs },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: gap.s },
-  action: { flexGrow: 1, paddingHorizontal: gap.m },
+  action: { flexGrow: 1, paddingHorizontal: gap.xs },
 });

@@ -30,7 +30,7 @@ export function ReceiverLine() {
 
   return (
     <View style={styles.line}>
-      <Text kind="value">{t('altitude', { altitude: format.metres(altitudeM) })}</Text>
+      <Text kind="section">{t('altitude', { altitude: format.metres(altitudeM) })}</Text>
       <View style={[styles.chip, !sound && styles.doubtful]}>
         <Icon name={sound ? 'crosshairs-gps' : 'crosshairs-question'} size={16} colour={ink} />
         <Text kind="smallBold" colour={ink}>
@@ -55,7 +55,7 @@ const useStyles = themedStyles((colours) => ({
     gap: 6,
     minHeight: 32,
     maxWidth: '100%',
-    paddingHorizontal: gap.m,
+    paddingHorizontal: 10,
     borderRadius: corner.pill,
     borderWidth: 1,
     borderColor: colours.hairline,

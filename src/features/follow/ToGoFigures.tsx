@@ -3,12 +3,19 @@ import type { Way } from '@core/follow/ways';
 import { DASH } from '@i18n/format';
 import { useFormat } from '@i18n/useFormat';
 import { FigureRow, type Figure } from '@ui/FigureRow';
+import { useTextStyle } from '@ui/look';
 import { useSize } from '@ui/useSize';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-/** Below this, three figures of the largest size do not fit side by side. */
-const ROOMY_WIDTH = 340;
+/** The width of three figures side by side, in their own type size. */
+const ROW_EM = 10.7;
+
+function useKindToFit(width = Infinity) {
+  const [figure, headline] = [useTextStyle('figure'), useTextStyle('headline')];
+  if (width >= figure.fontSize! * ROW_EM) return 'figure';
+  return width >= headline.fontSize! * ROW_EM ? 'headline' : 'value';
+}
 
 const toStep = (value: number, step: number) => Math.round(value / step) * step;
 
@@ -27,7 +34,7 @@ export function ToGoFigures({ leg, toGo }: { leg: Way; toGo: StillToGo | null })
   return (
     <View onLayout={onLayout}>
       <FigureRow
-        kind={size && size.width < ROOMY_WIDTH ? 'headline' : 'figure'}
+        kind={useKindToFit(size?.width)}
         figures={[
           figure(t(`height.${leg}`), toGo?.heightM, (metres) => format.metres(toStep(metres, 10))),
           figure(t('distance'), toGo?.distanceM, format.distance),

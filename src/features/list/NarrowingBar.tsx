@@ -75,6 +75,6 @@ export function NarrowingBar({ filter, shown, month, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: gap.l, paddingVertical: gap.xs },
+  search: { paddingHorizontal: gap.l, paddingTop: gap.s, paddingBottom: 2 },
   chips: { gap: gap.s, paddingHorizontal: gap.l },
 });

@@ -55,10 +55,10 @@ function Footer({ filter, matches, onChange, onClose }: Props) {
   return (
     <View style={styles.footer}>
       <TextAction
+        centred
         label={t('reset')}
         disabled={terrainFilterCount(filter) === 0}
         onPress={() => onChange({ difficulties, aspects, ascent })}
-        style={styles.lesser}
       />
       <PillButton
         label={t('filter.show', { count: matches, shown })}
@@ -109,6 +109,5 @@ const styles = StyleSheet.create({
   wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: gap.s },
   cell: { flexGrow: 1 },
   footer: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: gap.l },
-  lesser: { alignSelf: 'center' },
   main: { flexGrow: 1 },
 });

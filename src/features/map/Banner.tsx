@@ -1,14 +1,12 @@
 import { Icon, type Glyph } from '@ui/Icon';
 import { useLargeText } from '@ui/look';
 import { Text } from '@ui/Text';
-import { TextScaleLimit } from '@ui/TextScaleLimit';
 import { gap, touch } from '@ui/tokens';
 import { Touchable } from '@ui/Touchable';
 import { StyleSheet, View } from 'react-native';
+import { OverMapText } from './OverMapText';
 
 export const BANNER_DP = 28;
-/** Any larger, and two banners would hide the map that they are about. */
-const LARGEST_TEXT_SCALE = 1.25;
 
 interface Props {
   icon: Glyph;
@@ -20,7 +18,7 @@ interface Props {
 export function Banner({ icon, text, action }: Props) {
   const largeText = useLargeText();
   const content = (
-    <TextScaleLimit most={LARGEST_TEXT_SCALE}>
+    <OverMapText>
       {!largeText && <Icon name={icon} size={16} />}
       <Text kind="smallBold" centred>
         {text}
@@ -30,7 +28,7 @@ export function Banner({ icon, text, action }: Props) {
           {action.label}
         </Text>
       )}
-    </TextScaleLimit>
+    </OverMapText>
   );
   return action ? (
     <Touchable onPress={() => action.onPress()} style={[styles.banner, styles.target]}>

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TourRow } from '../list/TourRow';
 import { LineKey } from './LineKey';
+import { PanelContent } from './PanelContent';
 
 const LOCK_WORDS = {
   unsubscribed: 'card.locked',
@@ -24,44 +25,38 @@ interface Props {
   onClose?(): void;
 }
 
-export function ChosenTourCard({ listed, view, onOpen, onClose }: Props) {
+function Footer({ view }: Pick<Props, 'view'>) {
   const { t } = useTranslation(['map', 'common']);
   const router = useRouter();
+  if (view.status === 'locked') return <Text kind="caption">{t(LOCK_WORDS[view.why])}</Text>;
+  if (view.status === 'absent') return <Text kind="caption">{t('card.absent')}</Text>;
+  if (view.status !== 'open') return null;
+  return (
+    <>
+      <LineKey tour={view.tour} />
+      <PillButton
+        size="least"
+        icon="navigation-variant"
+        label={t('common:follow')}
+        onPress={() => router.navigate(`/follow/${view.tour.id}`)}
+      />
+    </>
+  );
+}
+
+export function ChosenTourCard({ listed, view, onOpen, onClose }: Props) {
+  const { t } = useTranslation();
   return (
     <View role="region" aria-label={listed.card.name} style={styles.card}>
-      <TourRow
-        tour={listed}
-        onPress={onOpen}
-        action={onClose && <IconAction icon="close" label={t('common:close')} onPress={onClose} />}
-      />
-      <View style={styles.foot}>
-        {view.status === 'open' && (
-          <>
-            <LineKey tour={view.tour} />
-            <PillButton
-              size="least"
-              icon="navigation-variant"
-              label={t('common:follow')}
-              onPress={() => router.navigate(`/follow/${listed.card.id}`)}
-            />
-          </>
-        )}
-        {view.status === 'locked' && <Text kind="caption">{t(LOCK_WORDS[view.why])}</Text>}
-        {view.status === 'absent' && <Text kind="caption">{t('card.absent')}</Text>}
-      </View>
+      <PanelContent flush footer={<Footer view={view} />}>
+        <TourRow
+          tour={listed}
+          onPress={onOpen}
+          action={onClose && <IconAction icon="close" label={t('close')} onPress={onClose} />}
+        />
+      </PanelContent>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { paddingTop: gap.xs },
-  foot: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: gap.s,
-    paddingHorizontal: gap.l,
-    paddingVertical: gap.s,
-  },
-});
+const styles = StyleSheet.create({ card: { flexShrink: 1 } });

@@ -2,16 +2,16 @@ import type { Aim } from '@core/map/camera';
 import { usePreference } from '@state/preferences';
 import { column } from '@ui/column';
 import { themedStyles } from '@ui/look';
-import { TextScaleLimit } from '@ui/TextScaleLimit';
 import { corner, gap } from '@ui/tokens';
 import { useSize } from '@ui/useSize';
 import { useEffect, useMemo, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BANNER_DP } from './Banner';
 import { Banners } from './Banners';
 import { CreditsChip } from './CreditsChip';
 import { LiveScene, type SceneContent } from './LiveScene';
+import { OverMapText } from './OverMapText';
 import { ScaleChip } from './ScaleChip';
 import { SideButtons } from './SideButtons';
 import { SlopeKey } from './SlopeKey';
@@ -26,13 +26,11 @@ const BUTTONS_DP = 76;
 const CHIPS_DP = 44;
 const PIN_DP = 44;
 const SLOPE_KEY_DP = 34;
-/** Any larger, and the panel's figures would stack and push its buttons out of sight. */
-const PANEL_TEXT_SCALE = 1.3;
 
 interface Props extends SceneContent {
   /** Each new one moves the camera. Without it, the camera frames the tour. */
   aim?: Aim | null;
-  /** The content of the panel over the bottom of the map. */
+  /** A `PanelContent`, for the panel over the bottom of the map. */
   panel?: ReactNode;
   /** Given where the map lies above the tabs, and so reaches down to the home bar. */
   onBack?(): void;
@@ -92,9 +90,7 @@ export function LiveMap({ aim, panel, onBack, ...content }: Props) {
           onLayout={onPanelLayout}
           style={[column, styles.panel, onBack && { paddingBottom: safe.bottom }]}
         >
-          <ScrollView alwaysBounceVertical={false}>
-            <TextScaleLimit most={PANEL_TEXT_SCALE}>{panel}</TextScaleLimit>
-          </ScrollView>
+          <OverMapText>{panel}</OverMapText>
         </View>
       )}
     </View>

@@ -19,7 +19,7 @@ interface Props {
 }
 
 /** Each check with its fix, and the download that a fix has started. */
-export function CheckRows({ checks, cards }: Props) {
+export function CheckRows({ checks, cards, brief }: Props & { brief?: boolean }) {
   const online = useOnline();
   const lacksFiles = checks.some(
     (check) => check.state === 'short' && DOWNLOADS.includes(check.remedy),
@@ -27,7 +27,7 @@ export function CheckRows({ checks, cards }: Props) {
   return (
     <View style={styles.checks}>
       {checks.map((check) => (
-        <CheckRow key={check.finding} check={check} cards={cards} />
+        <CheckRow key={check.finding} check={check} cards={cards} brief={brief} />
       ))}
       {online && lacksFiles && (
         <View style={styles.inset}>

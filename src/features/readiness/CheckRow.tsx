@@ -24,6 +24,8 @@ const MOST_NAMES = 3;
 interface Props {
   check: PhoneCheck;
   cards: readonly TourSummary[];
+  /** Keeps the names of the tours to one line. */
+  brief?: boolean;
 }
 
 function useFindingInWords({ finding, moment = 0 }: PhoneCheck): string {
@@ -34,14 +36,18 @@ function useFindingInWords({ finding, moment = 0 }: PhoneCheck): string {
   return t(`finding.${finding}`, { age, until });
 }
 
-function Names({ cards }: Pick<Props, 'cards'>) {
+function Names({ cards, brief }: Omit<Props, 'check'>) {
   const { t } = useTranslation('readiness');
   const names = cards
     .slice(0, MOST_NAMES)
     .map(({ name }) => name)
     .join(', ');
   const count = cards.length - MOST_NAMES;
-  return <Text kind="caption">{count > 0 ? t('more', { names, count }) : names}</Text>;
+  return (
+    <Text kind="caption" numberOfLines={brief ? 1 : undefined}>
+      {count > 0 ? t('more', { names, count }) : names}
+    </Text>
+  );
 }
 
 function RemedyButton({ remedy, cards }: Pick<Props, 'cards'> & { remedy: Remedy }) {
@@ -58,7 +64,7 @@ function RemedyButton({ remedy, cards }: Pick<Props, 'cards'> & { remedy: Remedy
   );
 }
 
-export function CheckRow({ check, cards }: Props) {
+export function CheckRow({ check, cards, brief }: Props) {
   const { t } = useTranslation('readiness');
   const online = useOnline();
   const across = !useLargeText();
@@ -73,7 +79,7 @@ export function CheckRow({ check, cards }: Props) {
       <View style={[styles.body, across && styles.across]}>
         <View style={[styles.words, across && styles.fill]}>
           <Text kind={remedy ? 'smallBold' : 'small'}>{words}</Text>
-          {needsNames && <Names cards={concerned} />}
+          {needsNames && <Names cards={concerned} brief={brief} />}
           {mustWait && <Text kind="caption">{t('needsConnection')}</Text>}
         </View>
         {remedy && !mustWait && <RemedyButton remedy={remedy} cards={concerned} />}

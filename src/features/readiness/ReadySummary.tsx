@@ -54,7 +54,7 @@ function Summary({ cards, fetching, open, onToggle }: SummaryProps) {
       </Touchable>
       {(open || count > 0) && <Divider />}
       {open && <CheckList checks={checks} cards={cards} />}
-      {!open && count > 0 && <CheckRows checks={shortfalls} cards={cards} />}
+      {!open && count > 0 && <CheckRows brief checks={shortfalls} cards={cards} />}
     </Card>
   );
 }

@@ -28,7 +28,8 @@ function Imprint({ region }: { region: Region | null }) {
       <ActionRow
         external
         icon="email-outline"
-        title={email}
+        title={t('contact')}
+        description={email}
         onPress={() => openLink(`mailto:${email}`)}
       />
     </RowGroup>

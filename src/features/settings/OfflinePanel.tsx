@@ -69,6 +69,7 @@ function DeleteOfflineData({ onDelete }: { onDelete(): void }) {
         <Waiting label={t('offline.deleting')} />
       ) : (
         <TextAction
+          centred
           label={t('offline.delete')}
           colour="danger"
           onPress={() => setStep('asking')}
@@ -106,4 +107,4 @@ export function OfflinePanel() {
   );
 }
 
-const styles = StyleSheet.create({ delete: { alignSelf: 'center', marginVertical: -gap.s } });
+const styles = StyleSheet.create({ delete: { marginVertical: -gap.s } });

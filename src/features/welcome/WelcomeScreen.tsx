@@ -4,6 +4,7 @@ import { ActionRow } from '@ui/ActionRow';
 import { PillButton } from '@ui/PillButton';
 import { RowGroup } from '@ui/RowGroup';
 import { Text } from '@ui/Text';
+import { TextAction } from '@ui/TextAction';
 import { useTranslation } from 'react-i18next';
 import { useBusy } from '../common/useBusy';
 import { SafetyNotice } from './SafetyNotice';
@@ -38,7 +39,7 @@ function LocationStep() {
       actions={
         <>
           {/* Above the main button, so that a double tap on the last step cannot skip this one. */}
-          <PillButton label={t('skip')} variant="outlined" onPress={finish} />
+          <TextAction centred label={t('skip')} onPress={finish} />
           <PillButton label={t('allow')} disabled={asking} onPress={ask} />
         </>
       }

@@ -84,7 +84,7 @@ export const tour = bilingual(
       gpx: 'Export GPX',
       gpxDetail: 'Ascent, descent and parking, for a watch',
       plan: 'Share a plan',
-      planDetail: "Tell someone where you're going and until when",
+      planDetail: "Tell someone where you're going and when you'll be back",
     },
     plan: {
       day: 'Day',

@@ -4,19 +4,21 @@ import {
   MD3DarkTheme,
   MD3LightTheme,
   PaperProvider,
+  ThemeProvider,
   type MD3Theme,
 } from 'react-native-paper';
 import { LookContext, type Look } from './look';
 import { ToastHost } from './ToastHost';
 import { themeColours } from './tokens';
 import { faceOf } from './typeface';
+import { useLessMotion } from './useLessMotion';
 
-/** Leaves `animation` out, so that Paper follows the system's setting for reduced motion. */
-function paperTheme(dark: boolean): Omit<MD3Theme, 'animation'> {
-  const { animation, ...base } = dark ? MD3DarkTheme : MD3LightTheme;
+function paperTheme(dark: boolean, lessMotion: boolean): MD3Theme {
+  const base = dark ? MD3DarkTheme : MD3LightTheme;
   const colours = themeColours[dark ? 'dark' : 'light'];
   return {
     ...base,
+    animation: { scale: lessMotion ? 0 : 1 },
     fonts: configureFonts({ config: { fontFamily: faceOf(400), fontWeight: '400' } }),
     colors: {
       ...base.colors,
@@ -41,11 +43,15 @@ function paperTheme(dark: boolean): Omit<MD3Theme, 'animation'> {
 
 export function LookProvider({ dark, textScale, children }: Look & { children: ReactNode }) {
   const look = useMemo(() => ({ dark, textScale }), [dark, textScale]);
-  const theme = useMemo(() => paperTheme(dark), [dark]);
+  const lessMotion = useLessMotion();
+  const theme = useMemo(() => paperTheme(dark, lessMotion), [dark, lessMotion]);
   return (
     <LookContext value={look}>
       <PaperProvider theme={theme}>
-        <ToastHost>{children}</ToastHost>
+        {/* Given a theme, Paper's provider always sets its animations to full length. */}
+        <ThemeProvider theme={theme}>
+          <ToastHost>{children}</ToastHost>
+        </ThemeProvider>
       </PaperProvider>
     </LookContext>
   );

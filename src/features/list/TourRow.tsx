@@ -33,7 +33,8 @@ export const TourRow = memo(function TourRow({ tour, onPress, note, action }: Pr
       <Touchable onPressIn={readAhead} onPress={() => onPress(card.id)} style={styles.opener}>
         <View style={styles.words}>
           <Text kind="name">{card.name}</Text>
-          <View role="group" aria-label={spoken}>
+          {/* A phone would flatten this view away, and its label with it. */}
+          <View collapsable={false} role="group" aria-label={spoken}>
             <Text aria-hidden kind="small">
               {figures}
             </Text>

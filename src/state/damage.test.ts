@@ -91,10 +91,11 @@ describe('an update', () => {
         isComplete = phase === 'idle' && !failure && !phone.power.isOff();
 
         phone = await relaunchedOffline(phone);
-        outcomes.add(await revisions());
+        const { version, listed } = appOn(phone);
+        outcomes.add(`${version}: ${listed[0].card.revision}, ${await revisions()}`);
         expect([appOn(phone).starred, await findings()]).toEqual([['a'], SOUND]);
       }
-      expect([...outcomes]).toEqual(['old,old,old', 'new,new,new']);
+      expect([...outcomes]).toEqual(['1: old, old,old,old', '2: new, new,new,new']);
     },
   );
 

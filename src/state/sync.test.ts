@@ -49,6 +49,10 @@ async function revisionsOn(services) {
 
 const on = (part, fault) => (request) => (request.url.includes(part) ? fault(request) : undefined);
 const pastTheIndex = (fault) => (request) => (line.sent.length >= 2 ? fault(request) : undefined);
+const flipInPhotos = async (request) => {
+  const reply = await request.ask();
+  return reply.body.length < PHOTO_BYTES ? reply : wireFaults.flipBit(0.3)(request);
+};
 const bytesSent = () => line.sent.reduce((sum, { bytes }) => sum + bytes, 0);
 const photosOnDisk = () => [...phone.disk.files.keys()].filter((path) => path.endsWith('.jpg'));
 const moveDate = (ms) => phone.clock.set(phone.clock.now() + ms);
@@ -144,6 +148,7 @@ describe('an update', () => {
     ['no bytes', wireFaults.cut(0), 'connection'],
     ['half of the bytes', wireFaults.cut(0.5), 'connection'],
     ['a flipped bit', wireFaults.flipBit(0.9), 'damaged'],
+    ['a flipped bit in a photo, which only its hash shows', flipInPhotos, 'damaged'],
     ['a server error', wireFaults.status(500), 'server'],
   ])(
     'that arrives with %s is refused: the old version opens, with the new notice',

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { bookTextSchema } from './language';
 import { contentIdSchema } from './tour';
 
-export const NOTICE_KINDS = ['road_closed', 'wildlife', 'other'] as const;
+const NOTICE_KINDS = ['road_closed', 'wildlife', 'other'] as const;
 
 export const noticeSchema = z.object({
   /** The tours that it concerns: one tour, or all that start from one parking. */

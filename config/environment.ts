@@ -5,6 +5,9 @@ type Environment = Record<string, string | undefined>;
 
 const OPEN_METEO = 'https://api.open-meteo.com/v1/forecast';
 
+/** For builds that are never released. The dev entry finds its server at run time. */
+export const NO_SERVER = 'https://server.invalid';
+
 export function httpsSetting(env: Environment, name: string, fallback?: string): string {
   const address = env[name]?.trim() || fallback;
   if (!address)

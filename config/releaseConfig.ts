@@ -1,6 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 import { themeColours } from '../src/ui/tokens';
-import { buildExtra, httpsSetting } from './environment';
+import { buildExtra, httpsSetting, NO_SERVER } from './environment';
 import { privacyManifest } from './privacyManifest';
 import { withBackupRules } from './withBackupRules';
 
@@ -24,7 +24,7 @@ const UNWANTED_PERMISSIONS = [
 
 export function releaseConfig(env: NodeJS.ProcessEnv): ExpoConfig {
   // Expo bundles every release in production mode. A development build needs no address.
-  const placeholder = env.NODE_ENV === 'production' ? undefined : 'https://server.invalid';
+  const placeholder = env.NODE_ENV === 'production' ? undefined : NO_SERVER;
   const extra = buildExtra(env, httpsSetting(env, 'SERVER_URL', placeholder));
   const buildNumber = Number(env.BUILD_NUMBER ?? 1);
   const { light, dark } = themeColours;

@@ -1,6 +1,6 @@
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
-import { buildExtra } from '../config/environment';
+import { buildExtra, NO_SERVER } from '../config/environment';
 
 const config: ExpoConfig = {
   name: 'Firnspur',
@@ -8,9 +8,8 @@ const config: ExpoConfig = {
   scheme: 'firnspur',
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'automatic',
-  web: { bundler: 'metro', output: 'single', favicon: '../assets/icon.png' },
-  // The start script names the port. On a phone, the app puts in the computer's address.
-  extra: buildExtra(process.env, `http://localhost:${process.env.DEV_SERVER_PORT ?? 8082}`),
+  web: { bundler: 'metro', output: 'single', favicon: require.resolve('../assets/icon.png') },
+  extra: buildExtra(process.env, NO_SERVER),
 };
 
 export default config;

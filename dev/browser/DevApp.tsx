@@ -23,7 +23,7 @@ const device = {
   views: { GoogleMap: null, OfflineMap: BrowserSceneView, Bulletin: BulletinLink },
 };
 
-const starting = wipeIfReinstalled().then(() => underControl(device, location.hostname));
+const starting = wipeIfReinstalled().then(() => underControl(device, location.origin));
 
 Object.assign(globalThis, { firnspur: consoleHandle(starting) });
 

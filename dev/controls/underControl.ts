@@ -1,4 +1,5 @@
 import type { AppServices } from '@state/services';
+import { serverBeside } from '../host/ports';
 import { fakeStore, useStoreSwitches } from '../store/fakeStore';
 import { simulatedClock } from './clock';
 import { controls, useControls } from './controls';
@@ -8,10 +9,10 @@ import { overruled, simulatedFetch } from './network';
 /** A device's services, with the fake store and the panel's switches. */
 export async function underControl(
   device: Omit<AppServices, 'billing'>,
-  serverHost: string,
+  appAddress: string,
 ): Promise<AppServices> {
   await Promise.all([useControls.persist.rehydrate(), useStoreSwitches.persist.rehydrate()]);
-  const serverUrl = controls().serverUrl ?? device.setup.serverUrl.replace('localhost', serverHost);
+  const serverUrl = controls().serverUrl ?? serverBeside(appAddress);
   const weatherUrl = `${serverUrl}/v1/forecast`;
   return {
     ...device,

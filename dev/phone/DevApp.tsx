@@ -12,7 +12,7 @@ import { underControl } from '../controls/underControl';
 import { useResolved } from '../controls/useResolved';
 
 const { setup, hasGoogleKey } = readBuildSettings();
-const computer = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`).hostname;
+const computer = `http://${Constants.expoConfig?.hostUri}`;
 const starting = underControl(phoneServices(setup, hasGoogleKey), computer);
 
 /** The app on a development build, with a button at its edge that opens the control panel. */

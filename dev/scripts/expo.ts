@@ -1,5 +1,6 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
+import { NO_SERVER } from '../../config/environment';
 import { PROJECT_ROOT } from './places';
 
 /** Expo's tools would otherwise look for updates, report usage and download a debugger. */
@@ -19,7 +20,7 @@ export async function exportEntry(
   options: string[],
 ): Promise<void> {
   const args = ['export', ...options, '--output-dir', out, entry === 'dev' ? 'dev' : '.'];
-  const [code] = await once(startExpo(args, { SERVER_URL: 'https://server.invalid' }), 'exit');
+  const [code] = await once(startExpo(args, { SERVER_URL: NO_SERVER }), 'exit');
   if (code !== 0) throw new Error(`"expo ${args.join(' ')}" failed.`);
 }
 

@@ -1,4 +1,5 @@
 import { buildDevServer } from '../host/devServer';
+import { serverPortBeside } from '../host/ports';
 import { publishInto, sampleGuidebook, terminal } from './content';
 import { startExpo } from './expo';
 import { cachePath } from './places';
@@ -6,7 +7,6 @@ import { reviseSample } from './reviseSample';
 
 const forPhone = process.argv.includes('--phone');
 const appPort = Number(process.env.PORT ?? 8081);
-const serverPort = appPort + 1;
 const ownGuidebook = process.env.GUIDEBOOK && terminal.pathOf(process.env.GUIDEBOOK);
 
 // One folder for every guidebook, so that a change of guidebook is a higher version to the app.
@@ -15,7 +15,6 @@ const contentDir = cachePath('content');
 function startBundler(): void {
   const audience = forPhone ? ['--dev-client', '--lan'] : ['--web', '--localhost'];
   const bundler = startExpo(['start', 'dev', '--port', String(appPort), ...audience], {
-    DEV_SERVER_PORT: String(serverPort),
     BROWSER: 'none',
   });
   bundler.on('exit', (code) => process.exit(code ?? 0));
@@ -33,7 +32,10 @@ async function start(): Promise<void> {
     if (!ownGuidebook) await reviseSample(await sampleGuidebook());
     return `${await publish()} The app looks for it when it starts or reconnects.`;
   });
-  await server.listen({ host: forPhone ? '0.0.0.0' : 'localhost', port: serverPort });
+  await server.listen({
+    host: forPhone ? '0.0.0.0' : 'localhost',
+    port: serverPortBeside(appPort),
+  });
   startBundler();
 
   terminal.print(await publish());

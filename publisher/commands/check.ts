@@ -6,7 +6,7 @@ import type { Terminal } from '../terminal';
 import { GUIDEBOOK_FOLDER } from './sharedOptions';
 
 const ABOUT: Words = {
-  de: 'Prüft den Führer und nennt alle Fehler und Warnungen. Ändert nichts',
+  de: 'Prüft den Tourenführer und nennt alle Fehler und Warnungen. Ändert nichts',
   en: 'List every error and warning in the guidebook. Changes nothing',
 };
 const AS_JSON: Words = {

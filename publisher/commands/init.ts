@@ -4,7 +4,7 @@ import type { Words } from '../problem';
 import type { Terminal } from '../terminal';
 
 const ABOUT: Words = {
-  de: 'Legt einen kleinen Führer mit einer Beispieltour zum Ausfüllen an',
+  de: 'Legt einen kleinen Tourenführer mit einer Beispieltour zum Ausfüllen an',
   en: 'Write a small guidebook with one example tour, to fill in',
 };
 const FOLDER: Words = { de: 'Ein neuer oder leerer Ordner', en: 'A new or empty folder' };
@@ -17,7 +17,7 @@ export const initCommand = (terminal: Terminal): Command =>
       const folder = terminal.pathOf(typed);
       await writeStarterGuidebook(folder, terminal.language);
       terminal.say({
-        de: `Der Führer ist in ${folder} angelegt. So geht es weiter:
+        de: `Der Tourenführer ist in ${folder} angelegt. So geht es weiter:
 1. Trage dein Gebiet in guidebook.json ein. Lawinenbericht und Notrufnummern der Vorlage gelten für Tirol.
 2. Lege GPX-Dateien in den Ordner tracks und fülle parkings.csv und tours.csv aus.
 3. Prüfe alles mit: npm run guide -- check "${typed}"`,

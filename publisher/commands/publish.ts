@@ -5,7 +5,7 @@ import type { Terminal } from '../terminal';
 import { allowRemovalsOption, contentFolderOption, GUIDEBOOK_FOLDER } from './sharedOptions';
 
 const ABOUT = {
-  de: 'Prüft den Führer und veröffentlicht ihn als neue Version',
+  de: 'Prüft den Tourenführer und veröffentlicht ihn als neue Version',
   en: 'Check the guidebook and publish it as a new version',
 };
 

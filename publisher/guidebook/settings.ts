@@ -115,7 +115,7 @@ function reportUnknownEntries(json: JsonFile, given: unknown, read: unknown, pat
 function requireName({ name, language }: Region): void {
   if (name[language]?.trim()) return;
   throw new GuideError({
-    de: `Der Name des Gebiets fehlt in der Sprache des Führers („${language}“).`,
+    de: `Der Name des Gebiets fehlt in der Sprache des Tourenführers („${language}“).`,
     en: `The region's name is missing in the book's language ("${language}").`,
   });
 }

@@ -59,7 +59,7 @@ export class SourceFolder {
     const real = realpathSync(place);
     if (!real.startsWith(path.join(this.root, path.sep))) {
       throw new GuideError({
-        de: `${name} ist eine Verknüpfung, die aus dem Ordner des Führers hinausführt. Kopiere die Datei selbst hinein.`,
+        de: `${name} ist eine Verknüpfung, die aus dem Ordner des Tourenführers hinausführt. Kopiere die Datei selbst hinein.`,
         en: `${name} is a link that leads out of the guidebook folder. Copy the file itself into the folder.`,
       });
     }

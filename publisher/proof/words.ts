@@ -55,7 +55,7 @@ const de: typeof en = {
   locale: 'de-DE',
   proof: 'Korrekturabzug',
   allTours: 'Alle Touren',
-  wholeBook: 'Ganzer Führer zum Drucken',
+  wholeBook: 'Ganzer Tourenführer zum Drucken',
   sample: 'Musterausgabe – nicht zur Navigation',
   keepPrivate: 'Diese Seiten enthalten die Pro-Touren vollständig. Stell sie nicht ins Netz.',
   tours: 'Touren',

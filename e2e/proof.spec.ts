@@ -1,9 +1,8 @@
+import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { expect, test } from '@playwright/test';
 import { testPhoto, writeGuidebookFolder } from '@testing/guidebookFolder';
-import { noProgress } from '../publisher/progress';
-import { writeProof } from '../publisher/proof/writeProof';
 import { chromiumPath } from './support/chromium';
 
 test.use({ launchOptions: { executablePath: chromiumPath() } });
@@ -24,9 +23,10 @@ test('the proof prints one tour to a page, short or long', async ({ page }, { ou
   const [book, out] = [path.join(outputDir, 'book'), path.join(outputDir, 'proof')];
   const tours = [1, 3, 5, 7, 9, 11, 13, 15].map(tourOf);
   await writeGuidebookFolder(book, { tours, files: { 'photos/top.jpg': await testPhoto() } });
-  const { index } = await writeProof(book, { out, language: 'en', progress: noProgress });
+  const guide = ['--import', 'tsx', 'publisher/main.ts'];
+  execFileSync(process.execPath, [...guide, 'proof', book, '--out', out, '--lang', 'en']);
 
-  await page.goto(pathToFileURL(index).href);
+  await page.goto(pathToFileURL(path.join(out, 'index.html')).href);
   await page.getByRole('link', { name: 'Whole book, for printing' }).click();
   await expect(page.getByRole('article')).toHaveCount(tours.length);
   await page.waitForLoadState();

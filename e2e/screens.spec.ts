@@ -1,3 +1,4 @@
+import { themeColours } from '@ui/tokens';
 import { seriousFindings } from './support/axe';
 import { openTab, shown, tap } from './support/onScreen';
 import { publishShortEdition } from './support/shortEdition';
@@ -5,10 +6,12 @@ import { expect, test } from './support/test';
 
 const LEAST_TARGET_DP = 44;
 const ROLES = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch', 'slider', 'searchbox'];
+/** The map takes a tap near a pin, so a pin's own size does not count. */
+const MAP_PIN = '.maplibregl-marker, .maplibregl-marker *';
 
 const smallTargets = (page) =>
   page
-    .locator(ROLES.map((role) => `[role="${role}"]`).join())
+    .locator(ROLES.map((role) => `[role="${role}"]:not(${MAP_PIN})`).join())
     .filter({ visible: true })
     .evaluateAll(
       (controls, least) =>
@@ -24,14 +27,24 @@ const smallTargets = (page) =>
       LEAST_TARGET_DP,
     );
 
+async function switchTheme(page, colorScheme) {
+  await page.emulateMedia({ colorScheme });
+  const ground = `rgb(${Buffer.from(themeColours[colorScheme].ground.slice(1), 'hex').join(', ')})`;
+  await page.waitForFunction(
+    (colour) =>
+      [...document.querySelectorAll('div')].some((view) => view.style.backgroundColor === colour),
+    ground,
+  );
+}
+
 /** Checks the screen that shows these words. The dark theme changes nothing but colours. */
 async function inspect(page, words) {
   await expect(shown(page, words).first()).toBeVisible();
   expect.soft(await smallTargets(page), `targets at "${words}"`).toEqual([]);
   expect.soft(await seriousFindings(page), `light at "${words}"`).toEqual([]);
-  await page.emulateMedia({ colorScheme: 'dark' });
+  await switchTheme(page, 'dark');
   expect.soft(await seriousFindings(page, ['color-contrast']), `dark at "${words}"`).toEqual([]);
-  await page.emulateMedia({ colorScheme: 'light' });
+  await switchTheme(page, 'light');
 }
 
 async function inspectSheet(page, opener, words, closer = 'Close') {
@@ -113,6 +126,10 @@ test('no screen or sheet has a serious axe finding or a small target, light or d
 
   await test.step('map', async () => {
     await openTab(page, 'Map');
+    await page
+      .getByRole('button', { name: /^\d+ tours$/ })
+      .first()
+      .waitFor();
     await inspect(page, 'SOS');
     await inspectSheet(page, 'Map layers', 'Slope shading');
     await inspectSheet(page, 'Map data', server.manifest().region.credits[0]);

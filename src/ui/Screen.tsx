@@ -30,18 +30,18 @@ export function Screen({ title, subtitle, leading, actions, children }: Props) {
       <Isolines at="header" />
       <View style={[column, styles.header, !leading && styles.gutter]}>
         {leading}
-        <View style={styles.title}>
-          <Text kind={leading ? 'headline' : 'title'} role="heading">
-            {title}
-          </Text>
-          {subtitle !== undefined && (
-            <Text kind="caption" aria-live="polite" numberOfLines={1}>
-              {subtitle}
-            </Text>
-          )}
-        </View>
+        <Text kind={leading ? 'headline' : 'title'} role="heading" style={styles.title}>
+          {title}
+        </Text>
         {actions}
       </View>
+      {subtitle !== undefined && (
+        <View style={[column, styles.subtitle]}>
+          <Text kind="caption" aria-live="polite" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        </View>
+      )}
       {children}
     </KeyboardAvoidingView>
   );
@@ -58,4 +58,5 @@ const useStyles = themedStyles((colours) => ({
   },
   gutter: { paddingLeft: gap.l },
   title: { flex: 1 },
+  subtitle: { marginTop: -gap.m, paddingHorizontal: gap.l, pointerEvents: 'none' },
 }));

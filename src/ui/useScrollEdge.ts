@@ -6,11 +6,10 @@ import { themedStyles } from './look';
 export function useScrollEdge() {
   const styles = useStyles();
   const [scrolled, setScrolled] = useState(false);
-  const onScroll = useCallback(
-    ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
-      setScrolled(nativeEvent.contentOffset.y > 0),
-    [],
-  );
+  const onScroll = useCallback(({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
+    // A screen that another has just covered reports no size and no offset.
+    if (nativeEvent.layoutMeasurement.height > 0) setScrolled(nativeEvent.contentOffset.y > 0);
+  }, []);
   return { onScroll, scrollEventThrottle: 16, style: scrolled ? styles.edge : styles.noEdge };
 }
 

@@ -10,7 +10,7 @@ import { gap } from '@ui/tokens';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useBusy } from '../common/useBusy';
-import { useRemedies } from './useRemedies';
+import { useRemedies, worksOffline } from './useRemedies';
 
 const STATE_SIGNS = {
   ready: { name: 'check', colour: 'accent' },
@@ -71,7 +71,7 @@ export function CheckRow({ check, cards, brief }: Props) {
   const words = useFindingInWords(check);
   const concerned = cards.filter(({ id }) => check.tourIds?.includes(id) ?? true);
   const remedy = check.state === 'short' ? check.remedy : null;
-  const mustWait = !online && remedy !== null && remedy !== 'allowLocation';
+  const mustWait = !online && remedy !== null && !worksOffline(remedy);
   const needsNames = check.tourIds && cards.length > (remedy ? 1 : concerned.length);
   return (
     <View style={styles.row}>

@@ -15,6 +15,7 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { CheckList, CheckRows } from './CheckList';
 import { usePhoneChecks } from './usePhoneChecks';
+import { worksOffline } from './useRemedies';
 
 /** The signs show a phone, so that a tick cannot be taken for a verdict on the day. */
 const SIGNS = {
@@ -31,14 +32,16 @@ interface SummaryProps {
   onToggle(): void;
 }
 
-/** Folded, it still shows what falls short, so that each fix is one tap away. */
+/** Folded, it still shows what can be fixed now, so that each fix is one tap away. */
 function Summary({ cards, fetching, open, onToggle }: SummaryProps) {
   const { t } = useTranslation('readiness');
   const largeText = useLargeText();
+  const online = useOnline();
   const checks = usePhoneChecks(cards);
-  const shortfalls = checks.filter(
-    (check) => check.state === 'short' && !(fetching && check.remedy === 'refreshForecast'),
-  );
+  const shortfalls = checks
+    .filter((check) => check.state === 'short')
+    .filter(({ remedy }) => !(fetching && remedy === 'refreshForecast'));
+  const fixable = shortfalls.filter(({ remedy }) => online || worksOffline(remedy));
   const count = shortfalls.length;
   const unfinished = checks.some(({ state }) => state === 'checking' || state === 'short');
   const state = count > 0 ? 'short' : unfinished ? 'checking' : 'ready';
@@ -52,9 +55,9 @@ function Summary({ cards, fetching, open, onToggle }: SummaryProps) {
         </View>
         <Icon name={open ? 'chevron-up' : 'chevron-down'} colour="caption" />
       </Touchable>
-      {(open || count > 0) && <Divider />}
+      {(open || fixable.length > 0) && <Divider />}
       {open && <CheckList checks={checks} cards={cards} />}
-      {!open && count > 0 && <CheckRows brief checks={shortfalls} cards={cards} />}
+      {!open && fixable.length > 0 && <CheckRows brief checks={fixable} cards={cards} />}
     </Card>
   );
 }

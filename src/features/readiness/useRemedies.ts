@@ -10,6 +10,8 @@ import { useConfirmPro } from '../common/useConfirmPro';
 
 type Remedies = Record<Remedy, (concerned: readonly TourSummary[]) => Promise<unknown>>;
 
+export const worksOffline = (remedy: Remedy): boolean => remedy === 'allowLocation';
+
 export function useRemedies(): Remedies {
   const { t } = useTranslation('readiness');
   const toast = useToast();

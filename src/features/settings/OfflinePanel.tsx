@@ -49,60 +49,59 @@ function DownloadAll({ isComplete, wasAsked, onAsk }: DownloadAllProps) {
   );
 }
 
-function DeleteOfflineData({ onDelete }: { onDelete(): void }) {
+function DeleteOfflineData({ onConfirm }: { onConfirm(): void }) {
   const { t } = useTranslation(['settings', 'common']);
-  const { deleteOfflineData } = useSyncActions();
-  const toast = useToast();
-  const [step, setStep] = useState<'asking' | 'deleting' | null>(null);
-
-  async function confirm() {
-    onDelete();
-    setStep('deleting');
-    const [{ status }] = await Promise.allSettled([deleteOfflineData()]);
-    toast({ text: t(status === 'fulfilled' ? 'offline.deleted' : 'offline.deleteFailed') });
-    setStep(null);
-  }
-
+  const [asking, setAsking] = useState(false);
   return (
     <>
-      {step === 'deleting' ? (
-        <Waiting label={t('offline.deleting')} />
-      ) : (
-        <TextAction
-          centred
-          label={t('offline.delete')}
-          colour="danger"
-          onPress={() => setStep('asking')}
-          style={styles.delete}
-        />
-      )}
+      <TextAction
+        centred
+        label={t('offline.delete')}
+        colour="danger"
+        onPress={() => setAsking(true)}
+        style={styles.delete}
+      />
       <Question
         destructive
-        open={step === 'asking'}
+        open={asking}
         title={t('offline.question')}
         detail={t('offline.questionDetail')}
         confirmLabel={t('offline.confirm')}
         cancelLabel={t('common:cancel')}
-        onConfirm={confirm}
-        onCancel={() => setStep(null)}
+        onConfirm={onConfirm}
+        onCancel={() => setAsking(false)}
       />
     </>
   );
 }
 
 export function OfflinePanel() {
+  const { t } = useTranslation('settings', { keyPrefix: 'offline' });
   const state = useOfflineState();
+  const { deleteOfflineData } = useSyncActions();
+  const toast = useToast();
   // A retry repeats "Download all" only if that was the user's last wish.
   const [wantsAll, setWantsAll] = useState(false);
+  const [deleting, startDeleting] = useBusy(async () => {
+    setWantsAll(false);
+    const [{ status }] = await Promise.allSettled([deleteOfflineData()]);
+    toast({ text: t(status === 'fulfilled' ? 'deleted' : 'deleteFailed') });
+  });
   return (
     <Card>
       <OfflineFacts state={state} />
-      <DownloadAll
-        isComplete={state.complete}
-        wasAsked={wantsAll}
-        onAsk={() => setWantsAll(true)}
-      />
-      {state.contentVersion > 0 && <DeleteOfflineData onDelete={() => setWantsAll(false)} />}
+      {deleting ? (
+        <Waiting label={t('deleting')} />
+      ) : (
+        <>
+          <DownloadAll
+            isComplete={state.complete}
+            wasAsked={wantsAll}
+            onAsk={() => setWantsAll(true)}
+          />
+          {state.contentVersion > 0 && <DeleteOfflineData onConfirm={startDeleting} />}
+        </>
+      )}
     </Card>
   );
 }

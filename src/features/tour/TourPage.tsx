@@ -63,6 +63,8 @@ export function TourPage({ tourId, name, picture, children }: Props) {
           scrollEventThrottle={32}
           onLayout={({ nativeEvent }) => reach(nativeEvent.layout.height)}
           onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
+            // A page that another has just covered reports no size and no offset.
+            if (layoutMeasurement.height === 0) return;
             setSolid(contentOffset.y > barFrom);
             reach(contentOffset.y + layoutMeasurement.height);
           }}

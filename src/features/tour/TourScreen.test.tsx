@@ -196,6 +196,7 @@ describe('ready to go', () => {
     const services = await launched(before.restart());
 
     await renderApp(services, '/favourites');
+    await press('Ready to go?');
     await seen('Picture is missing or damaged');
     await seen('Firnkogel, Zirm');
     await press('Zirm');

@@ -40,7 +40,7 @@ export const download = bilingual(
       },
       damaged: {
         title: 'The download was damaged',
-        detail: "{{file}} failed its check and wasn't saved.",
+        detail: 'The file "{{file}}" failed its check and was not saved.',
       },
       noSpace: {
         title: 'Not enough storage',
@@ -89,7 +89,7 @@ export const download = bilingual(
       },
       damaged: {
         title: 'Der Download war beschädigt',
-        detail: '{{file}} hat die Prüfung nicht bestanden und wurde nicht gespeichert.',
+        detail: 'Die Datei „{{file}}“ hat die Prüfung nicht bestanden und wurde nicht gespeichert.',
       },
       noSpace: {
         title: 'Zu wenig Speicher',

@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
   card: { gap: 0, paddingBottom: gap.s },
   next: { marginTop: gap.m },
   row: { alignItems: 'flex-start', minHeight: touch.gloved, paddingVertical: gap.s },
-  across: { flexDirection: 'row', alignItems: 'center', gap: gap.m },
+  across: { flexDirection: 'row', alignItems: 'center', gap: gap.s },
   angle: { paddingHorizontal: gap.s, paddingVertical: 6, borderRadius: corner.s },
   words: { flex: 1 },
 });

@@ -1,8 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import {
   configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
+  DefaultTheme,
   PaperProvider,
   ThemeProvider,
   type MD3Theme,
@@ -13,15 +12,16 @@ import { themeColours } from './tokens';
 import { faceOf } from './typeface';
 import { useLessMotion } from './useLessMotion';
 
+/** Paper's Babel plugin does not know `MD3DarkTheme`: importing it would bundle all of Paper. */
 function paperTheme(dark: boolean, lessMotion: boolean): MD3Theme {
-  const base = dark ? MD3DarkTheme : MD3LightTheme;
   const colours = themeColours[dark ? 'dark' : 'light'];
   return {
-    ...base,
+    ...DefaultTheme,
+    dark,
     animation: { scale: lessMotion ? 0 : 1 },
     fonts: configureFonts({ config: { fontFamily: faceOf(400), fontWeight: '400' } }),
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: colours.accent,
       onPrimary: colours.onPrimary,
       secondaryContainer: colours.selection,
@@ -36,7 +36,7 @@ function paperTheme(dark: boolean, lessMotion: boolean): MD3Theme {
       outlineVariant: colours.hairline,
       error: colours.danger,
       backdrop: colours.scrim,
-      elevation: { ...base.colors.elevation, level2: colours.card, level3: colours.card },
+      elevation: { ...DefaultTheme.colors.elevation, level2: colours.card, level3: colours.card },
     },
   };
 }

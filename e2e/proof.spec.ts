@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { expect, test } from '@playwright/test';
-import { testPhoto, writeGuidebookFolder } from '@testing/guidebookFolder';
+import { testPhoto, writeGuidebookFolder } from '@testing/publisher/guidebookFolder';
 import { chromiumPath } from './support/chromium';
 
 test.use({ launchOptions: { executablePath: chromiumPath() } });

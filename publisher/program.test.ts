@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { PassThrough } from 'node:stream';
-import { writeGuidebookFolder } from '@testing/guidebookFolder';
-import { servedManifest } from '@testing/publishedFiles';
+import { writeGuidebookFolder } from '@testing/publisher/guidebookFolder';
+import { servedManifest } from '@testing/publisher/publishedFiles';
 import { scratchFolders } from '@testing/scratchFolders';
 import { proofCommand } from './commands/proof';
 import { pruneCommand } from './commands/prune';

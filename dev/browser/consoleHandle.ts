@@ -1,9 +1,9 @@
 import { offlineStateOf } from '@core/sync/status';
-import { contentOf } from '@state/content';
+import { contentOf } from '@state/content/contentStore';
 import { openApp } from '@state/openApp';
 import { preferencesOf } from '@state/preferences';
 import type { AppServices } from '@state/services';
-import { syncControlOf } from '@state/syncControl';
+import { syncControlOf } from '@state/sync/syncControl';
 import { router } from 'expo-router';
 import { useControls } from '../controls/controls';
 import { useStoreSwitches } from '../store/fakeStore';

@@ -1,5 +1,5 @@
 import { matchesSearch, searchWords } from '@core/search/search';
-import { useListedTours } from '@state/catalogue';
+import { useListedTours } from '@state/content/catalogue';
 import { SearchField } from '@ui/SearchField';
 import { Section } from '@ui/Section';
 import { useState } from 'react';

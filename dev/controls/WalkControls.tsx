@@ -1,6 +1,6 @@
 import { measured } from '@core/geo/measuredLine';
 import { usePreference } from '@state/preferences';
-import { useTour } from '@state/tour';
+import { useTour } from '@state/content/tour';
 import { Section } from '@ui/Section';
 import { Text } from '@ui/Text';
 import { Choice } from './Choice';

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@core/time/calendar';
-import { settableClock } from '@testing/testDevice';
+import { settableClock } from '@testing/phone/testDevice';
 import { storeAnswering } from './storeAnswering';
 import { storeMemory } from './storeMemory';
 import { afterPayment, openStoreSwitches } from './storeSwitches';

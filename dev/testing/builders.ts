@@ -8,7 +8,7 @@ import type { Fix } from '@core/position/locator';
 import { createHash } from 'node:crypto';
 import { jsonFile } from '../../publisher/release/archiveFiles';
 import type { ArchiveFile, Edition } from '../../publisher/release/edition';
-import { TEST_NOW } from './testDevice';
+import { TEST_NOW } from './phone/testDevice';
 
 /** A free tour. Its texts name its id, so that a test can tell whose they are. */
 export function aTour(overrides: Partial<Tour> = {}): Tour {

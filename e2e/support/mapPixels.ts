@@ -1,7 +1,7 @@
 import type { Tour } from '@core/content/tour';
 import { pointOf, type GeoPoint, type Line } from '@core/geo/coordinates';
 import { measured, pointAlong } from '@core/geo/measuredLine';
-import { SCENE_INK } from '@core/map/ink';
+import { SCENE_INK } from '@core/map/scene/ink';
 import { onPlane, type PlanePoint } from '@core/map/worldPlane';
 import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';

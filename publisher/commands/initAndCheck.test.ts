@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { testPhoto, writeGuidebookFolder } from '@testing/guidebookFolder';
+import { testPhoto, writeGuidebookFolder } from '@testing/publisher/guidebookFolder';
 import { scratchFolders } from '@testing/scratchFolders';
 import { runGuide } from '../program';
 import { openTerminal } from '../terminal';

@@ -1,7 +1,12 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { writeElevationFile } from '@testing/elevationFile';
-import { TEST_ASCENT, TEST_PARKING, testGpx, writeGuidebookFolder } from '@testing/guidebookFolder';
+import { writeElevationFile } from '@testing/publisher/elevationFile';
+import {
+  TEST_ASCENT,
+  TEST_PARKING,
+  testGpx,
+  writeGuidebookFolder,
+} from '@testing/publisher/guidebookFolder';
 import { scratchFolders } from '@testing/scratchFolders';
 import { ResultCache } from '../cache/resultCache';
 import { noProgress } from '../progress';

@@ -1,5 +1,5 @@
 import { noticeSchema } from '@core/content/notice';
-import { guidebookReader } from '@testing/guidebookReader';
+import { guidebookReader } from '@testing/publisher/guidebookReader';
 
 const read = guidebookReader();
 const book = {

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
-import { testPhoto } from '@testing/guidebookFolder';
+import { testPhoto } from '@testing/publisher/guidebookFolder';
 import { scratchFolders } from '@testing/scratchFolders';
 import { inspectPhoto, preparePhoto } from './photo';
 

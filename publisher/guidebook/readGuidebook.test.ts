@@ -1,8 +1,8 @@
 import { symlinkSync, truncateSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { regionSchema } from '@core/content/region';
-import { TEST_ASCENT, testGpx, testPhoto } from '@testing/guidebookFolder';
-import { guidebookReader } from '@testing/guidebookReader';
+import { TEST_ASCENT, testGpx, testPhoto } from '@testing/publisher/guidebookFolder';
+import { guidebookReader } from '@testing/publisher/guidebookReader';
 import { scratchFolders } from '@testing/scratchFolders';
 
 const read = guidebookReader();

@@ -1,8 +1,8 @@
 import { entryNameSchema } from '@core/content/archive';
 import { greatCircleM, movedBy, RADIANS } from '@core/geo/sphere';
 import { offPlane } from '@core/map/worldPlane';
-import { writeElevationFile } from '@testing/elevationFile';
-import { readMap } from '@testing/mapReader';
+import { writeElevationFile } from '@testing/publisher/elevationFile';
+import { readMap } from '@testing/publisher/mapReader';
 import { scratchFolders } from '@testing/scratchFolders';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';

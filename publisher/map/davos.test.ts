@@ -1,5 +1,5 @@
 import { steepnessClass } from '@core/map/slopeClasses';
-import { readMap } from '@testing/mapReader';
+import { readMap } from '@testing/publisher/mapReader';
 import { realDataPath, testWithRealData } from '@testing/realData';
 import { parse } from 'csv-parse/sync';
 import { readFileSync } from 'node:fs';

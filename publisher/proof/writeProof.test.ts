@@ -1,7 +1,7 @@
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { anEdition } from '@testing/builders';
-import { testPhoto, writeGuidebookFolder } from '@testing/guidebookFolder';
+import { testPhoto, writeGuidebookFolder } from '@testing/publisher/guidebookFolder';
 import { scratchFolders } from '@testing/scratchFolders';
 import { noProgress } from '../progress';
 import { publishEdition } from '../release/publishEdition';

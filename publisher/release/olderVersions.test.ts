@@ -3,7 +3,7 @@ import path from 'node:path';
 import { updateDatesIn } from '@core/content/manifest';
 import { DAY_MS } from '@core/time/calendar';
 import { anEdition, aNotice, aTour } from '@testing/builders';
-import { archiveFileAt, fileHashesIn, servedManifest } from '@testing/publishedFiles';
+import { archiveFileAt, fileHashesIn, servedManifest } from '@testing/publisher/publishedFiles';
 import { scratchFolders } from '@testing/scratchFolders';
 import { versionFile } from './history';
 import { pruneVersions } from './pruneVersions';

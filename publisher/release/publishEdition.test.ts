@@ -3,7 +3,12 @@ import path from 'node:path';
 import { contentPaths } from '@core/content/contentFolder';
 import { updateDatesIn } from '@core/content/manifest';
 import { anEdition, aNotice, aRegion, aTour } from '@testing/builders';
-import { archiveFileAt, fileHashesIn, servedManifest, unzippedAt } from '@testing/publishedFiles';
+import {
+  archiveFileAt,
+  fileHashesIn,
+  servedManifest,
+  unzippedAt,
+} from '@testing/publisher/publishedFiles';
 import { scratchFolders } from '@testing/scratchFolders';
 import { publishEdition } from './publishEdition';
 import { addressesIn } from './storedArchives';

@@ -1,14 +1,14 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { writeElevationFile } from '@testing/elevationFile';
+import { writeElevationFile } from '@testing/publisher/elevationFile';
 import {
   TEST_ASCENT,
   TEST_PARKING,
   testGpx,
   testPhoto,
   writeGuidebookFolder,
-} from '@testing/guidebookFolder';
-import { unzippedAt } from '@testing/publishedFiles';
+} from '@testing/publisher/guidebookFolder';
+import { unzippedAt } from '@testing/publisher/publishedFiles';
 import { scratchFolders } from '@testing/scratchFolders';
 import { publishGuidebook } from './publishGuidebook';
 

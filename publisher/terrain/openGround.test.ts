@@ -1,5 +1,5 @@
 import { movedBy, RADIANS } from '@core/geo/sphere';
-import { writeElevationFile } from '@testing/elevationFile';
+import { writeElevationFile } from '@testing/publisher/elevationFile';
 import { realDataPath, testWithRealData } from '@testing/realData';
 import { scratchFolders } from '@testing/scratchFolders';
 import { truncate, writeFile } from 'node:fs/promises';

@@ -1,6 +1,6 @@
 import { movedBy } from '@core/geo/sphere';
 import { beforeAll, expect, test } from '@jest/globals';
-import { writeElevationFile } from '@testing/elevationFile';
+import { writeElevationFile } from '@testing/publisher/elevationFile';
 import { realDataPath, testWithRealData } from '@testing/realData';
 import { scratchFolders } from '@testing/scratchFolders';
 import { writeFile } from 'node:fs/promises';

@@ -1,5 +1,5 @@
-import { renderApp, settled } from '@testing/renderApp';
-import { servicesWithContent } from '@testing/servicesWithContent';
+import { renderApp, settled } from '@testing/phone/renderApp';
+import { servicesWithContent } from '@testing/phone/servicesWithContent';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 const press = (name) => settled(() => fireEvent.press(screen.getByRole('button', { name })));

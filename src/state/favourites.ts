@@ -2,8 +2,8 @@ import type { Favourite } from '@core/content/favourite';
 import { deleteFavourite, readFavourites, saveFavourite } from '@data/favourites';
 import { createStore, useStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
-import { useListedTour } from './catalogue';
-import { contentOf } from './content';
+import { useListedTour } from './content/catalogue';
+import { contentOf } from './content/contentStore';
 import { databaseOf } from './database';
 import { oncePerApp, useServices } from './services';
 

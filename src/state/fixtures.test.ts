@@ -1,14 +1,14 @@
 import { DATABASE_NAME } from '@data/database/database';
 import { anEdition, aTour } from '@testing/builders';
-import { realServer } from '@testing/guideHost';
-import { appOn, launched } from '@testing/runningApp';
-import { testServices } from '@testing/testServices';
-import { responseOf } from '@testing/wire';
+import { realServer } from '@testing/sync/guideHost';
+import { appOn, launched } from '@testing/phone/runningApp';
+import { testServices } from '@testing/phone/testServices';
+import { responseOf } from '@testing/sync/wire';
 import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { publishEdition } from '../../publisher/release/publishEdition';
-import { checkMapFiles, checkTourFiles } from './fileChecks';
+import { checkMapFiles, checkTourFiles } from './content/fileChecks';
 import { preferencesOf } from './preferences';
 
 const FIXTURES = path.join(__dirname, '../../fixtures');

@@ -2,22 +2,22 @@ import { DAY_MS } from '@core/time/calendar';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { aTour } from '@testing/builders';
-import { syncEnded } from '@testing/runningApp';
-import { servicesWithContent } from '@testing/servicesWithContent';
-import { useLandmarks, useListedTours } from './catalogue';
+import { syncEnded } from '@testing/phone/runningApp';
+import { servicesWithContent } from '@testing/phone/servicesWithContent';
+import { useLandmarks, useListedTours } from './content/catalogue';
 import {
   useFavouriteActions,
   useFavouriteChanged,
   useFavouriteIds,
   useIsFavourite,
 } from './favourites';
-import { useMapFiles, useTourFiles } from './fileChecks';
-import { useProActions } from './pro';
+import { useMapFiles, useTourFiles } from './content/fileChecks';
+import { useProActions } from './pro/proHooks';
 import { queryClientOf } from './queries';
 import { ServicesContext } from './services';
-import { useSketch } from './sketches';
-import { useSyncActions } from './sync';
-import { useTour } from './tour';
+import { useSketch } from './content/sketches';
+import { useSyncActions } from './sync/syncHooks';
+import { useTour } from './content/tour';
 
 const freeTour = aTour({ id: 'free' });
 const proTour = aTour({ id: 'paid', isFree: false });

@@ -1,9 +1,9 @@
-import { contentOf } from './content';
+import { contentOf } from './content/contentStore';
 import { favouritesOf } from './favourites';
 import { preferencesOf } from './preferences';
 import { oncePerApp } from './services';
-import { subscriptionOf } from './subscription';
-import { syncTriggersOf } from './syncTriggers';
+import { subscriptionOf } from './pro/subscription';
+import { syncTriggersOf } from './sync/syncTriggers';
 
 /**
  * Resolves once all that the first screen shows has been read from the phone. It waits for neither

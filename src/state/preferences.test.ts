@@ -1,4 +1,4 @@
-import { testServices } from '@testing/testServices';
+import { testServices } from '@testing/phone/testServices';
 import { preferencesOf } from './preferences';
 
 async function loadedOn(phone) {

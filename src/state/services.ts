@@ -1,5 +1,5 @@
 import type { BulletinViewProps } from '@core/bulletin/bulletinView';
-import type { SceneViewProps } from '@core/map/sceneView';
+import type { SceneViewProps } from '@core/map/scene/sceneView';
 import type { Services } from '@core/services/services';
 import { createContext, use, type ComponentType } from 'react';
 

@@ -1,4 +1,4 @@
-import type { SceneViewProps } from '@core/map/sceneView';
+import type { SceneViewProps } from '@core/map/scene/sceneView';
 import { lazy, Suspense } from 'react';
 
 const loadWebGlMap = () => import('./WebGlMap');

@@ -1,5 +1,5 @@
-import { libreCamera, lonLat } from '@core/map/overlays';
-import type { SceneViewProps } from '@core/map/sceneView';
+import { libreCamera, lonLat } from '@core/map/scene/overlays';
+import type { SceneViewProps } from '@core/map/scene/sceneView';
 import { PinFace, type PinProps } from '@lib/map/PinFace';
 import { Marker, type Map as GlMap } from 'maplibre-gl';
 import { memo, useEffect, useRef, useState } from 'react';

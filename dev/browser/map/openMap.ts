@@ -1,5 +1,5 @@
-import { libreCamera, positionOverlay, routeOverlay, type Overlay } from '@core/map/overlays';
-import type { Scene, SceneViewProps } from '@core/map/sceneView';
+import { libreCamera, positionOverlay, routeOverlay, type Overlay } from '@core/map/scene/overlays';
+import type { Scene, SceneViewProps } from '@core/map/scene/sceneView';
 import { HATCH_IMAGE } from '@core/map/topo/hatch';
 import { topoStyle } from '@core/map/topo/topoStyle';
 import { TOPO_ZOOMS } from '@core/map/topo/zooms';

@@ -2,8 +2,8 @@ import { stringify } from 'csv-stringify/sync';
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import writeWorkbook from 'write-excel-file/universal';
-import { tourRow } from '@testing/guidebookFolder';
-import { guidebookReader } from '@testing/guidebookReader';
+import { tourRow } from '@testing/publisher/guidebookFolder';
+import { guidebookReader } from '@testing/publisher/guidebookReader';
 import { LIMITS } from '../limits';
 
 const read = guidebookReader();

@@ -1,5 +1,5 @@
 import { METRES_PER_LATITUDE, movedBy } from '@core/geo/sphere';
-import { TEST_PARKING } from '@testing/guidebookFolder';
+import { TEST_PARKING } from '@testing/publisher/guidebookFolder';
 import { Reporter } from '../reporter';
 import { onGround } from './heights';
 import { legsOfTrack } from './legs';

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { pointOf } from '@core/geo/coordinates';
 import { measured, pointAlong } from '@core/geo/measuredLine';
 import { greatCircleM, movedBy } from '@core/geo/sphere';
-import { TEST_ASCENT, TEST_PARKING, testGpx } from '@testing/guidebookFolder';
-import { guidebookReader } from '@testing/guidebookReader';
+import { TEST_ASCENT, TEST_PARKING, testGpx } from '@testing/publisher/guidebookFolder';
+import { guidebookReader } from '@testing/publisher/guidebookReader';
 import { LIMITS } from '../limits';
 
 const read = guidebookReader();

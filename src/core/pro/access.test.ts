@@ -1,4 +1,4 @@
-import { settableClock } from '@testing/testDevice';
+import { settableClock } from '@testing/phone/testDevice';
 import { DAY_MS, HOUR_MS } from '../time/calendar';
 import { decideAccess } from './access';
 import { afterStoreAnswer, NO_ENTITLEMENT } from './entitlement';

@@ -1,5 +1,5 @@
 import { useFormat } from '@i18n/useFormat';
-import { useRegion } from '@state/catalogue';
+import { useRegion } from '@state/content/catalogue';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SubScreen } from '../common/SubScreen';

@@ -1,4 +1,4 @@
-import { useRegion } from '@state/catalogue';
+import { useRegion } from '@state/content/catalogue';
 import { Text } from '@ui/Text';
 import { useTranslation } from 'react-i18next';
 

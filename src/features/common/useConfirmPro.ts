@@ -1,4 +1,4 @@
-import { useProActions } from '@state/pro';
+import { useProActions } from '@state/pro/proHooks';
 import { useToast } from '@ui/ToastHost';
 import { useTranslation } from 'react-i18next';
 

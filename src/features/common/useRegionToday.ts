@@ -1,5 +1,5 @@
 import { dayAt, type Day } from '@core/time/calendar';
-import { useRegion } from '@state/catalogue';
+import { useRegion } from '@state/content/catalogue';
 import { useClock } from '@state/device';
 
 /** The day in the region, wherever the phone is. It changes at the region's midnight. */

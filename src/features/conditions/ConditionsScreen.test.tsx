@@ -2,8 +2,8 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@core/time/calendar';
 import { BulletinWebView } from '@lib/bulletin/BulletinWebView';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { aRegion, aTour } from '@testing/builders';
-import { renderApp, settled } from '@testing/renderApp';
-import { servicesWithContent } from '@testing/servicesWithContent';
+import { renderApp, settled } from '@testing/phone/renderApp';
+import { servicesWithContent } from '@testing/phone/servicesWithContent';
 import { NativeModules } from 'react-native';
 import { replyTo } from '../../../dev/weather/weatherForTests';
 

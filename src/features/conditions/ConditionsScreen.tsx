@@ -1,4 +1,4 @@
-import { useRegion } from '@state/catalogue';
+import { useRegion } from '@state/content/catalogue';
 import { Screen } from '@ui/Screen';
 import { ScrollColumn } from '@ui/ScrollColumn';
 import { useIsFocused, useLocalSearchParams, useRouter } from 'expo-router';

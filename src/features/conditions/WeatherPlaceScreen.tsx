@@ -3,7 +3,7 @@ import { byName } from '@core/list/tourOrder';
 import { matchesSearch, searchWords } from '@core/search/search';
 import { useFormat } from '@i18n/useFormat';
 import { FlashList } from '@shopify/flash-list';
-import { useListedTours, useRegion } from '@state/catalogue';
+import { useListedTours, useRegion } from '@state/content/catalogue';
 import { useFavouriteIds } from '@state/favourites';
 import { ChoiceRow } from '@ui/ActionRow';
 import { column } from '@ui/column';

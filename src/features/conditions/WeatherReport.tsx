@@ -4,7 +4,7 @@ import type { WeatherCache } from '@core/weather/forecast';
 import { outlookAt } from '@core/weather/outlook';
 import { useFormat } from '@i18n/useFormat';
 import { useNow, useOnline } from '@state/device';
-import { useSpotForecast } from '@state/forecasts';
+import { useSpotForecast } from '@state/weather/forecasts';
 import { Callout } from '@ui/Callout';
 import { Card } from '@ui/Card';
 import { Text } from '@ui/Text';

@@ -1,7 +1,7 @@
 import type { Region } from '@core/content/region';
 import { spotAt, summitSpot, type Spot } from '@core/weather/spot';
-import { useListedTour } from '@state/catalogue';
-import { useTour } from '@state/tour';
+import { useListedTour } from '@state/content/catalogue';
+import { useTour } from '@state/content/tour';
 
 export interface AltitudeMark {
   kind: 'summit' | 'start' | 'centre';

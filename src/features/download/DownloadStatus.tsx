@@ -1,7 +1,7 @@
 import type { SyncFailure } from '@core/sync/failure';
 import { percentDone } from '@core/sync/status';
 import { useFormat } from '@i18n/useFormat';
-import { useSyncActions, useSyncStatus } from '@state/sync';
+import { useSyncActions, useSyncStatus } from '@state/sync/syncHooks';
 import { Callout } from '@ui/Callout';
 import { useTranslation } from 'react-i18next';
 import { DownloadBar } from './DownloadBar';

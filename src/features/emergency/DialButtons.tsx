@@ -1,6 +1,6 @@
 import { dialLink, numbersToDial } from '@core/emergency/numbers';
 import { useFormat } from '@i18n/useFormat';
-import { useRegion } from '@state/catalogue';
+import { useRegion } from '@state/content/catalogue';
 import { Icon } from '@ui/Icon';
 import { themedStyles } from '@ui/look';
 import { Text } from '@ui/Text';

@@ -1,10 +1,10 @@
 import { MINUTE_MS } from '@core/time/calendar';
 import { openApp } from '@state/openApp';
 import { aFix } from '@testing/builders';
-import { renderApp, settled } from '@testing/renderApp';
-import { servicesWithContent } from '@testing/servicesWithContent';
-import { TEST_NOW } from '@testing/testDevice';
-import { testServices } from '@testing/testServices';
+import { renderApp, settled } from '@testing/phone/renderApp';
+import { servicesWithContent } from '@testing/phone/servicesWithContent';
+import { TEST_NOW } from '@testing/phone/testDevice';
+import { testServices } from '@testing/phone/testServices';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 const landmarks = [{ name: 'Firnkogel', kind: 'summit', altitudeM: 2650, lat: 47, lon: 11 }];

@@ -1,6 +1,6 @@
 import { numbersToDial } from '@core/emergency/numbers';
 import type { Fix } from '@core/position/locator';
-import { useRegion } from '@state/catalogue';
+import { useRegion } from '@state/content/catalogue';
 import { Callout } from '@ui/Callout';
 import { Card } from '@ui/Card';
 import { FigureRow, type Figure } from '@ui/FigureRow';

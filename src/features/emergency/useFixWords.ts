@@ -4,7 +4,7 @@ import type { Fix } from '@core/position/locator';
 import { seaLevelAltitudeM } from '@core/position/seaLevel';
 import { DASH } from '@i18n/format';
 import { useFormat } from '@i18n/useFormat';
-import { useLandmarks, useRegion } from '@state/catalogue';
+import { useLandmarks, useRegion } from '@state/content/catalogue';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFixAge } from '../map/useFixAge';

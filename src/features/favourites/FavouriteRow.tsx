@@ -1,6 +1,6 @@
 import type { Favourite } from '@core/content/favourite';
 import { useFormat } from '@i18n/useFormat';
-import { useListedTour } from '@state/catalogue';
+import { useListedTour } from '@state/content/catalogue';
 import { useFavouriteActions } from '@state/favourites';
 import { Icon } from '@ui/Icon';
 import { IconAction } from '@ui/IconAction';

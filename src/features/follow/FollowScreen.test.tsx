@@ -1,9 +1,9 @@
 import { DAY_MS, HOUR_MS } from '@core/time/calendar';
 import { preferencesOf } from '@state/preferences';
 import { aFix, aTour } from '@testing/builders';
-import { renderApp, settled } from '@testing/renderApp';
-import { servicesWithContent } from '@testing/servicesWithContent';
-import { TEST_NOW } from '@testing/testDevice';
+import { renderApp, settled } from '@testing/phone/renderApp';
+import { servicesWithContent } from '@testing/phone/servicesWithContent';
+import { TEST_NOW } from '@testing/phone/testDevice';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 const press = (name, role = 'button') =>

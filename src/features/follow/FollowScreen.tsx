@@ -1,9 +1,9 @@
 import { mayLockWithinADay, newOuting } from '@core/follow/outing';
 import { useClock } from '@state/device';
 import { useSetPreferences } from '@state/preferences';
-import { useProAccess } from '@state/pro';
+import { useProAccess } from '@state/pro/proHooks';
 import { useServices } from '@state/services';
-import { useTour, type TourView } from '@state/tour';
+import { useTour, type TourView } from '@state/content/tour';
 import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useGoBack } from '../common/useGoBack';

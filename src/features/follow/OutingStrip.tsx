@@ -1,4 +1,4 @@
-import { useListedTour } from '@state/catalogue';
+import { useListedTour } from '@state/content/catalogue';
 import { column } from '@ui/column';
 import { Icon } from '@ui/Icon';
 import { themedStyles } from '@ui/look';

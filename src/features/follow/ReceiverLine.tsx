@@ -1,7 +1,7 @@
 import { isAccurate } from '@core/position/fixQuality';
 import { seaLevelAltitudeM } from '@core/position/seaLevel';
 import { useFormat } from '@i18n/useFormat';
-import { useRegion } from '@state/catalogue';
+import { useRegion } from '@state/content/catalogue';
 import { useLiveFix } from '@state/position';
 import { Icon } from '@ui/Icon';
 import { themedStyles } from '@ui/look';

@@ -2,7 +2,7 @@ import { daylightAt } from '@core/follow/daylight';
 import type { GeoPoint } from '@core/geo/coordinates';
 import { HOUR_MS, MINUTE_MS } from '@core/time/calendar';
 import { useFormat } from '@i18n/useFormat';
-import { useRegion } from '@state/catalogue';
+import { useRegion } from '@state/content/catalogue';
 import { useNow } from '@state/device';
 import { Icon, type Glyph } from '@ui/Icon';
 import { Text } from '@ui/Text';

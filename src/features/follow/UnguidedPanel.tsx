@@ -1,4 +1,4 @@
-import type { TourView } from '@state/tour';
+import type { TourView } from '@state/content/tour';
 import { Callout } from '@ui/Callout';
 import { PillButton } from '@ui/PillButton';
 import { useTranslation } from 'react-i18next';

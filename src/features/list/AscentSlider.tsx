@@ -8,7 +8,7 @@ import {
   type RangeEnd,
 } from '@core/list/ascentRange';
 import { useFormat } from '@i18n/useFormat';
-import { useListedTours } from '@state/catalogue';
+import { useListedTours } from '@state/content/catalogue';
 import { themedStyles } from '@ui/look';
 import { Scrubber } from '@ui/Scrubber';
 import { sliderRole } from '@ui/sliderRole';

@@ -1,5 +1,5 @@
 import { isPassing } from '@core/sync/failure';
-import { useOfflineState, useSyncStatus } from '@state/sync';
+import { useOfflineState, useSyncStatus } from '@state/sync/syncHooks';
 import { gap } from '@ui/tokens';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,6 +1,6 @@
 import { isRunning } from '@core/sync/status';
 import { useOnline } from '@state/device';
-import { useSyncActions, useSyncStatus } from '@state/sync';
+import { useSyncActions, useSyncStatus } from '@state/sync/syncHooks';
 import { EmptyPanel } from '@ui/EmptyPanel';
 import { PillButton } from '@ui/PillButton';
 import { ScrollColumn } from '@ui/ScrollColumn';

@@ -2,7 +2,7 @@ import type { ListedTour } from '@core/content/listedTour';
 import { isNarrowed, NO_FILTER, toursMatching, type TourFilter } from '@core/list/tourFilter';
 import { inOrder, type TourOrder } from '@core/list/tourOrder';
 import { useFormat } from '@i18n/useFormat';
-import { useRegion } from '@state/catalogue';
+import { useRegion } from '@state/content/catalogue';
 import { useFavouriteIds } from '@state/favourites';
 import { useSortOrigin } from '@state/position';
 import { IconAction } from '@ui/IconAction';

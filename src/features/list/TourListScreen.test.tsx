@@ -1,8 +1,8 @@
 import { DAY_MS } from '@core/time/calendar';
-import { syncControlOf } from '@state/syncControl';
+import { syncControlOf } from '@state/sync/syncControl';
 import { aFix, aNotice, aRegion, aTour } from '@testing/builders';
-import { renderApp, settled } from '@testing/renderApp';
-import { servicesWithContent } from '@testing/servicesWithContent';
+import { renderApp, settled } from '@testing/phone/renderApp';
+import { servicesWithContent } from '@testing/phone/servicesWithContent';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { View } from 'react-native';
 

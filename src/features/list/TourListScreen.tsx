@@ -1,4 +1,4 @@
-import { useListedTours } from '@state/catalogue';
+import { useListedTours } from '@state/content/catalogue';
 import { Screen } from '@ui/Screen';
 import { useTranslation } from 'react-i18next';
 import { FirstDownload } from './FirstDownload';

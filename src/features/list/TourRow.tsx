@@ -1,5 +1,5 @@
 import type { ListedTour } from '@core/content/listedTour';
-import { useReadAhead } from '@state/tour';
+import { useReadAhead } from '@state/content/tour';
 import { themedStyles, useLargeText } from '@ui/look';
 import { Text } from '@ui/Text';
 import { gap } from '@ui/tokens';

@@ -1,5 +1,5 @@
 import { SKETCH_SIDE } from '@core/content/tour';
-import { useSketch } from '@state/sketches';
+import { useSketch } from '@state/content/sketches';
 import { Icon } from '@ui/Icon';
 import { themedStyles, useColours } from '@ui/look';
 import { memo } from 'react';

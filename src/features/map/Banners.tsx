@@ -1,8 +1,8 @@
 import { isRunning } from '@core/sync/status';
-import { useRegion } from '@state/catalogue';
+import { useRegion } from '@state/content/catalogue';
 import { useOnline } from '@state/device';
 import { useLiveFix, useLocationAccess } from '@state/position';
-import { useOfflineState, useSyncActions, useSyncStatus } from '@state/sync';
+import { useOfflineState, useSyncActions, useSyncStatus } from '@state/sync/syncHooks';
 import { Text } from '@ui/Text';
 import { gap } from '@ui/tokens';
 import { useTranslation } from 'react-i18next';

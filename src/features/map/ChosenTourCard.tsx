@@ -1,5 +1,5 @@
 import type { ListedTour } from '@core/content/listedTour';
-import type { TourView } from '@state/tour';
+import type { TourView } from '@state/content/tour';
 import { IconAction } from '@ui/IconAction';
 import { PillButton } from '@ui/PillButton';
 import { Text } from '@ui/Text';

@@ -1,4 +1,4 @@
-import { useRegion } from '@state/catalogue';
+import { useRegion } from '@state/content/catalogue';
 import { Sheet } from '@ui/Sheet';
 import { Text } from '@ui/Text';
 import { touch } from '@ui/tokens';

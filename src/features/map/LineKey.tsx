@@ -1,6 +1,6 @@
 import type { Tour } from '@core/content/tour';
 import { LEGS } from '@core/content/terrain';
-import { routeStrokes } from '@core/map/strokes';
+import { routeStrokes } from '@core/map/scene/strokes';
 import { usePreference } from '@state/preferences';
 import { Text } from '@ui/Text';
 import { gap } from '@ui/tokens';

@@ -1,4 +1,4 @@
-import type { Aim } from '@core/map/camera';
+import type { Aim } from '@core/map/camera/camera';
 import { usePreference } from '@state/preferences';
 import { column } from '@ui/column';
 import { themedStyles } from '@ui/look';

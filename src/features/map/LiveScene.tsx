@@ -1,8 +1,8 @@
 import type { Tour } from '@core/content/tour';
 import type { GeoPoint } from '@core/geo/coordinates';
-import type { CameraRig } from '@core/map/cameraRig';
-import type { SceneViewProps } from '@core/map/sceneView';
-import { useMapArchive } from '@state/catalogue';
+import type { CameraRig } from '@core/map/camera/cameraRig';
+import type { SceneViewProps } from '@core/map/scene/sceneView';
+import { useMapArchive } from '@state/content/catalogue';
 import { usePreference } from '@state/preferences';
 import { useDark } from '@ui/look';
 import { faceOf } from '@ui/typeface';

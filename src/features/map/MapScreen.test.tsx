@@ -1,12 +1,12 @@
 import 'react-native-gesture-handler/jestSetup';
-import { screenOffset } from '@core/map/camera';
-import { SCENE_INK } from '@core/map/ink';
+import { screenOffset } from '@core/map/camera/camera';
+import { SCENE_INK } from '@core/map/scene/ink';
 import { MINUTE_MS } from '@core/time/calendar';
 import { Providers } from '@shell/Providers';
 import { ServicesContext } from '@state/services';
 import { aFix, aRegion, aTour } from '@testing/builders';
-import { servicesWithContent } from '@testing/servicesWithContent';
-import { testServices } from '@testing/testServices';
+import { servicesWithContent } from '@testing/phone/servicesWithContent';
+import { testServices } from '@testing/phone/testServices';
 import { router } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';

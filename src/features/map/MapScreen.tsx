@@ -1,6 +1,6 @@
 import type { ListedTour } from '@core/content/listedTour';
-import { useListedTour, useListedTours } from '@state/catalogue';
-import { useTour } from '@state/tour';
+import { useListedTour, useListedTours } from '@state/content/catalogue';
+import { useTour } from '@state/content/tour';
 import { useCallback, useState } from 'react';
 import { useOpenTour } from '../common/useOpenTour';
 import { ChosenTourCard } from './ChosenTourCard';

@@ -1,4 +1,4 @@
-import type { CameraRig } from '@core/map/cameraRig';
+import type { CameraRig } from '@core/map/camera/cameraRig';
 import { useLocationAccess } from '@state/position';
 import { usePreference, useSetPreferences } from '@state/preferences';
 import { IconAction } from '@ui/IconAction';

@@ -1,5 +1,5 @@
-import { scaleRule } from '@core/map/camera';
-import type { CameraRig } from '@core/map/cameraRig';
+import { scaleRule } from '@core/map/camera/camera';
+import type { CameraRig } from '@core/map/camera/cameraRig';
 import { useFormat } from '@i18n/useFormat';
 import { themedStyles } from '@ui/look';
 import { Text } from '@ui/Text';

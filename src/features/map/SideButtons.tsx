@@ -1,4 +1,4 @@
-import type { CameraRig } from '@core/map/cameraRig';
+import type { CameraRig } from '@core/map/camera/cameraRig';
 import { IconAction } from '@ui/IconAction';
 import { gap, touch } from '@ui/tokens';
 import { useState } from 'react';

@@ -1,7 +1,7 @@
-import type { CameraRig } from '@core/map/cameraRig';
+import type { CameraRig } from '@core/map/camera/cameraRig';
 import { STEEPNESS_CLASSES } from '@core/map/slopeClasses';
 import { SLOPE_FROM_ZOOM } from '@core/map/topo/zooms';
-import { useMapArchive } from '@state/catalogue';
+import { useMapArchive } from '@state/content/catalogue';
 import { useColours } from '@ui/look';
 import { Text } from '@ui/Text';
 import { gap } from '@ui/tokens';

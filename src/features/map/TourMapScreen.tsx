@@ -1,5 +1,5 @@
-import { useListedTour } from '@state/catalogue';
-import { useTour } from '@state/tour';
+import { useListedTour } from '@state/content/catalogue';
+import { useTour } from '@state/content/tour';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useGoBack } from '../common/useGoBack';
 import { ChosenTourCard } from './ChosenTourCard';

@@ -1,6 +1,6 @@
 import type { Tour } from '@core/content/tour';
 import { pointOf, type GeoPoint } from '@core/geo/coordinates';
-import { useMapArchive } from '@state/catalogue';
+import { useMapArchive } from '@state/content/catalogue';
 import { useServices } from '@state/services';
 import { themedStyles, useDark } from '@ui/look';
 import { corner, gap } from '@ui/tokens';

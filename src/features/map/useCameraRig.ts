@@ -1,5 +1,5 @@
-import type { Aim, Viewport } from '@core/map/camera';
-import { cameraRig, type CameraRig } from '@core/map/cameraRig';
+import type { Aim, Viewport } from '@core/map/camera/camera';
+import { cameraRig, type CameraRig } from '@core/map/camera/cameraRig';
 import { useLayoutEffect, useState, useSyncExternalStore } from 'react';
 import { useTheme } from 'react-native-paper';
 

@@ -1,5 +1,5 @@
-import { centredOn, filling, type Aim } from '@core/map/camera';
-import type { TourView } from '@state/tour';
+import { centredOn, filling, type Aim } from '@core/map/camera/camera';
+import type { TourView } from '@state/content/tour';
 import { useMemo } from 'react';
 import type { MapChoice } from './useMapChoice';
 import { useRegionBounds } from './useRegionBounds';

@@ -1,5 +1,5 @@
-import type { CameraRig } from '@core/map/cameraRig';
-import { positionMarks, type PositionMarks } from '@core/map/positionMarks';
+import type { CameraRig } from '@core/map/camera/cameraRig';
+import { positionMarks, type PositionMarks } from '@core/map/scene/positionMarks';
 import { isAccurate } from '@core/position/fixQuality';
 import { useCompassDeg, useLiveFix } from '@state/position';
 import { useIsFocused } from 'expo-router';

@@ -1,10 +1,10 @@
 import type { ListedTour } from '@core/content/listedTour';
 import { boundsOf, type GeoPoint } from '@core/geo/coordinates';
-import { framing } from '@core/map/camera';
-import type { CameraRig } from '@core/map/cameraRig';
-import { pinUnder, startPin } from '@core/map/pins';
-import { groupStarts, startsOf } from '@core/map/startGroups';
-import { cellOf, surroundingsOf } from '@core/map/surroundings';
+import { framing } from '@core/map/camera/camera';
+import type { CameraRig } from '@core/map/camera/cameraRig';
+import { pinUnder, startPin } from '@core/map/scene/pins';
+import { groupStarts, startsOf } from '@core/map/scene/startGroups';
+import { cellOf, surroundingsOf } from '@core/map/camera/cameraCell';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFromRig } from './useCameraRig';

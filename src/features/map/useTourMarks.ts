@@ -1,8 +1,8 @@
 import type { Tour } from '@core/content/tour';
 import { boundsOf, pointOf, type GeoPoint } from '@core/geo/coordinates';
-import { framing, type Aim } from '@core/map/camera';
-import { parkingPin, spotPin, summitPin } from '@core/map/pins';
-import { routeStrokes } from '@core/map/strokes';
+import { framing, type Aim } from '@core/map/camera/camera';
+import { parkingPin, spotPin, summitPin } from '@core/map/scene/pins';
+import { routeStrokes } from '@core/map/scene/strokes';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 

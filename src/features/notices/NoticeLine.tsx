@@ -2,7 +2,7 @@ import type { Notice } from '@core/content/notice';
 import { datedNotices } from '@core/notices/datedNotices';
 import { dayAt, dayPlus } from '@core/time/calendar';
 import { useFormat } from '@i18n/useFormat';
-import { useNotices } from '@state/catalogue';
+import { useNotices } from '@state/content/catalogue';
 import { Icon } from '@ui/Icon';
 import { Text } from '@ui/Text';
 import { useTranslation } from 'react-i18next';

@@ -1,6 +1,6 @@
 import { datedNotices, type DatedNotice } from '@core/notices/datedNotices';
 import { useFormat } from '@i18n/useFormat';
-import { useNotices } from '@state/catalogue';
+import { useNotices } from '@state/content/catalogue';
 import { useClock } from '@state/device';
 import { Callout } from '@ui/Callout';
 import { Text } from '@ui/Text';

@@ -1,4 +1,4 @@
-import { useRegion } from '@state/catalogue';
+import { useRegion } from '@state/content/catalogue';
 import { useServices } from '@state/services';
 import { TextAction } from '@ui/TextAction';
 import { useRouter } from 'expo-router';

@@ -1,5 +1,5 @@
 import type { LockReason } from '@core/pro/access';
-import { useListedTours } from '@state/catalogue';
+import { useListedTours } from '@state/content/catalogue';
 import { useServices } from '@state/services';
 import { PillButton } from '@ui/PillButton';
 import { Text } from '@ui/Text';

@@ -1,8 +1,8 @@
 import { DAY_MS, MINUTE_MS } from '@core/time/calendar';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { aRegion, aTour } from '@testing/builders';
-import { renderApp, settled } from '@testing/renderApp';
-import { servicesWithContent } from '@testing/servicesWithContent';
+import { renderApp, settled } from '@testing/phone/renderApp';
+import { servicesWithContent } from '@testing/phone/servicesWithContent';
 import { afterPayment } from '../../../dev/store/storeSwitches';
 import { manageSubscriptionUrl } from './storeLinks';
 

@@ -1,4 +1,4 @@
-import { useProAccess } from '@state/pro';
+import { useProAccess } from '@state/pro/proHooks';
 import { EmptyPanel } from '@ui/EmptyPanel';
 import { IconAction } from '@ui/IconAction';
 import { Screen } from '@ui/Screen';

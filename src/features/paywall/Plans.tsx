@@ -1,5 +1,5 @@
 import { useOnline } from '@state/device';
-import { useProducts } from '@state/pro';
+import { useProducts } from '@state/pro/proHooks';
 import { Callout } from '@ui/Callout';
 import { PillButton } from '@ui/PillButton';
 import { gap } from '@ui/tokens';

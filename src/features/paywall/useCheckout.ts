@@ -1,4 +1,4 @@
-import { useProActions } from '@state/pro';
+import { useProActions } from '@state/pro/proHooks';
 import { useState } from 'react';
 
 export type StoreErrand = 'purchase' | 'restore';

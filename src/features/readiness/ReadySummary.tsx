@@ -1,7 +1,7 @@
 import type { TourSummary } from '@core/content/listedTour';
-import { useListedTours } from '@state/catalogue';
+import { useListedTours } from '@state/content/catalogue';
 import { useForeground, useOnline } from '@state/device';
-import { useRefreshForecasts } from '@state/forecasts';
+import { useRefreshForecasts } from '@state/weather/forecasts';
 import { Card } from '@ui/Card';
 import { Icon } from '@ui/Icon';
 import { useLargeText } from '@ui/look';

@@ -3,10 +3,10 @@ import { phoneChecks, type PhoneCheck } from '@core/readiness/phoneChecks';
 import { MINUTE_MS } from '@core/time/calendar';
 import { summitSpot } from '@core/weather/spot';
 import { useNow } from '@state/device';
-import { useMapFiles, useTourFiles } from '@state/fileChecks';
-import { useForecastTimes } from '@state/forecasts';
+import { useMapFiles, useTourFiles } from '@state/content/fileChecks';
+import { useForecastTimes } from '@state/weather/forecasts';
 import { useLocationAccess } from '@state/position';
-import { useProAccess } from '@state/pro';
+import { useProAccess } from '@state/pro/proHooks';
 
 /** Tours to one summit share a forecast, and a query may be watched only once in a set. */
 function onePerSummit(cards: readonly TourSummary[]): TourSummary[] {

@@ -1,8 +1,8 @@
 import type { TourSummary } from '@core/content/listedTour';
 import type { Remedy } from '@core/readiness/phoneChecks';
-import { useRefreshForecasts } from '@state/forecasts';
+import { useRefreshForecasts } from '@state/weather/forecasts';
 import { useLocationAccess } from '@state/position';
-import { useSyncActions } from '@state/sync';
+import { useSyncActions } from '@state/sync/syncHooks';
 import { useToast } from '@ui/ToastHost';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';

@@ -1,6 +1,6 @@
 import type { Region } from '@core/content/region';
 import { useFormat } from '@i18n/useFormat';
-import { useRegion } from '@state/catalogue';
+import { useRegion } from '@state/content/catalogue';
 import { useServices } from '@state/services';
 import { ActionRow } from '@ui/ActionRow';
 import { BrandMark } from '@ui/BrandMark';

@@ -1,6 +1,6 @@
 import { isRunning } from '@core/sync/status';
-import { useProAccess } from '@state/pro';
-import { useOfflineState, useSyncActions, useSyncStatus } from '@state/sync';
+import { useProAccess } from '@state/pro/proHooks';
+import { useOfflineState, useSyncActions, useSyncStatus } from '@state/sync/syncHooks';
 import { Callout } from '@ui/Callout';
 import { Card } from '@ui/Card';
 import { PillButton } from '@ui/PillButton';

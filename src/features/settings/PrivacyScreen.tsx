@@ -1,6 +1,6 @@
 import { siteOf } from '@core/bulletin/linkFate';
 import { useFormat } from '@i18n/useFormat';
-import { useRegion } from '@state/catalogue';
+import { useRegion } from '@state/content/catalogue';
 import { Card } from '@ui/Card';
 import { ScrollColumn } from '@ui/ScrollColumn';
 import { Section } from '@ui/Section';

@@ -1,6 +1,6 @@
 import { useFormat } from '@i18n/useFormat';
 import { useClock } from '@state/device';
-import { useEntitlement, useProAccess } from '@state/pro';
+import { useEntitlement, useProAccess } from '@state/pro/proHooks';
 import { useServices } from '@state/services';
 import { ActionRow } from '@ui/ActionRow';
 import { RowGroup } from '@ui/RowGroup';

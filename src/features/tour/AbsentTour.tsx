@@ -1,6 +1,6 @@
 import type { TourCard } from '@core/content/tour';
 import { useOnline } from '@state/device';
-import { useSyncActions, useSyncStatus } from '@state/sync';
+import { useSyncActions, useSyncStatus } from '@state/sync/syncHooks';
 import { Callout } from '@ui/Callout';
 import { PillButton } from '@ui/PillButton';
 import { Section } from '@ui/Section';

@@ -1,4 +1,4 @@
-import { useListedTours } from '@state/catalogue';
+import { useListedTours } from '@state/content/catalogue';
 import { EmptyPanel } from '@ui/EmptyPanel';
 import { PillButton } from '@ui/PillButton';
 import { ScrollColumn } from '@ui/ScrollColumn';

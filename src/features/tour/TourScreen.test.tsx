@@ -1,12 +1,12 @@
 import { DAY_MS, MINUTE_MS } from '@core/time/calendar';
 import { favouritesOf } from '@state/favourites';
 import { preferencesOf } from '@state/preferences';
-import { syncControlOf } from '@state/syncControl';
+import { syncControlOf } from '@state/sync/syncControl';
 import { aNotice, aRegion, aTour } from '@testing/builders';
-import { renderApp, settled } from '@testing/renderApp';
-import { launched } from '@testing/runningApp';
-import { servicesWithContent } from '@testing/servicesWithContent';
-import { TEST_NOW } from '@testing/testDevice';
+import { renderApp, settled } from '@testing/phone/renderApp';
+import { launched } from '@testing/phone/runningApp';
+import { servicesWithContent } from '@testing/phone/servicesWithContent';
+import { TEST_NOW } from '@testing/phone/testDevice';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { weatherReply } from '../../../dev/weather/weatherReply';
 

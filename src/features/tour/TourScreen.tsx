@@ -1,6 +1,6 @@
-import { useListedTour } from '@state/catalogue';
+import { useListedTour } from '@state/content/catalogue';
 import { useFavouriteActions } from '@state/favourites';
-import { useTour } from '@state/tour';
+import { useTour } from '@state/content/tour';
 import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback } from 'react';
 import { TourNotices } from '../notices/TourNotices';

@@ -1,5 +1,5 @@
-import type { SceneCamera } from '@core/map/camera';
-import type { SceneViewProps } from '@core/map/sceneView';
+import type { SceneCamera } from '@core/map/camera/camera';
+import type { SceneViewProps } from '@core/map/scene/sceneView';
 import { TOPO_ZOOMS } from '@core/map/topo/zooms';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';

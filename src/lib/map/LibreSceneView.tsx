@@ -5,8 +5,8 @@ import {
   positionOverlay,
   routeOverlay,
   type Overlay,
-} from '@core/map/overlays';
-import type { SceneViewProps } from '@core/map/sceneView';
+} from '@core/map/scene/overlays';
+import type { SceneViewProps } from '@core/map/scene/sceneView';
 import { HATCH_IMAGE } from '@core/map/topo/hatch';
 import { topoStyle } from '@core/map/topo/topoStyle';
 import { TOPO_ZOOMS } from '@core/map/topo/zooms';

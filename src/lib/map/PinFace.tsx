@@ -1,6 +1,6 @@
-import { SCENE_INK } from '@core/map/ink';
-import type { Pin } from '@core/map/pins';
-import type { SceneViewProps } from '@core/map/sceneView';
+import { SCENE_INK } from '@core/map/scene/ink';
+import type { Pin } from '@core/map/scene/pins';
+import type { SceneViewProps } from '@core/map/scene/sceneView';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 

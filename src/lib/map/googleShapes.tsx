@@ -1,9 +1,9 @@
 import type { Line } from '@core/geo/coordinates';
-import { metresPerDp } from '@core/map/camera';
-import { ANCHOR_SHARE } from '@core/map/pins';
-import type { Patch } from '@core/map/positionMarks';
-import type { SceneViewProps } from '@core/map/sceneView';
-import type { Stroke } from '@core/map/strokes';
+import { metresPerDp } from '@core/map/camera/camera';
+import { ANCHOR_SHARE } from '@core/map/scene/pins';
+import type { Patch } from '@core/map/scene/positionMarks';
+import type { SceneViewProps } from '@core/map/scene/sceneView';
+import type { Stroke } from '@core/map/scene/strokes';
 import { memo, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { PixelRatio, Platform } from 'react-native';
 import { Marker, Polygon, Polyline } from 'react-native-maps';

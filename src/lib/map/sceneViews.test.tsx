@@ -1,10 +1,10 @@
-import { cameraStops } from '@testing/libreNativeModules';
+import { cameraStops } from '@testing/phone/libreNativeModules';
 
-import { centredOn, metresPerDp } from '@core/map/camera';
-import { cameraRig } from '@core/map/cameraRig';
-import { parkingPin, startPin } from '@core/map/pins';
-import { positionMarks } from '@core/map/positionMarks';
-import { routeStrokes } from '@core/map/strokes';
+import { centredOn, metresPerDp } from '@core/map/camera/camera';
+import { cameraRig } from '@core/map/camera/cameraRig';
+import { parkingPin, startPin } from '@core/map/scene/pins';
+import { positionMarks } from '@core/map/scene/positionMarks';
+import { routeStrokes } from '@core/map/scene/strokes';
 import { HATCH_IMAGE } from '@core/map/topo/hatch';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { aFix, aRegion, aTour } from '@testing/builders';

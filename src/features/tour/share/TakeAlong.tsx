@@ -1,6 +1,6 @@
 import type { Tour } from '@core/content/tour';
 import { tourGpx } from '@core/export/tourGpx';
-import { useRegion } from '@state/catalogue';
+import { useRegion } from '@state/content/catalogue';
 import { ActionRow } from '@ui/ActionRow';
 import { RowGroup } from '@ui/RowGroup';
 import { Section } from '@ui/Section';

@@ -23,10 +23,10 @@ test('acceptance check 11: interrupted content download', async ({ phone, server
   await phone.install({ store: subscribedStore() });
   const { manifest } = await server.publish(revise);
 
-  server.wire.cutAfter(1_400_000);
+  server.relay.cutAfter(1_400_000);
   let page = await phone.restart({}, '/settings');
   await expect(shown(page, "Couldn't reach the server")).toBeVisible();
-  expect(server.wire.isCut).toBe(true);
+  expect(server.relay.isCut).toBe(true);
   // Chromium logs a dropped loopback connection as a refused permission.
   expect(phone.complaints.splice(0).filter((line) => !line.includes('`loopback`'))).toEqual([]);
   const finished = rangesAsked(server, manifest.proContentUrl);
@@ -37,7 +37,7 @@ test('acceptance check 11: interrupted content download', async ({ phone, server
   await expect(shown(page, tour.descentText.en.split('\n')[0])).toBeVisible();
 
   server.requests.length = 0;
-  server.wire.mend();
+  server.relay.mend();
   await phone.setOnline(true);
   await expect(shown(page, REVISED)).toBeVisible();
 

@@ -1,4 +1,4 @@
-import { noticesADetour, replayTours } from '@testing/replay';
+import { noticesADetour, replayTours } from '@testing/trackerReplay';
 import { expect, test } from './support/test';
 
 for (const edition of ['sample', 'davos']) {

@@ -3,7 +3,7 @@ import { themeColours } from '@ui/tokens';
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
-import { PROJECT_ROOT } from '../dev/scripts/places';
+import { PROJECT_ROOT } from '../dev/scripts/projectPaths';
 
 interface Picture {
   file: string;

@@ -1,7 +1,7 @@
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { exportEntry } from '../dev/scripts/expo';
-import { cachePath } from '../dev/scripts/places';
+import { cachePath } from '../dev/scripts/projectPaths';
 
 export interface PhoneBundle {
   platform: string;

@@ -10,7 +10,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 import { publishInto, sampleGuidebook, terminal } from '../dev/scripts/content';
 import { exportForBrowser } from '../dev/scripts/expo';
-import { cachePath, PROJECT_ROOT } from '../dev/scripts/places';
+import { cachePath, PROJECT_ROOT } from '../dev/scripts/projectPaths';
 import { afterPayment } from '../dev/store/storeSwitches';
 import { WEB_BUILD } from '../e2e/support/built';
 import { Phone } from '../e2e/support/Phone';

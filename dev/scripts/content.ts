@@ -6,7 +6,7 @@ import { GuideError } from '../../publisher/problem';
 import { publishGuidebook } from '../../publisher/release/publishGuidebook';
 import { openTerminal } from '../../publisher/terminal';
 import { writeSampleEdition } from '../sample/writeSampleEdition';
-import { cachePath, PROJECT_ROOT } from './places';
+import { cachePath, PROJECT_ROOT } from './projectPaths';
 
 export const terminal = openTerminal({
   language: 'en',

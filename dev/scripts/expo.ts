@@ -1,7 +1,7 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { NO_SERVER } from '../../config/environment';
-import { PROJECT_ROOT } from './places';
+import { PROJECT_ROOT } from './projectPaths';
 
 /** Expo's tools would otherwise look for updates, report usage and download a debugger. */
 const SELF_CONTAINED = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };

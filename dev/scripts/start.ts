@@ -2,7 +2,7 @@ import { buildDevServer } from '../host/devServer';
 import { serverPortBeside } from '../host/ports';
 import { publishInto, sampleGuidebook, terminal } from './content';
 import { startExpo } from './expo';
-import { cachePath } from './places';
+import { cachePath } from './projectPaths';
 import { reviseSample } from './reviseSample';
 
 const forPhone = process.argv.includes('--phone');

@@ -1,4 +1,4 @@
-import { cachePath } from '../../dev/scripts/places';
+import { cachePath } from '../../dev/scripts/projectPaths';
 
 export type EditionName = 'sample' | 'davos';
 

@@ -2,7 +2,7 @@ import type { Tour } from '@core/content/tour';
 import { pointOf, type GeoPoint, type Line } from '@core/geo/coordinates';
 import { measured, pointAlong } from '@core/geo/measuredLine';
 import { SCENE_INK } from '@core/map/scene/ink';
-import { onPlane, type PlanePoint } from '@core/map/worldPlane';
+import { toMercator, type PlanePoint } from '@core/geo/mercator';
 import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
 
@@ -40,12 +40,12 @@ async function projectionOf(page: Page, { parking, ascentLine }: Tour) {
   const boxOf = async (name: string) => (await page.getByRole('img', { name }).boundingBox())!;
   const [sign, disc] = [await boxOf(`Parking: ${parking.name}`), await boxOf('End of the ascent')];
   const origin = { x: sign.x + sign.width / 2, y: sign.y };
-  const [from, to] = [onPlane(parking), onPlane(pointOf(ascentLine.at(-1)!))];
+  const [from, to] = [toMercator(parking), toMercator(pointOf(ascentLine.at(-1)!))];
   const scale =
     Math.hypot(disc.x + disc.width / 2 - origin.x, disc.y + disc.height / 2 - origin.y) /
     Math.hypot(to.x - from.x, to.y - from.y);
   return (point: GeoPoint): PlanePoint => {
-    const { x, y } = onPlane(point);
+    const { x, y } = toMercator(point);
     return { x: origin.x + (x - from.x) * scale, y: origin.y + (y - from.y) * scale };
   };
 }

@@ -10,7 +10,7 @@ import path from 'node:path';
 import { buildDevServer, type ReceiptCheck } from '../../dev/host/devServer';
 import type { Edition } from '../../publisher/release/edition';
 import { publishEdition } from '../../publisher/release/publishEdition';
-import { Wire } from './Wire';
+import { Relay } from './Relay';
 
 function readManifest(contentDir: string): CatalogueManifest {
   return JSON.parse(readFileSync(path.join(contentDir, contentPaths.manifest), 'utf8'));
@@ -40,7 +40,7 @@ export function readEdition(contentDir: string): Edition {
   };
 }
 
-/** The real server on a copy of a content folder, behind a wire that can be cut. */
+/** The real server on a copy of a content folder, behind a relay that can be cut. */
 export async function startTestServer(publishedDir: string) {
   const contentDir = mkdtempSync(path.join(tmpdir(), 'firnspur-content-'));
   for (const part of ['public', 'private']) {
@@ -53,11 +53,11 @@ export async function startTestServer(publishedDir: string) {
     if (method === 'GET') requests.push({ url, headers });
   });
   const address = await server.listen({ host: '127.0.0.1', port: 0 });
-  const wire = new Wire(Number(new URL(address).port));
+  const relay = new Relay(Number(new URL(address).port));
 
   return {
-    url: `http://127.0.0.1:${await wire.listen()}`,
-    wire,
+    url: `http://127.0.0.1:${await relay.listen()}`,
+    relay,
     /** Every request that reached the server or the weather host. */
     requests,
     manifest: () => readManifest(contentDir),
@@ -67,7 +67,7 @@ export async function startTestServer(publishedDir: string) {
     setReceipts: async (mode: ReceiptCheck) =>
       void (await server.inject({ method: 'POST', url: `/dev/receipts/${mode}` })),
     async close() {
-      wire.close();
+      relay.close();
       await server.close();
       rmSync(contentDir, { recursive: true });
     },

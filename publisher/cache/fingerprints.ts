@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { sha256, sha256OfFile } from '../release/sha256';
+import { sha256, sha256OfFile } from '../sha256';
 import { COVER_LAYERS, type TerrainSource } from '../terrain/ground';
 
 const PUBLISHER = path.join(__dirname, '..');

@@ -1,8 +1,8 @@
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { deserialize, serialize } from 'node:v8';
-import { namesIn, readIfPresent } from '../release/files';
-import { sha256 } from '../release/sha256';
+import { namesIn, readIfPresent } from '../files';
+import { sha256 } from '../sha256';
 
 const HASH_LENGTH = 64;
 const CACHE_FILE = /^[0-9a-f]{64}\.result$/;

@@ -1,5 +1,5 @@
 import { codeFingerprint, terrainFingerprint } from '../cache/fingerprints';
-import { sha256OfFile } from '../release/sha256';
+import { sha256OfFile } from '../sha256';
 import { COVER_LAYERS } from '../terrain/ground';
 import type { ElevationFile, Ground, TerrainSource } from '../terrain/ground';
 import type { BookSource } from './bookSource';

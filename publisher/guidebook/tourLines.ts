@@ -1,6 +1,6 @@
 import type { Bounds } from '@core/geo/coordinates';
 import { codeFingerprint } from '../cache/fingerprints';
-import { sha256 } from '../release/sha256';
+import { sha256 } from '../sha256';
 import type { BookSource } from './bookSource';
 import type { BookTerrain } from './guidebook';
 import type { TourRow } from './layouts';

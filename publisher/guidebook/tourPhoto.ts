@@ -1,5 +1,5 @@
 import { codeFingerprint } from '../cache/fingerprints';
-import { sha256 } from '../release/sha256';
+import { sha256 } from '../sha256';
 import type { BookSource } from './bookSource';
 import { oneLineFrom } from './cells/text';
 import type { SourceTour } from './guidebook';

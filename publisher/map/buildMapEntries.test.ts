@@ -1,6 +1,6 @@
 import { entryNameSchema } from '@core/content/archive';
 import { greatCircleM, movedBy, RADIANS } from '@core/geo/sphere';
-import { offPlane } from '@core/map/worldPlane';
+import { fromMercator } from '@core/geo/mercator';
 import { writeElevationFile } from '@testing/publisher/elevationFile';
 import { readMap } from '@testing/publisher/mapReader';
 import { scratchFolders } from '@testing/scratchFolders';
@@ -11,7 +11,7 @@ import { buildMapEntries } from './buildMapEntries';
 const folder = scratchFolders()();
 
 /** On the seam between two tiles. */
-const centre = offPlane({ x: 2165 / 4096, y: 1442.25 / 4096 });
+const centre = fromMercator({ x: 2165 / 4096, y: 1442.25 / 4096 });
 const at = (eastM, northM) => movedBy(centre, eastM, northM);
 const [southWest, northEast] = [at(-900, -900), at(900, 900)];
 const bounds = {

@@ -4,7 +4,12 @@ import type { Words } from '../problem';
 import { readCover, type CoverFeature } from '../terrain/cover';
 import { COVER_LAYERS, type TerrainSource } from '../terrain/ground';
 import { boxAround, overlapOf } from './boxes';
-import { drawnFeature, settable, type DrawnFeature, type DrawnProperties } from './drawnFeature';
+import {
+  drawnFeature,
+  typesettable,
+  type DrawnFeature,
+  type DrawnProperties,
+} from './drawnFeature';
 
 type CoverLayer = (typeof COVER_LAYERS)[number];
 type Cover = Record<CoverLayer, CoverFeature[]>;
@@ -26,7 +31,11 @@ const drawings: Record<CoverLayer, Drawing> = {
     if (isArea) return { kind: 'lake', fromZoom: 0, name: '' };
     if (tunnel) return null;
     const isRiver = /river|canal/.test(type);
-    return { kind: isRiver ? 'river' : 'stream', fromZoom: isRiver ? 8 : 10, name: settable(name) };
+    return {
+      kind: isRiver ? 'river' : 'stream',
+      fromZoom: isRiver ? 8 : 10,
+      name: typesettable(name),
+    };
   },
   roads({ class: type, tunnel }) {
     if (tunnel) return { kind: 'tunnel', fromZoom: 11 };

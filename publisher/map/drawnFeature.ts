@@ -19,7 +19,7 @@ export const drawnFeature = (geometry: Geometry, properties: DrawnProperties): D
  * A name as the map's fonts can set it: MapLibre does not combine a letter with a separate accent,
  * and its glyph files end at U+FFFF.
  */
-export const settable = (name: string): string =>
+export const typesettable = (name: string): string =>
   name
     .normalize('NFC')
     .replace(/[\u{10000}-\u{10FFFF}\p{Cf}\p{Variation_Selector}]/gu, '')

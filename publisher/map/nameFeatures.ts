@@ -4,7 +4,7 @@ import { greatCircleM, METRES_PER_LATITUDE, movedBy } from '@core/geo/sphere';
 import { TILE_SETS } from '@core/map/topo/tileFormat';
 import type { CoverFeature } from '../terrain/cover';
 import { boxOfFeature } from './coverFeatures';
-import { drawnFeature, settable, type DrawnFeature } from './drawnFeature';
+import { drawnFeature, typesettable, type DrawnFeature } from './drawnFeature';
 import { pixelSizeM } from './tileGrid';
 
 const FIRST_ZOOMS = { village: 8, hut: 11, pass: 11, hamlet: 12 };
@@ -56,7 +56,7 @@ export function landmarkNames(
     if (kind === 'parking' || !isInside(landmark, bounds)) return [];
     return drawnFeature(pointAt(landmark), {
       kind,
-      name: settable(name),
+      name: typesettable(name),
       ...(altitudeM !== null && { altitude: String(Math.round(altitudeM)) }),
       ...(kind === 'summit'
         ? bySize(isolationM(landmark, summits), SUMMIT_ROOM_PIXELS, lat)
@@ -78,7 +78,7 @@ export function lakeNames(water: CoverFeature[], bounds: Bounds): DrawnFeature[]
     const sizeM = greatCircleM({ lat: south, lon: west }, { lat: north, lon: east });
     return drawnFeature(pointAt(centre), {
       kind: 'lake',
-      name: settable(properties.name),
+      name: typesettable(properties.name),
       ...bySize(sizeM, LAKE_ROOM_PIXELS, centre.lat),
     });
   });

@@ -1,7 +1,7 @@
 import type { Bounds } from '@core/geo/coordinates';
 import { metresPerLongitude } from '@core/geo/sphere';
 import { MAP_TILE_PIXELS, TILE_SETS, type TileSet } from '@core/map/topo/tileFormat';
-import { offPlane, onPlane } from '@core/map/worldPlane';
+import { fromMercator, toMercator } from '@core/geo/mercator';
 
 export interface TileAddress {
   z: number;
@@ -10,8 +10,8 @@ export interface TileAddress {
 }
 
 export function tilesOver({ west, south, east, north }: Bounds, z: number): TileAddress[] {
-  const first = onPlane({ lat: north, lon: west });
-  const last = onPlane({ lat: south, lon: east });
+  const first = toMercator({ lat: north, lon: west });
+  const last = toMercator({ lat: south, lon: east });
   const across = 2 ** z;
   const tiles = [];
   for (let y = Math.floor(first.y * across); y < last.y * across; y++) {
@@ -34,7 +34,7 @@ export function sampleAxes({ z, x, y }: TileAddress, perTile: number, beyond: nu
   const length = perTile + 1 + 2 * beyond;
   const diagonal = Array.from({ length }, (_, at) => {
     const share = (at - beyond) / perTile;
-    return offPlane({ x: (x + share) / 2 ** z, y: (y + share) / 2 ** z });
+    return fromMercator({ x: (x + share) / 2 ** z, y: (y + share) / 2 ** z });
   });
   return {
     lats: Float64Array.from(diagonal, ({ lat }) => lat),

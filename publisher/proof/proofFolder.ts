@@ -3,7 +3,7 @@ import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { contentPaths } from '@core/content/contentFolder';
 import { GuideError } from '../problem';
-import { namesIn } from '../release/files';
+import { namesIn } from '../files';
 import { PROOF_FILES } from './pages';
 import { proofStylesheet } from './stylesheet';
 

@@ -4,7 +4,7 @@ import type { CatalogueManifest } from '@core/content/manifest';
 import { parseCatalogueManifest } from '@core/content/readers';
 import type { SyncError } from '@core/sync/failure';
 import { GuideError } from '../problem';
-import { namesIn, readIfPresent, replaceFile } from './files';
+import { namesIn, readIfPresent, replaceFile } from '../files';
 
 export interface Version extends CatalogueManifest {
   /** Of a rollback: the version that first had this content. The app has no use for it. */

@@ -4,7 +4,7 @@ import { archivePath, contentPaths } from '@core/content/contentFolder';
 import type { CatalogueManifest } from '@core/content/manifest';
 import { DAY_MS } from '@core/time/calendar';
 import type { ReleaseOptions } from './addVersion';
-import { namesIn, UNFINISHED_FILE } from './files';
+import { namesIn, UNFINISHED_FILE } from '../files';
 import { withFolderLock } from './folderLock';
 import { readPublished, versionFile } from './history';
 import { addressesIn } from './storedArchives';

@@ -4,8 +4,8 @@ import { buffer } from 'node:stream/consumers';
 import { ARCHIVE_KINDS, type ArchiveKind, type ZipSpan } from '@core/content/archive';
 import { archiveAddress, archivePath } from '@core/content/contentFolder';
 import { archiveIn, type CatalogueManifest, type PublishedArchive } from '@core/content/manifest';
-import { nullIfMissing, replaceFile } from './files';
-import { sha256OfFile } from './sha256';
+import { nullIfMissing, replaceFile } from '../files';
+import { sha256OfFile } from '../sha256';
 import { openArchive, type NewArchive, type ZipArchive } from './zipArchive';
 
 /** Null for an archive that the version lacks, and for one whose file is gone or damaged. */

@@ -1,7 +1,7 @@
 import { entryNames } from '@core/content/archive';
 import type { SourceTour } from '../guidebook/guidebook';
 import type { ByteSource, EditionTour } from '../release/edition';
-import { sha256 } from '../release/sha256';
+import { sha256 } from '../sha256';
 import type { TerrainFacts } from './terrainFacts';
 
 export interface TourPicture {

@@ -1,5 +1,5 @@
 import { RADIANS } from '@core/geo/sphere';
-import { easedStep } from './easing';
+import { easedStep } from '../easing';
 import { nearestInViewM } from './foreground';
 import { VIEW_HEIGHT, VIEW_WIDTH } from './sheet';
 import { levelGapM, probesOf, type ScenePoint, type Subject } from './subject';

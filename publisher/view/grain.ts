@@ -1,4 +1,4 @@
-import { easedStep } from './easing';
+import { easedStep } from '../easing';
 import { VIEW_HEIGHT } from './sheet';
 
 /** The side of the square of grain, which repeats. A power of two. */

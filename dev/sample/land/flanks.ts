@@ -1,5 +1,5 @@
 import FlatQueue from 'flatqueue';
-import { easedStep } from '../../../publisher/view/easing';
+import { easedStep } from '../../../publisher/easing';
 import { chanceFor } from '../chance';
 import { gapM } from '../plane';
 import { Raster } from './raster';

@@ -1,6 +1,6 @@
 import { RADIANS } from '@core/geo/sphere';
 import { contours } from 'd3-contour';
-import { easedStep } from '../../../publisher/view/easing';
+import { easedStep } from '../../../publisher/easing';
 import { chanceFor } from '../chance';
 import { gapM, ironed, type Spot } from '../plane';
 import type { Massif } from './massif';

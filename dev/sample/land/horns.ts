@@ -1,4 +1,4 @@
-import { easedStep } from '../../../publisher/view/easing';
+import { easedStep } from '../../../publisher/easing';
 import { chanceFor } from '../chance';
 import { gapM, spacedOut } from '../plane';
 import { Raster } from './raster';

@@ -1,4 +1,4 @@
-import { easedStep } from '../../../publisher/view/easing';
+import { easedStep } from '../../../publisher/easing';
 import { chanceFor } from '../chance';
 import { edgeGapM, gapM, spacedOut, type Spot } from '../plane';
 import type { Raster } from './raster';

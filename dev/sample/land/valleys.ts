@@ -1,4 +1,4 @@
-import { easedStep } from '../../../publisher/view/easing';
+import { easedStep } from '../../../publisher/easing';
 import { chanceFor } from '../chance';
 import { closestTo, gapM, ironed, spacedOut, subdivided } from '../plane';
 import { drainageOf, watercourses, type Drainage } from './drainage';

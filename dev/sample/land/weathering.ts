@@ -1,4 +1,4 @@
-import { easedStep } from '../../../publisher/view/easing';
+import { easedStep } from '../../../publisher/easing';
 import { chanceFor, type Chance } from '../chance';
 import type { Spot } from '../plane';
 import { drainageOf } from './drainage';

@@ -1,7 +1,7 @@
 import type { Fetch } from '@core/services/services';
 import { queryClientOf } from '@state/queries';
 import type { AppServices } from '@state/services';
-import { sha256 } from '../../../publisher/release/sha256';
+import { sha256 } from '../../../publisher/sha256';
 import { storeAnswering } from '../../store/storeAnswering';
 import { openStoreSwitches } from '../../store/storeSwitches';
 import { emptyDisk, memoryDatabases, memoryFiles, memoryKeyValues } from './memoryStorage';

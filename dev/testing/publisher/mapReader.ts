@@ -3,7 +3,7 @@ import { mapInfoSchema } from '@core/map/mapInfo';
 import { STEEPNESS_CLASSES } from '@core/map/slopeClasses';
 import { MAP_TILE_PIXELS, type TileSet, type VectorLayer } from '@core/map/topo/tileFormat';
 import { topoStyle } from '@core/map/topo/topoStyle';
-import { onPlane } from '@core/map/worldPlane';
+import { toMercator } from '@core/geo/mercator';
 import { VectorTile } from '@mapbox/vector-tile';
 import { PbfReader } from 'pbf';
 import sharp from 'sharp';
@@ -20,7 +20,7 @@ export function readMap(entries: { name: string; bytes: Uint8Array }[]) {
   const images = new Map<string, Uint8Array>();
 
   function locate(set: TileSet, z: number, point: GeoPoint) {
-    const plane = onPlane(point);
+    const plane = toMercator(point);
     const [x, y] = [plane.x * 2 ** z, plane.y * 2 ** z];
     const tile = { z, x: Math.floor(x), y: Math.floor(y) };
     const pixel = (share: number) =>

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { unzipSync } from 'fflate';
 import { archivePath, contentPaths } from '@core/content/contentFolder';
 import { parseCatalogueManifest } from '@core/content/readers';
-import { sha256 } from '../../../publisher/release/sha256';
+import { sha256 } from '../../../publisher/sha256';
 
 export const servedManifest = (out: string) =>
   parseCatalogueManifest(readFileSync(path.join(out, contentPaths.manifest), 'utf8'));

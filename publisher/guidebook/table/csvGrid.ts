@@ -1,7 +1,7 @@
 import { CsvError, parse } from 'csv-parse/sync';
 import type { Reporter } from '../reporter';
 import { LIMITS } from '../limits';
-import { requireGridSize, textCell, type Grid } from './grid';
+import { requireGridSize, textCell, type CellGrid } from './grid';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const LINES_SEARCHED_FOR_HEADINGS = 200;
@@ -17,7 +17,7 @@ export function csvGrid(
   source: string,
   countHeadings: CountHeadings,
   report: Reporter,
-): Grid | undefined {
+): CellGrid | undefined {
   // Excel hides a first line such as "sep=;", so it counts as no row.
   const text = source.replace(/\r\n?/g, '\n').replace(/^sep=.\n/i, '');
   const delimiter = delimiterOf(text, countHeadings);

@@ -9,7 +9,7 @@ export interface Cell {
 }
 
 /** The rows of a sheet from its first, empty ones included. */
-export type Grid = Cell[][];
+export type CellGrid = Cell[][];
 
 export const textCell = (raw: string): Cell => ({ text: visibleText(raw) });
 

@@ -2,12 +2,12 @@ import { GuideError } from '../../problem';
 import type { Reporter } from '../reporter';
 import { excerpt, withSuggestion } from '../spelling';
 import type { Columns } from './columns';
-import type { Grid } from './grid';
+import type { CellGrid } from './grid';
 
 const FEWEST_HEADINGS = 2;
 
 export interface Sheet {
-  grid: Grid;
+  grid: CellGrid;
   headerIndex: number;
   headings: string[];
   /** Where each known column stands. */
@@ -15,7 +15,7 @@ export interface Sheet {
 }
 
 /** The sheet that holds the table. Numbers, for one, puts a summary sheet in front of it. */
-export function findSheet(grids: Grid[], columns: Columns): Sheet {
+export function findSheet(grids: CellGrid[], columns: Columns): Sheet {
   const sheets = grids.map((grid) => sheetOf(grid, columns));
   const [best, second] = sheets.sort((a, b) => b.positions.size - a.positions.size);
   if (!best || best.positions.size < FEWEST_HEADINGS) {
@@ -33,7 +33,7 @@ export function findSheet(grids: Grid[], columns: Columns): Sheet {
   return best;
 }
 
-function sheetOf(grid: Grid, columns: Columns): Sheet {
+function sheetOf(grid: CellGrid, columns: Columns): Sheet {
   const rows = grid.map((cells) => cells.map(({ text }) => text));
   const counts = rows.map((texts) => columns.countAmong(texts));
   const headerIndex = counts.indexOf(Math.max(...counts));

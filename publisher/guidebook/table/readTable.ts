@@ -6,7 +6,7 @@ import type { Reporter } from '../reporter';
 import { bytesOf, textOf, type SourceFile, type SourceFolder } from '../sourceFolder';
 import { Columns, type TableLayout } from './columns';
 import { csvGrid } from './csvGrid';
-import { filledCount, type Grid } from './grid';
+import { filledCount, type CellGrid } from './grid';
 import { checkHeadings, findSheet, type Sheet } from './header';
 import { isEntry } from './rowShape';
 import { TableRow } from './tableRow';
@@ -72,7 +72,7 @@ async function gridsOf(
   file: SourceFile,
   columns: Columns,
   report: Reporter,
-): Promise<Grid[] | undefined> {
+): Promise<CellGrid[] | undefined> {
   if (file.name.endsWith('.xlsx')) {
     const { xlsxGrids } = await import('./xlsxGrids');
     return xlsxGrids(bytesOf(file), report);

@@ -4,13 +4,13 @@ import { MINUTE_MS } from '@core/time/calendar';
 import { GuideError } from '../../problem';
 import { BYTES_PER_MB, LIMITS } from '../limits';
 import type { Reporter } from '../reporter';
-import { requireGridSize, textCell, type Cell, type Grid } from './grid';
+import { requireGridSize, textCell, type Cell, type CellGrid } from './grid';
 
 /** A bare time is stored as a moment of day zero, in either of Excel's two calendars. */
 const DAYS_ZERO = ['1899-12-30', '1904-01-01'];
 
 /** One grid for each sheet of a workbook. */
-export async function xlsxGrids(bytes: Buffer, report: Reporter): Promise<Grid[]> {
+export async function xlsxGrids(bytes: Buffer, report: Reporter): Promise<CellGrid[]> {
   try {
     for (const xml of sheetSources(bytes)) inspectSheet(xml, report);
     const sheets = await readWorkbook(bytes);

@@ -2,7 +2,7 @@ import { aRegion, aTour, noiseBytes } from '@testing/builders';
 import fc from 'fast-check';
 import { deflateSync } from 'fflate';
 import path from 'node:path';
-import { sha256 } from '../../../publisher/release/sha256';
+import { sha256 } from '../../../publisher/sha256';
 import { SyncError } from '../sync/failure';
 import { checkCoverage } from './coverage';
 import { parseSummary, summaryOf } from './listedTour';

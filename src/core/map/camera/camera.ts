@@ -1,7 +1,7 @@
 import type { Bounds, GeoPoint } from '../../geo/coordinates';
 import { metresPerLongitude, RADIANS } from '../../geo/sphere';
 import { TOPO_ZOOMS } from '../topo/zooms';
-import { offPlane, onPlane, planeSideDp, type PlanePoint } from '../worldPlane';
+import { fromMercator, toMercator, worldSideDp, type PlanePoint } from '../../geo/mercator';
 
 export interface SceneCamera {
   centre: GeoPoint;
@@ -27,7 +27,7 @@ const allowedZoom = (zoom: number): number =>
   Math.max(TOPO_ZOOMS.min, Math.min(TOPO_ZOOMS.max, zoom));
 
 export const metresPerDp = (lat: number, zoom: number): number =>
-  (360 * metresPerLongitude(lat)) / planeSideDp(zoom);
+  (360 * metresPerLongitude(lat)) / worldSideDp(zoom);
 
 function turned({ x, y }: PlanePoint, degrees: number, scale: number): PlanePoint {
   const [sin, cos] = [Math.sin(degrees * RADIANS), Math.cos(degrees * RADIANS)];
@@ -36,15 +36,15 @@ function turned({ x, y }: PlanePoint, degrees: number, scale: number): PlanePoin
 
 /** Where a point is drawn, in dp to the right of and below the middle of the map. */
 export function screenOffset(camera: SceneCamera, point: GeoPoint): PlanePoint {
-  const [from, to] = [onPlane(camera.centre), onPlane(point)];
+  const [from, to] = [toMercator(camera.centre), toMercator(point)];
   const step = { x: to.x - from.x, y: to.y - from.y };
-  return turned(step, -camera.bearingDeg, planeSideDp(camera.zoom));
+  return turned(step, -camera.bearingDeg, worldSideDp(camera.zoom));
 }
 
 export function pointAtOffset(camera: SceneCamera, offsetDp: PlanePoint): GeoPoint {
-  const centre = onPlane(camera.centre);
-  const step = turned(offsetDp, camera.bearingDeg, 1 / planeSideDp(camera.zoom));
-  return offPlane({ x: centre.x + step.x, y: centre.y + step.y });
+  const centre = toMercator(camera.centre);
+  const step = turned(offsetDp, camera.bearingDeg, 1 / worldSideDp(camera.zoom));
+  return fromMercator({ x: centre.x + step.x, y: centre.y + step.y });
 }
 
 /** Moves the camera so that what was in its middle is drawn at an offset. */
@@ -75,12 +75,12 @@ export function pivoted(
 
 /** An area's middle, and the zooms at which it takes up a width and a height. */
 function spanOf({ west, south, east, north }: Bounds, widthDp: number, heightDp: number) {
-  const from = onPlane({ lat: north, lon: west });
-  const to = onPlane({ lat: south, lon: east });
+  const from = toMercator({ lat: north, lon: west });
+  const to = toMercator({ lat: south, lon: east });
   const zoomFor = (sideDp: number, side: number) =>
-    Math.log2(Math.max(LEAST_FREE_DP, sideDp) / side / planeSideDp(0));
+    Math.log2(Math.max(LEAST_FREE_DP, sideDp) / side / worldSideDp(0));
   return {
-    centre: offPlane({ x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 }),
+    centre: fromMercator({ x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 }),
     zooms: [zoomFor(widthDp, to.x - from.x), zoomFor(heightDp, to.y - from.y)],
   };
 }

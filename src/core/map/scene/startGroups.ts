@@ -1,6 +1,6 @@
 import type { Bounds, GeoPoint } from '../../geo/coordinates';
 import { TOPO_ZOOMS } from '../topo/zooms';
-import { onPlane, planeSideDp } from '../worldPlane';
+import { toMercator, worldSideDp } from '../../geo/mercator';
 
 /** No two markers come closer than this. */
 export const MARKER_SPACING_DP = 44;
@@ -79,7 +79,7 @@ function chainOf(starts: readonly Start[]): Link[] {
       append(west, member, member, 1);
       continue;
     }
-    const { x, y } = onPlane(start.startPoint);
+    const { x, y } = toMercator(start.startPoint);
     const link: Link = {
       start,
       next: null,
@@ -128,7 +128,7 @@ function groupsByZoom(starts: readonly Start[]): StartGroup[][] {
   const busy = chain.filter((link) => link.count > 1).sort((a, b) => b.count - a.count);
   const byZoom: StartGroup[][] = [];
   for (let zoom = LAST_ZOOM; zoom >= TOPO_ZOOMS.min; zoom--) {
-    const reach = MARKER_SPACING_DP / planeSideDp(zoom);
+    const reach = MARKER_SPACING_DP / worldSideDp(zoom);
     for (const host of busy) {
       if (host.count === 0) continue;
       absorbWest(host, reach);

@@ -1,5 +1,5 @@
-import type { GeoPoint } from '../geo/coordinates';
-import { RADIANS } from '../geo/sphere';
+import type { GeoPoint } from './coordinates';
+import { RADIANS } from './sphere';
 
 /** Web Mercator, from 0 to 1 eastwards and southwards. */
 export interface PlanePoint {
@@ -7,15 +7,15 @@ export interface PlanePoint {
   y: number;
 }
 
-export const onPlane = ({ lat, lon }: GeoPoint): PlanePoint => ({
+export const toMercator = ({ lat, lon }: GeoPoint): PlanePoint => ({
   x: lon / 360 + 0.5,
   y: 0.5 - Math.asinh(Math.tan(lat * RADIANS)) / (2 * Math.PI),
 });
 
-export const offPlane = ({ x, y }: PlanePoint): GeoPoint => ({
+export const fromMercator = ({ x, y }: PlanePoint): GeoPoint => ({
   lat: Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS,
   lon: (x - 0.5) * 360,
 });
 
 /** The side of the whole plane on screen. Zooms are MapLibre's, one less than Google's. */
-export const planeSideDp = (zoom: number): number => 512 * 2 ** zoom;
+export const worldSideDp = (zoom: number): number => 512 * 2 ** zoom;

@@ -1,18 +1,18 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 
-/** A loopback relay in front of a server, for cutting real connections at a chosen byte. */
-export class Wire {
+/** A loopback listener in front of a server, for cutting real connections at a chosen byte. */
+export class Relay {
   private readonly sockets = new Set<Socket>();
   private bytesLeft = Infinity;
   private hanging = false;
-  private readonly relay = createServer((phone) => this.carry(phone));
+  private readonly listener = createServer((phone) => this.carry(phone));
 
   constructor(private readonly serverPort: number) {}
 
   async listen(): Promise<number> {
-    await once(this.relay.listen(0, '127.0.0.1'), 'listening');
-    return (this.relay.address() as AddressInfo).port;
+    await once(this.listener.listen(0, '127.0.0.1'), 'listening');
+    return (this.listener.address() as AddressInfo).port;
   }
 
   /** Lets this many more bytes reach the phone, then drops every connection until `mend`. */
@@ -37,7 +37,7 @@ export class Wire {
 
   close(): void {
     this.mend();
-    this.relay.close();
+    this.listener.close();
   }
 
   private carry(phone: Socket): void {

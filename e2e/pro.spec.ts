@@ -1,3 +1,4 @@
+import { sumOf } from '@core/numbers';
 import { DAY_MS, HOUR_MS } from '@core/time/calendar';
 import { seriousFindings } from './support/axe';
 import { openTab, shown, tap } from './support/onScreen';
@@ -95,10 +96,7 @@ test('a 503 offers a retry, and a 403 locks Pro but keeps its files', async ({ p
   await expect(descentOf(page, tour)).toBeVisible();
   await phone.downloaded();
   const { proContentUrl, archives } = server.manifest();
-  const askedBytes = rangesAsked(server, proContentUrl).reduce(
-    (sum, { start, end }) => sum + end - start,
-    0,
-  );
+  const askedBytes = sumOf(rangesAsked(server, proContentUrl).map(({ start, end }) => end - start));
   expect(askedBytes).toBeLessThan(archives.pro.bytes / 10);
 });
 

@@ -1,5 +1,6 @@
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { sumOf } from '@core/numbers';
 import { exportEntry } from '../dev/scripts/expo';
 import { cachePath } from '../dev/scripts/projectPaths';
 
@@ -29,7 +30,7 @@ export async function exportPhoneBundles(entry: 'release' | 'dev'): Promise<Phon
   return Object.entries(fileMetadata).map(([platform, { bundle, assets }]) => ({
     platform,
     codeBytes: size(bundle),
-    assetBytes: assets.reduce((sum, asset) => sum + size(asset.path), 0),
+    assetBytes: sumOf(assets.map((asset) => size(asset.path))),
     sources: json(`${bundle}.map`).sources,
   }));
 }

@@ -1,6 +1,7 @@
 import type { Tour } from '@core/content/tour';
 import { measured, pointAlong } from '@core/geo/measuredLine';
 import { azimuthDeg, movedBy, RADIANS } from '@core/geo/sphere';
+import { clamped } from '@core/numbers';
 import { altitudeAtShare } from '@core/tour/legProfile';
 import { create } from 'zustand';
 import { bellCurve } from './bellCurve';
@@ -30,7 +31,7 @@ function step(): void {
   const { tour, metresASecond, noiseM, detourM, ...walk } = useWalk.getState();
   if (!tour) return;
   const [up, down] = [measured(tour.ascentLine), measured(tour.descentLine)];
-  const walkedM = Math.max(0, Math.min(up.lengthM + down.lengthM, walk.walkedM + metresASecond));
+  const walkedM = clamped(walk.walkedM + metresASecond, 0, up.lengthM + down.lengthM);
   const [path, profile, alongM] =
     walkedM <= up.lengthM
       ? [up, tour.profile?.ascent, walkedM]

@@ -1,5 +1,6 @@
 import alea from 'alea';
 import { createNoise2D } from 'simplex-noise';
+import { interpolated } from '@core/numbers';
 
 const SEED = 'firnspur';
 
@@ -20,7 +21,7 @@ export function chanceFor(purpose: string): Chance {
   const next = alea(SEED, purpose);
   return {
     next,
-    between: (low, high) => low + (high - low) * next(),
+    between: (low, high) => interpolated(low, high, next()),
     pick: (choices) => choices[Math.floor(next() * choices.length)]!,
     shuffled: (items) =>
       items

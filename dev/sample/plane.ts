@@ -1,4 +1,5 @@
 import { RADIANS } from '@core/geo/sphere';
+import { interpolated, sumOf } from '@core/numbers';
 
 /** The side of the square that the massif fills. */
 export const SIDE_M = 20_480;
@@ -18,12 +19,12 @@ export const courseDeg = (from: Spot, to: Spot): number =>
   Math.atan2(to.x - from.x, from.y - to.y) / RADIANS;
 
 const partWay = (from: Spot, to: Spot, share: number): Spot => ({
-  x: from.x + (to.x - from.x) * share,
-  y: from.y + (to.y - from.y) * share,
+  x: interpolated(from.x, to.x, share),
+  y: interpolated(from.y, to.y, share),
 });
 
 export const trailLengthM = (trail: Spot[]): number =>
-  trail.reduce((sum, spot, at) => sum + gapM(trail[at - 1] ?? spot, spot), 0);
+  sumOf(trail.map((spot, at) => gapM(trail[at - 1] ?? spot, spot)));
 
 export const closestTo = <T extends Spot>(spot: Spot, others: readonly T[]): T =>
   others.reduce((best, other) => (gapM(other, spot) < gapM(best, spot) ? other : best));

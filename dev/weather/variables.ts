@@ -1,3 +1,4 @@
+import { sumOf } from '@core/numbers';
 import type { WinterHour } from './winterWeather';
 
 export const HOURLY_UNITS: Record<keyof WinterHour, string> = {
@@ -13,7 +14,7 @@ export const HOURLY_UNITS: Record<keyof WinterHour, string> = {
 
 const least = (values: number[]) => Math.min(...values);
 const most = (values: number[]) => Math.max(...values);
-const sum = (values: number[]) => Number(values.reduce((a, b) => a + b).toFixed(2));
+const sum = (values: number[]) => Number(sumOf(values).toFixed(2));
 const mean = (values: number[]) => Math.round(sum(values) / values.length);
 
 /** Each daily variable sums up an hourly one. As in the real service, the freezing level has none. */

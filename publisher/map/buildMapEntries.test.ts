@@ -1,6 +1,7 @@
 import { entryNameSchema } from '@core/content/archive';
 import { greatCircleM, movedBy, RADIANS } from '@core/geo/sphere';
 import { fromMercator } from '@core/geo/mercator';
+import { clamped } from '@core/numbers';
 import { writeElevationFile } from '@testing/publisher/elevationFile';
 import { readMap } from '@testing/publisher/mapReader';
 import { scratchFolders } from '@testing/scratchFolders';
@@ -26,7 +27,7 @@ const RINGS_DEG = [47, 42, 37, 32, 27];
 const heightAtRadius = (radiusM) =>
   RINGS_DEG.reduce(
     (heightM, deg, ring) =>
-      heightM - Math.tan(deg * RADIANS) * Math.max(0, Math.min(100, radiusM - ring * 100)),
+      heightM - Math.tan(deg * RADIANS) * clamped(radiusM - ring * 100, 0, 100),
     2510,
   );
 const heightM = (eastM, northM) => heightAtRadius(Math.hypot(eastM, northM));

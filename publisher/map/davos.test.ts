@@ -1,4 +1,5 @@
 import { steepnessClass } from '@core/map/slopeClasses';
+import { sumOf } from '@core/numbers';
 import { readMap } from '@testing/publisher/mapReader';
 import { realDataPath, testWithRealData } from '@testing/realData';
 import { parse } from 'csv-parse/sync';
@@ -33,7 +34,7 @@ testWithRealData("heights, slopes and aspects around Davos agree with GDAL's", a
 testWithRealData("Davos's map fits 16 MB, draws GDAL's classes and hatches all else", async () => {
   const { terrain, region, landmarks } = await davos();
   const entries = await buildMapEntries({ terrain, bounds: region.bounds, landmarks });
-  expect(entries.reduce((sum, { bytes }) => sum + bytes.length, 0)).toBeLessThan(16e6);
+  expect(sumOf(entries.map(({ bytes }) => bytes.length))).toBeLessThan(16e6);
 
   const map = readMap(entries);
   const points = referencePoints();

@@ -1,4 +1,5 @@
 import { MAP_TILE_PIXELS as SIDE, SLOPE_CODING } from '@core/map/topo/tileFormat';
+import { clamped } from '@core/numbers';
 import sharp from 'sharp';
 import type { PlacedRaster } from '../terrain/elevationModel';
 import { blendedGrid } from '../terrain/sampling';
@@ -16,7 +17,7 @@ export async function slopeTile(
   const { redPerDeg, gentlestDeg, steepestDeg, unknownRed } = SLOPE_CODING;
   const pixels = new Uint8Array(SIDE * SIDE * 3);
   for (let at = 0; at < anglesDeg.length; at++) {
-    const wholeDeg = Math.floor(Math.max(gentlestDeg, Math.min(steepestDeg, anglesDeg[at]!)));
+    const wholeDeg = Math.floor(clamped(anglesDeg[at]!, gentlestDeg, steepestDeg));
     // The middle of the whole degree, so that rounding never moves an angle out of its class.
     pixels[at * 3] = Number.isNaN(wholeDeg) ? unknownRed : (wholeDeg + 0.5) * redPerDeg;
   }

@@ -1,5 +1,6 @@
 import { LANGUAGES, type Language } from '@core/content/language';
 import type { Tour } from '@core/content/tour';
+import { sumOf } from '@core/numbers';
 import { html } from './html';
 import { proofWords } from './words';
 
@@ -55,13 +56,13 @@ export function printSizePt(tour: Tour, remarkCount: number): number {
     const heightEm = (text: string | null) =>
       Math.ceil((text?.length ?? 1) / lettersPerLine) * EM.line;
     const columnEm = (language: Language) =>
-      passagesOf(tour, language)
-        .flatMap(({ heading, paragraphs }) => [
+      sumOf(
+        passagesOf(tour, language).flatMap(({ heading, paragraphs }) => [
           EM.passage,
           heightEm(heading),
           ...paragraphs.map(heightEm),
-        ])
-        .reduce((sum, em) => sum + em, 0);
+        ]),
+      );
     const pageEm = EM.aboveTexts + remarkCount * EM.remark + Math.max(...columns.map(columnEm));
     return pageEm * sizePt <= PAGE_PT.height;
   };

@@ -4,6 +4,7 @@ import { archiveIn, type CatalogueManifest } from '@core/content/manifest';
 import type { Notice } from '@core/content/notice';
 import { parseCard } from '@core/content/readers';
 import type { TourCard } from '@core/content/tour';
+import { sumOf } from '@core/numbers';
 import type { StoredArchives } from './storedArchives';
 import { readEntryText, type ZipArchive } from './zipArchive';
 
@@ -82,7 +83,7 @@ function downloadBytes(before: VersionContents, after: VersionContents, kind: Ar
   const archive = after.archives[kind];
   if (!archive || archive.address === addressOf(before, kind)) return 0;
   const spans = [archive.seal.index, ...newEntries(before, after, kind)];
-  return spans.reduce((sum, { length }) => sum + length, 0);
+  return sumOf(spans.map(({ length }) => length));
 }
 
 function noticesOnlyIn(one: VersionContents, other: VersionContents): Notice[] {

@@ -5,6 +5,7 @@ import { archiveAddress } from '@core/content/contentFolder';
 import type { ArchiveSeal } from '@core/content/manifest';
 import { parseIndex } from '@core/content/readers';
 import { unpackEntry } from '@core/content/unpackEntry';
+import { sumOf } from '@core/numbers';
 import { jsonFile } from './archiveFiles';
 import { loadedBytes, type ArchiveFile, type ByteSource } from './edition';
 import { sha256, sha256OfPieces } from '../sha256';
@@ -42,7 +43,7 @@ export async function packArchive(kind: ArchiveKind, files: ArchiveFile[]): Prom
     index.push({ name: file.name, ...(await zip.add(file)) });
   }
   const indexSpan = await zip.add(jsonFile(entryNames.index, index));
-  const unpackedBytes = index.reduce((sum, { size }) => sum + size, 0);
+  const unpackedBytes = sumOf(index.map(({ size }) => size));
   const seal = { bytes: zip.byteLength, unpackedBytes, index: indexSpan };
   const address = archiveAddress(kind, await sha256OfPieces(zip.pieces()));
   const archive = await openArchive({ address, seal, dataAt: (span) => zip.dataAt(span) });

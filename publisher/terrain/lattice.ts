@@ -1,5 +1,6 @@
 import type { Bounds } from '@core/geo/coordinates';
 import { METRES_PER_LATITUDE, metresPerLongitude } from '@core/geo/sphere';
+import { interpolated } from '@core/numbers';
 import type { Positions } from './raster';
 
 /** Between nodes this far apart, a straight line is within 2 cm of the true projection. */
@@ -51,18 +52,16 @@ export function locateRow(lattice: Lattice, lat: number, lons: Float64Array, out
     const across = (lon - west) / STEP_DEG;
     if (node !== firstNode + (across | 0)) {
       node = firstNode + (across | 0);
-      westX = between(x[node]!, x[node + nodesAcross]!, northward);
-      westY = between(y[node]!, y[node + nodesAcross]!, northward);
-      eastX = between(x[node + 1]!, x[node + nodesAcross + 1]!, northward);
-      eastY = between(y[node + 1]!, y[node + nodesAcross + 1]!, northward);
+      westX = interpolated(x[node]!, x[node + nodesAcross]!, northward);
+      westY = interpolated(y[node]!, y[node + nodesAcross]!, northward);
+      eastX = interpolated(x[node + 1]!, x[node + nodesAcross + 1]!, northward);
+      eastY = interpolated(y[node + 1]!, y[node + nodesAcross + 1]!, northward);
     }
-    out.x[point] = between(westX, eastX, across - (across | 0));
-    out.y[point] = between(westY, eastY, across - (across | 0));
+    out.x[point] = interpolated(westX, eastX, across - (across | 0));
+    out.y[point] = interpolated(westY, eastY, across - (across | 0));
   }
   return node >= 0;
 }
-
-const between = (from: number, to: number, share: number) => from + (to - from) * share;
 
 /** How far a raster position moves for each metre walked east or north. */
 export interface CellsPerMetre {

@@ -1,4 +1,5 @@
 import contours from 'maplibre-contour';
+import { clamped } from '@core/numbers';
 import type { Ground } from '../terrain/ground';
 import { placeAt, type Dot, type Frame } from './frame';
 
@@ -29,9 +30,7 @@ export function heightFieldOf(frame: Frame, cell: number, ground: Ground): Heigh
 
 /** Beyond the rim, the rim's height. */
 export const heightIn = ({ columns, rows, heightsM }: HeightField, column: number, row: number) =>
-  heightsM[
-    Math.max(0, Math.min(rows - 1, row)) * columns + Math.max(0, Math.min(columns - 1, column))
-  ]!;
+  heightsM[clamped(row, 0, rows - 1) * columns + clamped(column, 0, columns - 1)]!;
 
 export function softened(field: HeightField): HeightField {
   const along = (from: HeightField, east: number, south: number): HeightField => ({

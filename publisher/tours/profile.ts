@@ -2,6 +2,7 @@ import type { Leg, LegProfile, TourProfile } from '@core/content/terrain';
 import { pointOf, type GeoPoint } from '@core/geo/coordinates';
 import { measured, pointAlong, type MeasuredLine } from '@core/geo/measuredLine';
 import { greatCircleM } from '@core/geo/sphere';
+import { ifAllKnown } from '@core/numbers';
 import type { Ground } from '../terrain/ground';
 import { stationsAlong } from './stations';
 import { SAME_HEIGHT_M, type TourShape } from './tourShape';
@@ -42,15 +43,12 @@ function sampled(tour: TourShape, leg: Leg, ground: Ground) {
   return {
     points,
     heightsM: {
-      model: allKnown(points.map(({ lat, lon }) => ground.altitudeM(lat, lon))),
+      model: ifAllKnown(points.map(({ lat, lon }) => ground.altitudeM(lat, lon))),
       track: recordedM && resampled(recordedM, line, stationsM),
     },
     slopesDeg: stationsM.map((alongM) => steepestAround(line, alongM, reachM, ground)),
   };
 }
-
-const allKnown = (values: (number | null)[]) =>
-  values.every((value) => value !== null) ? values : null;
 
 /** A sample stands for its whole step, so that a short steep pitch cannot fall between two. */
 function steepestAround(line: MeasuredLine, alongM: number, reachM: number, ground: Ground) {

@@ -1,5 +1,6 @@
 import { SKETCH_SIDE, sketchSchema } from '@core/content/tour';
 import { METRES_PER_LATITUDE, metresPerLongitude, movedBy, RADIANS } from '@core/geo/sphere';
+import { clamped } from '@core/numbers';
 import { UNKNOWN_GROUND } from '../terrain/ground';
 import { profileOf } from './profile';
 import { routeSketch, summitRingsOf } from './sketch';
@@ -34,8 +35,7 @@ function groundFrom(heightM, isFine = (_east, _north) => true) {
 const southFace = (slopeDeg) => (_east, north) => 2005 + north * rise(slopeDeg);
 const cone = (slopeDeg) => (east, north) => 2995 - Math.hypot(east, north) * rise(slopeDeg);
 /** Flat, but for one pitch between two distances. */
-const pitch = (slopeDeg, fromM, toM, atM) =>
-  (Math.min(Math.max(atM, fromM), toM) - fromM) * rise(slopeDeg);
+const pitch = (slopeDeg, fromM, toM, atM) => (clamped(atM, fromM, toM) - fromM) * rise(slopeDeg);
 
 const lineThrough = (points) =>
   points.map(([east, north]) => movedBy(ORIGIN, east, north)).map(({ lat, lon }) => [lat, lon]);

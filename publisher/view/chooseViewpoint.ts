@@ -1,4 +1,5 @@
 import { RADIANS } from '@core/geo/sphere';
+import { interpolated } from '@core/numbers';
 import { easedStep } from '../easing';
 import { nearestInViewM } from './foreground';
 import { VIEW_HEIGHT, VIEW_WIDTH } from './sheet';
@@ -79,11 +80,10 @@ function isInSight(point: ScenePoint, eye: ScenePoint, subject: Subject): boolea
   const { firstStepM, growth, clearanceM } = SIGHT_LINE;
   for (let share = firstStepM / levelGapM(point, eye); share < 1; share *= growth) {
     const groundM = subject.altitudeAt(
-      point.eastM + (eye.eastM - point.eastM) * share,
-      point.northM + (eye.northM - point.northM) * share,
+      interpolated(point.eastM, eye.eastM, share),
+      interpolated(point.northM, eye.northM, share),
     );
-    if (groundM > point.altitudeM + clearanceM + (eye.altitudeM - point.altitudeM) * share)
-      return false;
+    if (groundM > interpolated(point.altitudeM, eye.altitudeM, share) + clearanceM) return false;
   }
   return true;
 }

@@ -1,4 +1,5 @@
 import { movedBy } from '@core/geo/sphere';
+import { sumOf } from '@core/numbers';
 import { beforeAll, expect, test } from '@jest/globals';
 import { writeElevationFile } from '@testing/publisher/elevationFile';
 import { realDataPath, testWithRealData } from '@testing/realData';
@@ -86,5 +87,5 @@ testWithRealData('pictures of real tours are detailed, and light enough to downl
     ({ bytes }) => bytes.length,
   );
   expect(Math.min(...sizes)).toBeGreaterThan(15_000);
-  expect(sizes.reduce((sum, size) => sum + size) / sizes.length).toBeLessThan(70_000);
+  expect(sumOf(sizes) / sizes.length).toBeLessThan(70_000);
 });

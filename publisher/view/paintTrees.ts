@@ -1,3 +1,4 @@
+import { interpolated } from '@core/numbers';
 import { Brush, MATERIALS } from './colours';
 import { DEPTH_GROWTH, RAY_SPACING_PX } from './fan';
 import { scatter } from './grain';
@@ -44,7 +45,7 @@ function treeAt(
 ): Tree {
   const node = ray * fan.depthsM.length + step;
   const depthM = fan.depthsM[step]!;
-  const heightM = TREE.leastM + (TREE.mostM - TREE.leastM) * scatter(node, 1);
+  const heightM = interpolated(TREE.leastM, TREE.mostM, scatter(node, 1));
   return {
     x: (ray + scatter(node, 2) - 0.5) * RAY_SPACING_PX,
     footY: fan.viewpoint.yOf(fan.altitudesM[node]!, depthM),

@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
+import { clamped } from '@core/numbers';
 import { textStyles, themeColours, type Colours, type TextKind } from './tokens';
 import { faceOf } from './typeface';
 
@@ -21,7 +22,7 @@ export const useLargeText = (): boolean => use(LookContext).textScale >= 1.4;
 /** The result is already scaled, so whatever draws it must turn `allowFontScaling` off. */
 export function useTextStyle(kind: TextKind): TextStyle {
   const { size, line, weight, growth } = textStyles[kind];
-  const scale = Math.max(1, Math.min(use(LookContext).textScale, growth));
+  const scale = clamped(use(LookContext).textScale, 1, growth);
   return { fontFamily: faceOf(weight), fontSize: size * scale, lineHeight: line * scale };
 }
 

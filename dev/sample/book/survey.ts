@@ -1,5 +1,6 @@
 import { aspectOf, type Aspect } from '@core/geo/aspect';
 import { RADIANS } from '@core/geo/sphere';
+import { sumOf } from '@core/numbers';
 import type { Raster } from '../land/raster';
 import type { NamedSpot, Places } from '../places/places';
 import { closestTo, courseDeg, gapM, trailLengthM, type Spot } from '../plane';
@@ -146,9 +147,7 @@ function midwayOf(ascent: Spot[], heights: Raster): RouteSurvey['midway'] {
 
 function facing(spots: Spot[], heights: Raster): Aspect {
   const angles = spots.map((spot) => heights.aspectDeg(spot) * RADIANS);
-  const sumOf = (part: (angle: number) => number) =>
-    angles.reduce((sum, angle) => sum + part(angle), 0);
-  return aspectOf(Math.atan2(sumOf(Math.sin), sumOf(Math.cos)) / RADIANS);
+  return aspectOf(Math.atan2(sumOf(angles.map(Math.sin)), sumOf(angles.map(Math.cos))) / RADIANS);
 }
 
 /** How far a spot stands above the ground to both sides of the way: negative in a hollow. */

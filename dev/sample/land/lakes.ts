@@ -1,3 +1,4 @@
+import { interpolated } from '@core/numbers';
 import { easedStep } from '../../../publisher/easing';
 import { chanceFor } from '../chance';
 import { edgeGapM, gapM, spacedOut, type Spot } from '../plane';
@@ -35,8 +36,8 @@ function flood(heights: Raster, { x, y }: Spot, radiusM: number): Lake {
   for (const cell of heights.cellsAround({ x, y }, radiusM * BASIN_RADII * 1.5)) {
     const spot = heights.spotOf(cell);
     const radii = gapM(spot, { x, y }) / shoreM(Math.atan2(spot.y - y, spot.x - x));
-    heights.values[cell] =
-      levelM + (heights.values[cell]! - levelM) * easedStep(1, BASIN_RADII, radii);
+    const outwards = easedStep(1, BASIN_RADII, radii);
+    heights.values[cell] = interpolated(levelM, heights.values[cell]!, outwards);
   }
   const shore = Array.from({ length: SHORE_POINTS + 1 }, (_, at) => {
     const angle = (-2 * Math.PI * (at % SHORE_POINTS)) / SHORE_POINTS;

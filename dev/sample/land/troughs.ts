@@ -1,3 +1,4 @@
+import { interpolated } from '@core/numbers';
 import { chanceFor } from '../chance';
 import { closestTo, ironed, SIDE_M, subdivided, type Spot } from '../plane';
 
@@ -64,7 +65,7 @@ function floorOf(plan: TroughPlan, mouth: FloorPoint): FloorPoint[] {
   });
   return subdivided(ironed(winding, 4), FLOOR_STEP_M).map((spot, at, { length }) => ({
     ...spot,
-    altitudeM: mouth.altitudeM + (plan.headM - mouth.altitudeM) * (at / length) ** 0.85,
+    altitudeM: interpolated(mouth.altitudeM, plan.headM, (at / length) ** 0.85),
     catchmentKm2: mouth.catchmentKm2 * (1 - (0.7 * at) / length),
   }));
 }

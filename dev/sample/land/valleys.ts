@@ -1,3 +1,4 @@
+import { interpolated } from '@core/numbers';
 import { easedStep } from '../../../publisher/easing';
 import { chanceFor } from '../chance';
 import { closestTo, gapM, ironed, spacedOut, subdivided } from '../plane';
@@ -43,8 +44,8 @@ function balance(heights: Raster, drainage: Drainage, hardness: Raster): void {
     const catchmentKm2 = drainage.catchmentsKm2[cell]!;
     const inTrough = Math.min(0.55, 0.5 * catchmentKm2 ** -0.45);
     const hanging = Math.min(0.55, 0.2 * catchmentKm2 ** -0.45);
-    const gradient =
-      inTrough + (hanging - inTrough) * easedStep(TROUGH_RIM.fromM, TROUGH_RIM.toM, belowM);
+    const aboveRim = easedStep(TROUGH_RIM.fromM, TROUGH_RIM.toM, belowM);
+    const gradient = interpolated(inTrough, hanging, aboveRim);
     const runM = gapM(heights.spotOf(cell), heights.spotOf(below));
     heights.values[cell] = belowM + runM * gradient * (1 + 0.55 * hardness.values[cell]!);
   }

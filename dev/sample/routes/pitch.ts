@@ -1,3 +1,4 @@
+import { sumOf } from '@core/numbers';
 import type { Raster } from '../land/raster';
 import type { Spot } from '../plane';
 
@@ -10,7 +11,7 @@ export function steepestStretch(
   heights: Raster,
 ): { spots: Spot[]; slopeDeg: number } {
   const slopes = line.map((spot) => heights.slopeDeg(spot));
-  const sums = slopes.map((_, at) => slopes.slice(at, at + PITCH_POINTS).reduce((a, b) => a + b));
+  const sums = slopes.map((_, at) => sumOf(slopes.slice(at, at + PITCH_POINTS)));
   const first = sums.indexOf(Math.max(...sums));
   return { spots: line.slice(first, first + PITCH_POINTS), slopeDeg: sums[first]! / PITCH_POINTS };
 }

@@ -4,6 +4,7 @@ import { STEEPNESS_CLASSES } from '@core/map/slopeClasses';
 import { MAP_TILE_PIXELS, type TileSet, type VectorLayer } from '@core/map/topo/tileFormat';
 import { topoStyle } from '@core/map/topo/topoStyle';
 import { toMercator } from '@core/geo/mercator';
+import { clamped } from '@core/numbers';
 import { VectorTile } from '@mapbox/vector-tile';
 import { PbfReader } from 'pbf';
 import sharp from 'sharp';
@@ -24,7 +25,7 @@ export function readMap(entries: { name: string; bytes: Uint8Array }[]) {
     const [x, y] = [plane.x * 2 ** z, plane.y * 2 ** z];
     const tile = { z, x: Math.floor(x), y: Math.floor(y) };
     const pixel = (share: number) =>
-      Math.max(0, Math.min(MAP_TILE_PIXELS - 1.001, share * MAP_TILE_PIXELS - 0.5));
+      clamped(share * MAP_TILE_PIXELS - 0.5, 0, MAP_TILE_PIXELS - 1.001);
     return { tile, name: tileEntryName(set, tile), x: pixel(x % 1), y: pixel(y % 1) };
   }
 

@@ -1,4 +1,5 @@
 import { XMLParser } from 'fast-xml-parser';
+import { sumOf } from '@core/numbers';
 import { GuideError } from '../../problem';
 import { LIMITS } from '../limits';
 import { bytesOf, type SourceFile } from '../sourceFolder';
@@ -33,7 +34,7 @@ export function readGpxPoints(file: SourceFile): Record<'segments' | 'routes', T
   const segments = childrenOf(childrenOf(roots, 'trk'), 'trkseg').map(pointsOf('trkpt'));
   const routes = childrenOf(roots, 'rte').map(pointsOf('rtept'));
   // The parser forgives a lost closing tag, and would drop the points after it.
-  const readCount = [...segments, ...routes].reduce((sum, points) => sum + points.length, 0);
+  const readCount = sumOf([...segments, ...routes].map((points) => points.length));
   if (readCount !== pointCount) throw new GuideError(DAMAGED);
   return { segments, routes };
 }

@@ -1,3 +1,4 @@
+import { ifAllKnown, interpolated } from '@core/numbers';
 import { GuideError } from '../../problem';
 import type { Ground } from '../../terrain/ground';
 import { positionText } from '../regionBounds';
@@ -47,14 +48,12 @@ export function withOwnHeights(points: TrackPoint[]): TrackPoint[] {
     const [before, after] = [sound[Math.max(0, next - 1)]!, sound[next]!];
     const spanM = alongM[after.at]! - alongM[before.at]!;
     const share = spanM > 0 ? Math.min(1, (alongM[at]! - alongM[before.at]!) / spanM) : 1;
-    return { ...point, altitudeM: before.altitudeM + (after.altitudeM - before.altitudeM) * share };
+    return { ...point, altitudeM: interpolated(before.altitudeM, after.altitudeM, share) };
   });
 }
 
-export function heightsOf(points: TrackPoint[]): number[] | null {
-  const heightsM = points.map(({ altitudeM }) => altitudeM);
-  return heightsM.every((heightM) => heightM !== null) ? heightsM : null;
-}
+export const heightsOf = (points: TrackPoint[]): number[] | null =>
+  ifAllKnown(points.map(({ altitudeM }) => altitudeM));
 
 /** Averages over the same distance to either side, so that a steady slope and both ends stay put. */
 export function withSmoothHeights(points: TrackPoint[]): TrackPoint[] {

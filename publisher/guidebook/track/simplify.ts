@@ -1,4 +1,5 @@
 import { METRES_PER_LATITUDE, metresPerLongitude } from '@core/geo/sphere';
+import { clamped } from '@core/numbers';
 import type { TrackPoint } from './trackPoint';
 
 const TOLERANCE_M = 3;
@@ -7,7 +8,10 @@ const STRETCH_POINTS = 2_000;
 
 type Position = [eastM: number, northM: number, upM: number];
 
-/** `inHeight` also keeps the bends of the profile, for books that have no other source for it. */
+/**
+ * `inHeight` also keeps the bends of the profile, for books that have no other source for it.
+ * simplify-js, which the drawings use, knows only two dimensions.
+ */
 export function simplified(points: TrackPoint[], inHeight: boolean): TrackPoint[] {
   const eastScale = metresPerLongitude(points[0]!.lat);
   const positions = points.map(({ lat, lon, altitudeM }): Position => [
@@ -42,7 +46,7 @@ function farthestBend(positions: Position[], from: number, to: number): number |
 function offSegmentM(point: Position, from: Position, to: Position): number {
   const way = minus(to, from);
   const off = minus(point, from);
-  const share = Math.max(0, Math.min(1, dot(off, way) / dot(way, way) || 0));
+  const share = clamped(dot(off, way) / dot(way, way) || 0, 0, 1);
   return Math.sqrt(Math.abs(dot(off, off) - share * (2 * dot(off, way) - share * dot(way, way))));
 }
 

@@ -1,5 +1,6 @@
 import type * as z from 'zod/mini';
 import { jsonOrUndefined } from '../json';
+import { sumOf } from '../numbers';
 import { damageIn, SyncError } from '../sync/failure';
 import { neverGiveWay, type GiveWay } from '../sync/pacing';
 import { endOf } from '../sync/ranges';
@@ -54,7 +55,7 @@ export function parseCatalogueManifest(text: string): CatalogueManifest {
   const { tourIds } = manifest;
   if (new Set(tourIds).size < tourIds.length) throw damageIn(MANIFEST, 'a tour is listed twice');
   const dates = updateDatesIn(manifest);
-  const dated = manifest.tourUpdates.reduce((sum, { positions }) => sum + positions.length, 0);
+  const dated = sumOf(manifest.tourUpdates.map(({ positions }) => positions.length));
   if (dated !== tourIds.length || !tourIds.every((id) => dates.has(id))) {
     throw damageIn(MANIFEST, 'tourUpdates must date each tour once');
   }

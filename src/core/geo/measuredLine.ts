@@ -1,3 +1,4 @@
+import { clamped, interpolated } from '../numbers';
 import { pointOf, type GeoPoint, type Line } from './coordinates';
 import { greatCircleM } from './sphere';
 
@@ -27,7 +28,7 @@ export function pointAlong({ line, alongM }: MeasuredLine, distanceM: number): G
     else after = middle;
   }
   const stepM = alongM[after]! - alongM[before]!;
-  const share = stepM === 0 ? 0 : Math.max(0, Math.min(1, (distanceM - alongM[before]!) / stepM));
+  const share = stepM === 0 ? 0 : clamped((distanceM - alongM[before]!) / stepM, 0, 1);
   const [from, to] = [line[before]!, line[after]!];
-  return { lat: from[0] + (to[0] - from[0]) * share, lon: from[1] + (to[1] - from[1]) * share };
+  return { lat: interpolated(from[0], to[0], share), lon: interpolated(from[1], to[1], share) };
 }

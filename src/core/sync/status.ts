@@ -1,4 +1,5 @@
 import type { ListedTour } from '../content/listedTour';
+import { sumOf } from '../numbers';
 import type { SyncFailure } from './failure';
 import type { InstalledEdition } from './installedEdition';
 
@@ -50,7 +51,7 @@ export function offlineStateOf({ edition, listed, lastSyncAt, mapOpens }: Instal
   return {
     contentVersion: edition?.version ?? 0,
     downloadedTourIds: listed.filter(({ downloaded }) => downloaded).map(({ card }) => card.id),
-    bytesUsed: pointers.reduce((sum, { bytesUsed }) => sum + bytesUsed, 0),
+    bytesUsed: sumOf(pointers.map(({ bytesUsed }) => bytesUsed)),
     lastSyncAt,
     tourCount: listed.length,
     map,

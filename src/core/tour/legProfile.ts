@@ -1,11 +1,12 @@
 import type { LegProfile } from '../content/terrain';
 import { steepnessClass } from '../map/slopeClasses';
+import { clamped, interpolated } from '../numbers';
 
 /** The altitude at a share of the leg's length, from 0 to 1. */
 export function altitudeAtShare({ altitudesM }: LegProfile, share: number): number {
-  const place = Math.max(0, Math.min(1, share)) * (altitudesM.length - 1);
+  const place = clamped(share, 0, 1) * (altitudesM.length - 1);
   const [before, after] = [altitudesM[Math.floor(place)]!, altitudesM[Math.ceil(place)]!];
-  return before + (after - before) * (place % 1);
+  return interpolated(before, after, place % 1);
 }
 
 export type GroundKind = 'unknown' | 'belowSteep' | NonNullable<ReturnType<typeof steepnessClass>>;

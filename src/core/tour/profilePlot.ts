@@ -1,4 +1,5 @@
 import type { LegProfile } from '../content/terrain';
+import { clamped } from '../numbers';
 import { altitudeAtShare, groundStretches, type GroundStretch } from './legProfile';
 
 const LEVEL_STEPS_M = [50, 100, 200, 250, 500, 1000];
@@ -24,7 +25,7 @@ export function profilePlot(profile: LegProfile, width: number, height: number) 
   const yOf = (altitudeM: number) => height - FOOTING - (altitudeM - lowestM) * perMetre;
 
   function dot(sample: number): string {
-    const share = Math.max(0, Math.min(1, sample / lastSample));
+    const share = clamped(sample / lastSample, 0, 1);
     return `${(share * width).toFixed(1)} ${yOf(altitudeAtShare(profile, share)).toFixed(1)}`;
   }
 

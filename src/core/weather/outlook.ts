@@ -1,3 +1,4 @@
+import { ifAllKnown, sumOf } from '../numbers';
 import { dayAt, dayPlus, MINUTE_MS, type Day } from '../time/calendar';
 import type { WeatherCache, WeatherDay } from './forecast';
 
@@ -26,14 +27,13 @@ export interface Outlook {
   pastSnowCm: number | null;
 }
 
-const allKnown = (values: (number | null)[]): values is number[] => !values.includes(null);
-
 function snowBefore(today: Day, daily: WeatherDay[]): number | null {
   const snowCm = Array.from({ length: DAYS_OF_PAST_SNOW }, (_, back) => {
     const day = dayPlus(today, -1 - back);
     return daily.find(({ date }) => date === day)?.snowCm ?? null;
   });
-  return allKnown(snowCm) ? snowCm.reduce((sum, cm) => sum + cm) : null;
+  const knownCm = ifAllKnown(snowCm);
+  return knownCm && sumOf(knownCm);
 }
 
 export function outlookAt(now: number, forecast: WeatherCache, timeZone: string): Outlook {
@@ -54,6 +54,6 @@ export function outlookAt(now: number, forecast: WeatherCache, timeZone: string)
 
 /** Null unless every hour is known, since a missing one may be the day's warmest. */
 export function freezingRange({ freezingLevelsM }: WeatherDay) {
-  if (!allKnown(freezingLevelsM)) return null;
-  return { lowestM: Math.min(...freezingLevelsM), highestM: Math.max(...freezingLevelsM) };
+  const levelsM = ifAllKnown(freezingLevelsM);
+  return levelsM && { lowestM: Math.min(...levelsM), highestM: Math.max(...levelsM) };
 }

@@ -1,6 +1,7 @@
 import { entryNames, type IndexEntry } from '@core/content/archive';
 import type { PublishedArchive } from '@core/content/manifest';
 import { unpackEntry } from '@core/content/unpackEntry';
+import { sumOf } from '@core/numbers';
 import { SyncError } from '@core/sync/failure';
 import { archiveFolder, folderInUse } from '@core/sync/installedEdition';
 import { wantsEntry } from '@core/sync/selection';
@@ -101,7 +102,7 @@ export async function stageArchives(
   const downloads = new Map<ArchivePlan, IndexEntry[]>();
   for (const plan of plans) downloads.set(plan, await copyUnchanged(job.depot, plan));
 
-  const totalBytes = [...downloads.values()].flat().reduce((sum, { length }) => sum + length, 0);
+  const totalBytes = sumOf([...downloads.values()].flat().map(({ length }) => length));
   let doneBytes = 0;
   const advance = (bytes: number) => {
     doneBytes += bytes;

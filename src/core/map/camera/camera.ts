@@ -1,5 +1,6 @@
 import type { Bounds, GeoPoint } from '../../geo/coordinates';
 import { metresPerLongitude, RADIANS } from '../../geo/sphere';
+import { clamped } from '../../numbers';
 import { TOPO_ZOOMS } from '../topo/zooms';
 import { fromMercator, toMercator, worldSideDp, type PlanePoint } from '../../geo/mercator';
 
@@ -23,8 +24,7 @@ export type Aim = (viewport: Viewport, camera: SceneCamera) => SceneCamera;
 const CLOSEST_FIT_ZOOM = 14.5;
 const LEAST_FREE_DP = 64;
 
-const allowedZoom = (zoom: number): number =>
-  Math.max(TOPO_ZOOMS.min, Math.min(TOPO_ZOOMS.max, zoom));
+const allowedZoom = (zoom: number): number => clamped(zoom, TOPO_ZOOMS.min, TOPO_ZOOMS.max);
 
 export const metresPerDp = (lat: number, zoom: number): number =>
   (360 * metresPerLongitude(lat)) / worldSideDp(zoom);

@@ -1,4 +1,5 @@
 import type { Bounds, GeoPoint } from '../../geo/coordinates';
+import { clamped } from '../../numbers';
 import { TOPO_ZOOMS } from '../topo/zooms';
 import { toMercator, worldSideDp } from '../../geo/mercator';
 
@@ -160,7 +161,7 @@ function firstFrom(groups: StartGroup[], lon: number): number {
 export function groupStarts(starts: readonly Start[]) {
   const byZoom = groupsByZoom(starts);
   return ({ west, south, east, north }: Bounds, zoom: number): StartGroup[] => {
-    const groups = byZoom[Math.max(TOPO_ZOOMS.min, Math.min(LAST_ZOOM, Math.floor(zoom)))]!;
+    const groups = byZoom[clamped(Math.floor(zoom), TOPO_ZOOMS.min, LAST_ZOOM)]!;
     const found: StartGroup[] = [];
     for (let at = firstFrom(groups, west); at < groups.length; at++) {
       const group = groups[at]!;

@@ -1,4 +1,5 @@
 import type { LegProfile } from '@core/content/terrain';
+import { clamped } from '@core/numbers';
 import { profilePlot, type ProfilePlot } from '@core/tour/profilePlot';
 import { useFormat } from '@i18n/useFormat';
 import { themedStyles, useColours } from '@ui/look';
@@ -86,7 +87,7 @@ export function ProfileChart(props: Props) {
   );
   const { sample, altitudeM, place, ground } = useReading(props);
   const last = profile.altitudesM.length - 1;
-  const moveTo = (to: number) => onMove(Math.max(0, Math.min(last, Math.round(to))) / last);
+  const moveTo = (to: number) => onMove(clamped(Math.round(to), 0, last) / last);
   const slider = sliderRole({
     label: t('chart', {
       from: format.metres(profile.altitudesM[0]!),

@@ -2,7 +2,7 @@ import type { JSONPath } from 'jsonc-parser';
 import * as z from 'zod/mini';
 import { regionSchema, type Region } from '@core/content/region';
 import type { Bounds } from '@core/geo/coordinates';
-import { METRES_PER_LATITUDE, metresPerLongitude } from '@core/geo/sphere';
+import { sidesM } from '@core/geo/sphere';
 import { GuideError } from '../problem';
 import { readJsonFile, type JsonFile } from './jsonFile';
 import { LIMITS } from './limits';
@@ -129,8 +129,7 @@ function requireImprint({ sample, publisher }: Region): void {
 }
 
 function soundBounds(bounds: Bounds): Bounds {
-  const widthM = (bounds.east - bounds.west) * metresPerLongitude(bounds.south);
-  const heightM = (bounds.north - bounds.south) * METRES_PER_LATITUDE;
+  const [widthM, heightM] = sidesM(bounds);
   if (widthM <= 0 || heightM <= 0) {
     throw new GuideError({
       de: '„west“ muss kleiner sein als „east“ und „south“ kleiner als „north“.',

@@ -1,4 +1,5 @@
 import { entryNameSchema } from '@core/content/archive';
+import { lonLat } from '@core/geo/coordinates';
 import { greatCircleM, movedBy, RADIANS } from '@core/geo/sphere';
 import { fromMercator } from '@core/geo/mercator';
 import { clamped } from '@core/numbers';
@@ -42,7 +43,7 @@ let source, entries, map;
 
 beforeAll(async () => {
   const roads = path.join(folder, 'roads.geojson');
-  const coordinates = [at(-900, -900), at(300, 900)].map(({ lat, lon }) => [lon, lat]);
+  const coordinates = [at(-900, -900), at(300, 900)].map(lonLat);
   const road = { properties: { class: 'primary' }, geometry: { type: 'LineString', coordinates } };
   await writeFile(roads, JSON.stringify({ features: [road] }));
   const models = [

@@ -1,4 +1,4 @@
-import type { Bounds } from '@core/geo/coordinates';
+import { centreOf, type Bounds } from '@core/geo/coordinates';
 import { TILE_SETS } from '@core/map/topo/tileFormat';
 // sharp asks to be loaded by the main thread before any worker loads it.
 import 'sharp';
@@ -67,7 +67,7 @@ function surfacesFor(tasks: TileTask[], models: ElevationModel[], bounds: Bounds
     tasks.some((task) => task.set === set) ? all : [];
   const shaded = models.map((model) => (model.isFine ? model : softened(model)));
   const shadedAt = (z: number) =>
-    shaded.map((model) => coarsenedTo(pixelSizeM(z, (bounds.south + bounds.north) / 2), model));
+    shaded.map((model) => coarsenedTo(pixelSizeM(z, centreOf(bounds).lat), model));
   return {
     bounds,
     relief: Object.fromEntries(zoomsOf('relief').map((z) => [z, shadedAt(z)])),

@@ -1,5 +1,5 @@
 import type { Landmark } from '@core/content/landmark';
-import { isInside, type Bounds, type GeoPoint } from '@core/geo/coordinates';
+import { centreOf, isInside, lonLat, type Bounds, type GeoPoint } from '@core/geo/coordinates';
 import { greatCircleM, METRES_PER_LATITUDE, movedBy } from '@core/geo/sphere';
 import { TILE_SETS } from '@core/map/topo/tileFormat';
 import type { CoverFeature } from '../terrain/cover';
@@ -14,7 +14,7 @@ const SUMMIT_ROOM_PIXELS = 45;
 const LAKE_ROOM_PIXELS = 20;
 const VILLAGE_REACH_M = 600;
 
-const pointAt = ({ lat, lon }: GeoPoint) => ({ type: 'Point' as const, coordinates: [lon, lat] });
+const pointAt = (point: GeoPoint) => ({ type: 'Point' as const, coordinates: lonLat(point) });
 
 /** The larger comes first, and from the zoom at which it spans so many pixels. */
 function bySize(sizeM: number, pixels: number, lat: number) {
@@ -72,10 +72,13 @@ export function lakeNames(water: CoverFeature[], bounds: Bounds): DrawnFeature[]
   return water.flatMap((feature) => {
     const { geometry, properties } = feature;
     if (geometry.type !== 'Polygon' || !properties.name || properties.class === 'river') return [];
-    const { west, south, east, north } = boxOfFeature(feature);
-    const centre = { lat: (south + north) / 2, lon: (west + east) / 2 };
+    const box = boxOfFeature(feature);
+    const centre = centreOf(box);
     if (!isInside(centre, bounds)) return [];
-    const sizeM = greatCircleM({ lat: south, lon: west }, { lat: north, lon: east });
+    const sizeM = greatCircleM(
+      { lat: box.south, lon: box.west },
+      { lat: box.north, lon: box.east },
+    );
     return drawnFeature(pointAt(centre), {
       kind: 'lake',
       name: typesettable(properties.name),

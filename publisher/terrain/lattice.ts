@@ -1,4 +1,4 @@
-import type { Bounds } from '@core/geo/coordinates';
+import { centreOf, type Bounds } from '@core/geo/coordinates';
 import { METRES_PER_LATITUDE, metresPerLongitude } from '@core/geo/sphere';
 import { interpolated } from '@core/numbers';
 import type { Positions } from './raster';
@@ -87,8 +87,8 @@ export function cellsPerMetre(lattice: Lattice, lat: number, lon: number): Cells
 }
 
 export function cellsPerMetreAtCentre(lattice: Lattice): CellsPerMetre {
-  const { west, south, east, north } = lattice.bounds;
-  return cellsPerMetre(lattice, (south + north) / 2, (west + east) / 2);
+  const { lat, lon } = centreOf(lattice.bounds);
+  return cellsPerMetre(lattice, lat, lon);
 }
 
 /** The longer side of a cell, on the ground. */

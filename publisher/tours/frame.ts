@@ -1,5 +1,12 @@
-import { boundsOf, type GeoPoint, type Line, type Vertex } from '@core/geo/coordinates';
-import { METRES_PER_LATITUDE, metresPerLongitude, movedBy } from '@core/geo/sphere';
+import {
+  boundsOf,
+  centreOf,
+  pointOf,
+  type GeoPoint,
+  type Line,
+  type Vertex,
+} from '@core/geo/coordinates';
+import { METRES_PER_LATITUDE, metresFrom, metresPerLongitude, movedBy } from '@core/geo/sphere';
 
 export interface Dot {
   x: number;
@@ -18,8 +25,9 @@ export interface Frame {
 const LEAST_ACROSS_M = 600;
 
 export function frameAround(line: Line, width: number, height: number, margin: number): Frame {
-  const { west, south, east, north } = boundsOf(line);
-  const centre = { lat: (south + north) / 2, lon: (west + east) / 2 };
+  const bounds = boundsOf(line);
+  const { west, south, east, north } = bounds;
+  const centre = centreOf(bounds);
   const metresPerUnit = Math.max(
     ((east - west) * metresPerLongitude(centre.lat)) / (width - 2 * margin),
     ((north - south) * METRES_PER_LATITUDE) / (height - 2 * margin),
@@ -28,13 +36,10 @@ export function frameAround(line: Line, width: number, height: number, margin: n
   return { centre, metresPerUnit, width, height };
 }
 
-export const dotIn = (
-  { centre, metresPerUnit, width, height }: Frame,
-  [lat, lon]: Vertex,
-): Dot => ({
-  x: width / 2 + ((lon - centre.lon) * metresPerLongitude(centre.lat)) / metresPerUnit,
-  y: height / 2 - ((lat - centre.lat) * METRES_PER_LATITUDE) / metresPerUnit,
-});
+export function dotIn({ centre, metresPerUnit, width, height }: Frame, vertex: Vertex): Dot {
+  const [eastM, northM] = metresFrom(centre, pointOf(vertex));
+  return { x: width / 2 + eastM / metresPerUnit, y: height / 2 - northM / metresPerUnit };
+}
 
 export const dotsIn = (frame: Frame, line: Line): Dot[] =>
   line.map((vertex) => dotIn(frame, vertex));

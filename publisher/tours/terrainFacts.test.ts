@@ -1,5 +1,5 @@
 import { SKETCH_SIDE, sketchSchema } from '@core/content/tour';
-import { METRES_PER_LATITUDE, metresPerLongitude, movedBy, RADIANS } from '@core/geo/sphere';
+import { metresFrom, movedBy, RADIANS } from '@core/geo/sphere';
 import { clamped } from '@core/numbers';
 import { UNKNOWN_GROUND } from '../terrain/ground';
 import { profileOf } from './profile';
@@ -13,10 +13,7 @@ const rise = (slopeDeg) => Math.tan(slopeDeg * RADIANS);
 
 /** Ground from a formula in metres east and north, with a fine model wherever `isFine` says. */
 function groundFrom(heightM, isFine = (_east, _north) => true) {
-  const metresOf = (lat, lon) => [
-    (lon - ORIGIN.lon) * metresPerLongitude(ORIGIN.lat),
-    (lat - ORIGIN.lat) * METRES_PER_LATITUDE,
-  ];
+  const metresOf = (lat, lon) => [...metresFrom(ORIGIN, { lat, lon })];
   return {
     altitudeM: (lat, lon) => heightM(...metresOf(lat, lon)),
     steepness(lat, lon) {

@@ -1,5 +1,5 @@
 import { boundsOf, type Bounds, type Vertex } from '@core/geo/coordinates';
-import { METRES_PER_LATITUDE, metresPerLongitude } from '@core/geo/sphere';
+import { METRES_PER_LATITUDE, sidesM } from '@core/geo/sphere';
 import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
 import type { Position } from 'geojson';
 import { readCover, type CoverFeature } from '../terrain/cover';
@@ -75,8 +75,7 @@ function blankMaskOver(features: CoverFeature[]): CoverMask {
       .flat()
       .map(([lon, lat]): Vertex => [lat!, lon!]),
   );
-  const widthM = Math.max(0, bounds.east - bounds.west) * metresPerLongitude(bounds.south);
-  const heightM = Math.max(0, bounds.north - bounds.south) * METRES_PER_LATITUDE;
+  const [widthM, heightM] = features.length > 0 ? sidesM(bounds) : [0, 0];
   const cellM = Math.max(FINEST_CELL_M, Math.max(widthM, heightM) / MOST_CELLS_ACROSS);
   const [width, height] = [Math.ceil(widthM / cellM), Math.ceil(heightM / cellM)];
   const layer = () => new Uint8Array(new SharedArrayBuffer(width * height));

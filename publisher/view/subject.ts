@@ -1,7 +1,7 @@
 import type { Tour } from '@core/content/tour';
 import { pointOf, type GeoPoint, type Line } from '@core/geo/coordinates';
 import { measured, pointAlong } from '@core/geo/measuredLine';
-import { METRES_PER_LATITUDE, metresPerLongitude } from '@core/geo/sphere';
+import { METRES_PER_LATITUDE, metresFrom, metresPerLongitude } from '@core/geo/sphere';
 import { stationsAlong } from '../tours/stations';
 
 const STEP_M = 10;
@@ -39,11 +39,10 @@ export function subjectOf(
   const [perLat, perLon] = [METRES_PER_LATITUDE, metresPerLongitude(origin.lat)];
   const draped = (line: Line) =>
     evenlyAlong(line)
-      .map(({ lat, lon }) => ({
-        eastM: (lon - origin.lon) * perLon,
-        northM: (lat - origin.lat) * perLat,
-        altitudeM: altitudeM(lat, lon),
-      }))
+      .map((point) => {
+        const [eastM, northM] = metresFrom(origin, point);
+        return { eastM, northM, altitudeM: altitudeM(point.lat, point.lon) };
+      })
       .filter((point) => !Number.isNaN(point.altitudeM));
   const ascent = draped(lines.ascentLine);
   return {

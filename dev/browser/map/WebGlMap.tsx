@@ -1,4 +1,5 @@
-import { libreCamera, lonLat } from '@core/map/scene/overlays';
+import { lonLat } from '@core/geo/coordinates';
+import { libreCamera } from '@core/map/scene/overlays';
 import type { SceneViewProps } from '@core/map/scene/sceneView';
 import { PinFace, type PinProps } from '@lib/map/PinFace';
 import { Marker, type Map as GlMap } from 'maplibre-gl';

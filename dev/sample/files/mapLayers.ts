@@ -1,4 +1,5 @@
 import type { Landmark } from '@core/content/landmark';
+import { lonLat } from '@core/geo/coordinates';
 import type { Feature, GeoJsonProperties, Geometry } from 'geojson';
 import type { Country } from '../book/survey';
 import { woodOutlines } from '../land/forest';
@@ -19,10 +20,7 @@ export function mapLayerFiles(
   { footpaths, farmTracks }: RouteNetwork,
   place: Placement,
 ): Record<string, string> {
-  const position = (spot: Spot) => {
-    const { lat, lon } = place(spot);
-    return [lon, lat];
-  };
+  const position = (spot: Spot) => lonLat(place(spot));
   const line = (trail: Spot[], kind: string) =>
     feature({ type: 'LineString', coordinates: trail.map(position) }, { class: kind });
   const area = (rings: Spot[][], properties: GeoJsonProperties) =>

@@ -1,5 +1,5 @@
 import type { GeoPoint } from '@core/geo/coordinates';
-import { METRES_PER_LATITUDE, metresPerLongitude } from '@core/geo/sphere';
+import { METRES_PER_LATITUDE, metresFrom, metresPerLongitude } from '@core/geo/sphere';
 import { writeArrayBuffer, type GeotiffWriterMetadata } from 'geotiff';
 import { writeFile } from 'node:fs/promises';
 import { gridOf } from '../../../publisher/terrain/grids';
@@ -31,10 +31,7 @@ export async function writeElevationFile(
   const values = Float32Array.from({ length: cells * cells }, (_, at) => {
     const [column, row] = [(at % cells) + 0.5, Math.floor(at / cells) + 0.5];
     const [lon, lat] = grid.inverse([left + column * across, top - row * down]);
-    return heightM(
-      (lon - centre.lon) * metresPerLongitude(centre.lat),
-      (lat - centre.lat) * METRES_PER_LATITUDE,
-    );
+    return heightM(...metresFrom(centre, { lat, lon }));
   });
   const bytes = writeArrayBuffer(values, {
     width: cells,

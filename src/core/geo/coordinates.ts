@@ -35,6 +35,9 @@ function isVertex(value: unknown): boolean {
 
 export const pointOf = (vertex: Vertex): GeoPoint => ({ lat: vertex[0], lon: vertex[1] });
 
+/** The order that GeoJSON and MapLibre use, which is the reverse of a vertex's. */
+export const lonLat = ({ lat, lon }: GeoPoint): [lon: number, lat: number] => [lon, lat];
+
 export function boundsOf(line: Line): Bounds {
   const bounds = { west: 180, south: 90, east: -180, north: -90 };
   for (const [lat, lon] of line) {
@@ -45,6 +48,11 @@ export function boundsOf(line: Line): Bounds {
   }
   return bounds;
 }
+
+export const centreOf = ({ west, south, east, north }: Bounds): GeoPoint => ({
+  lat: (south + north) / 2,
+  lon: (west + east) / 2,
+});
 
 export const isInside = ({ lat, lon }: GeoPoint, bounds: Bounds): boolean =>
   lat >= bounds.south && lat <= bounds.north && lon >= bounds.west && lon <= bounds.east;

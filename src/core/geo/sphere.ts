@@ -1,4 +1,4 @@
-import type { GeoPoint } from './coordinates';
+import type { Bounds, GeoPoint } from './coordinates';
 
 export const RADIANS = Math.PI / 180;
 const MEAN_RADIUS_M = 6_371_008.8;
@@ -25,3 +25,13 @@ export const movedBy = (point: GeoPoint, eastM: number, northM: number): GeoPoin
   lat: point.lat + northM / METRES_PER_LATITUDE,
   lon: point.lon + eastM / metresPerLongitude(point.lat),
 });
+
+/** The reverse of `movedBy`. */
+export const metresFrom = (origin: GeoPoint, point: GeoPoint): [eastM: number, northM: number] => [
+  (point.lon - origin.lon) * metresPerLongitude(origin.lat),
+  (point.lat - origin.lat) * METRES_PER_LATITUDE,
+];
+
+/** The width is that of the southern edge. */
+export const sidesM = ({ west, south, east, north }: Bounds): [widthM: number, heightM: number] =>
+  metresFrom({ lat: south, lon: west }, { lat: north, lon: east });

@@ -1,11 +1,5 @@
-import type { GeoPoint } from '@core/geo/coordinates';
-import {
-  libreCamera,
-  lonLat,
-  positionOverlay,
-  routeOverlay,
-  type Overlay,
-} from '@core/map/scene/overlays';
+import { lonLat, type GeoPoint } from '@core/geo/coordinates';
+import { libreCamera, positionOverlay, routeOverlay, type Overlay } from '@core/map/scene/overlays';
 import type { SceneViewProps } from '@core/map/scene/sceneView';
 import { HATCH_IMAGE } from '@core/map/topo/hatch';
 import { topoStyle } from '@core/map/topo/topoStyle';

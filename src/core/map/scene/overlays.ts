@@ -3,7 +3,7 @@ import type {
   LineLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
 import type { FeatureCollection } from 'geojson';
-import type { GeoPoint, Line } from '../../geo/coordinates';
+import { lonLat, type Line } from '../../geo/coordinates';
 import type { SceneCamera } from '../camera/camera';
 import type { PositionMarks } from './positionMarks';
 import type { Stroke } from './strokes';
@@ -17,8 +17,6 @@ export interface Overlay {
   /** After a change of style Android adds sources in any order, so no two may share a place. */
   beforeId?: string;
 }
-
-export const lonLat = ({ lat, lon }: GeoPoint): [number, number] => [lon, lat];
 
 const lonLats = (line: Line) => line.map(([lat, lon]) => [lon, lat]);
 

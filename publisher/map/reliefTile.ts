@@ -1,6 +1,7 @@
 import { RADIANS } from '@core/geo/sphere';
 import { MAP_TILE_PIXELS as SIDE } from '@core/map/topo/tileFormat';
 import sharp from 'sharp';
+import { colourRamp, RAMP_STEPS } from '../colourRamp';
 import type { PlacedRaster } from '../terrain/elevationModel';
 import { blendedGrid } from '../terrain/sampling';
 import { pixelSizeM, sampleAxes, type TileAddress } from './tileGrid';
@@ -15,27 +16,18 @@ const SUN = {
 };
 
 /** Snow, by the cosine of the light's angle on it: blue in the shade, warm white in the sun. */
-const SNOW_TONES: [light: number, rgb: number[]][] = [
-  [-1, [92, 112, 150]],
-  [-0.35, [112, 133, 171]],
-  [0.1, [162, 181, 211]],
-  [0.4, [202, 214, 232]],
-  [SUN.up, [236, 240, 246]],
-  [0.86, [250, 251, 251]],
-  [1, [255, 254, 248]],
-];
-const TONE_STEPS = 1024;
-
-const toneTable = Uint8ClampedArray.from({ length: (TONE_STEPS + 1) * 3 }, (_, at) => {
-  const light = (Math.floor(at / 3) / TONE_STEPS) * 2 - 1;
-  const next = Math.max(
-    1,
-    SNOW_TONES.findIndex(([stop]) => stop >= light),
-  );
-  const [[from, darker], [to, lighter]] = [SNOW_TONES[next - 1]!, SNOW_TONES[next]!];
-  const channel = at % 3;
-  return darker[channel]! + ((lighter[channel]! - darker[channel]!) * (light - from)) / (to - from);
-});
+const SNOW_TONES = Uint8ClampedArray.from(
+  colourRamp([
+    [-1, 92, 112, 150],
+    [-0.35, 112, 133, 171],
+    [0.1, 162, 181, 211],
+    [0.4, 202, 214, 232],
+    [SUN.up, 236, 240, 246],
+    [0.86, 250, 251, 251],
+    [1, 255, 254, 248],
+  ]),
+);
+const TONES_PER_UNIT = RAMP_STEPS / 2;
 
 /** Beyond a rise of 1 in 1 the ground darkens, so that a cliff shows even when it faces the sun. */
 const CLIFF_SHADE = 0.9;
@@ -62,10 +54,10 @@ export function reliefTile(models: PlacedRaster[], tile: TileAddress): Promise<U
         (heightsM[at + 1]! - heightsM[at - 1]!) * perMetre || 0,
         (heightsM[at - stride]! - heightsM[at + stride]!) * perMetre || 0,
       );
-      const tone = 3 * (((light + 1) * (TONE_STEPS / 2)) | 0);
-      pixels[pixel++] = toneTable[tone]!;
-      pixels[pixel++] = toneTable[tone + 1]!;
-      pixels[pixel++] = toneTable[tone + 2]!;
+      const tone = 3 * (((light + 1) * TONES_PER_UNIT) | 0);
+      pixels[pixel++] = SNOW_TONES[tone]!;
+      pixels[pixel++] = SNOW_TONES[tone + 1]!;
+      pixels[pixel++] = SNOW_TONES[tone + 2]!;
     }
   }
   return sharp(pixels, { raw: { width: SIDE, height: SIDE, channels: 3 } })

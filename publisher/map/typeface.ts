@@ -1,6 +1,7 @@
 import type { MapFont } from '@core/map/topo/tileFormat';
 import TinySDF from '@mapbox/tiny-sdf';
 import { createCanvas, GlobalFonts } from '@napi-rs/canvas';
+import { fontFile } from '../fontFile';
 import { FIELD, signGlyph, type Glyph } from './glyphShapes';
 
 /** Small type on shaded ground needs a little more weight than running text. */
@@ -25,14 +26,8 @@ function pen(fontFamily: string, narrowing: number): TinySDF {
 
 /** Draws characters of the app's own typeface as distance fields. */
 export function openTypeface(font: MapFont): (character: string) => Glyph {
-  const face = FACES[font];
   const family = `map-${font}`;
-  GlobalFonts.registerFromPath(
-    require.resolve(
-      `@expo-google-fonts/atkinson-hyperlegible-next/${face}/AtkinsonHyperlegibleNext_${face}.ttf`,
-    ),
-    family,
-  );
+  GlobalFonts.registerFromPath(fontFile(FACES[font]), family);
   const plain = pen(family, 1);
   const narrow = pen(family, ZERO_NARROWING);
   return (character) => {

@@ -1,17 +1,14 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { corner, themeColours } from '@ui/tokens';
+import { fontFile } from '../fontFile';
 
-const FACES = {
-  400: require.resolve('@expo-google-fonts/atkinson-hyperlegible-next/400Regular/AtkinsonHyperlegibleNext_400Regular.ttf'),
-  700: require.resolve('@expo-google-fonts/atkinson-hyperlegible-next/700Bold/AtkinsonHyperlegibleNext_700Bold.ttf'),
-  800: require.resolve('@expo-google-fonts/atkinson-hyperlegible-next/800ExtraBold/AtkinsonHyperlegibleNext_800ExtraBold.ttf'),
-};
+const FACES = { 400: '400Regular', 700: '700Bold', 800: '800ExtraBold' };
 
 /** The app's typeface and its light theme, since a proof stands for paper, then the rules. */
 export async function proofStylesheet(): Promise<string> {
-  const fonts = Object.entries(FACES).map(async ([weight, file]) => {
-    const source = `url(data:font/ttf;base64,${await readFile(file, 'base64')})`;
+  const fonts = Object.entries(FACES).map(async ([weight, face]) => {
+    const source = `url(data:font/ttf;base64,${await readFile(fontFile(face), 'base64')})`;
     return `@font-face { font-family: Book; font-weight: ${weight}; src: ${source}; }`;
   });
   const tokens = [

@@ -1,3 +1,4 @@
+import { easedStep } from '../easing';
 import { averaged, smoothValueAt, type Raster } from './raster';
 
 /** Over this distance from its edge, a model gives way to the coarser one below it. */
@@ -27,8 +28,7 @@ export function weightAt(weights: BlendWeights, cellX: number, cellY: number): n
   const y = cellY * weights.blocksPerCell;
   if (x >= weights.width || y >= weights.height) return 0;
   if (weights.values[(y | 0) * weights.width + (x | 0)]! > WELL_INSIDE) return 1;
-  const inward = Math.max(0, Math.min(1, smoothValueAt(weights, x, y)));
-  return inward * inward * (3 - 2 * inward);
+  return easedStep(0, 1, smoothValueAt(weights, x, y));
 }
 
 /** Replaces each value by its distance in cells to the rim or a gap, in two chamfer passes. */

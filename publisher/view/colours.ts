@@ -1,21 +1,9 @@
-type Stop = [at: number, red: number, green: number, blue: number];
-
-const RAMP_STEPS = 1024;
+import { colourRamp, RAMP_STEPS, type ColourStop } from '../colourRamp';
 
 /** Colours along a scale from 0 to 1, as red, green and blue for each step. */
 type ColourRamp = Float32Array;
 
-function ramp(...stops: Stop[]): ColourRamp {
-  return Float32Array.from({ length: (RAMP_STEPS + 1) * 3 }, (_, index) => {
-    const [at, channel] = [Math.floor(index / 3) / RAMP_STEPS, 1 + (index % 3)];
-    const next = Math.max(
-      1,
-      stops.findIndex((stop) => stop[0] >= at),
-    );
-    const [from, to] = [stops[next - 1]!, stops[next]!];
-    return from[channel]! + ((to[channel]! - from[channel]!) * (at - from[0])) / (to[0] - from[0]);
-  });
-}
+const ramp = (...stops: ColourStop[]): ColourRamp => Float32Array.from(colourRamp(stops));
 
 /** From the blue of the sky's light alone to a low, warm sun full on. */
 export const MATERIALS = {

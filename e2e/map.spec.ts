@@ -1,7 +1,7 @@
 import { measured, pointAlong } from '@core/geo/measuredLine';
 import { seriousFindings } from './support/axe';
 import { expectDrawn, expectTerrain } from './support/mapPixels';
-import { openTab, tap } from './support/onScreen';
+import { openTab, shown, tap } from './support/onScreen';
 import { expect, test } from './support/test';
 
 const OFFLINE_BANNER = 'Offline – base map may be missing';
@@ -80,7 +80,7 @@ test('acceptance check 4: map with no network', async ({ phone, server }) => {
 
   await openFromList(page, tour);
   await tap(page, 'Show on map');
-  await expect(page.getByText(OFFLINE_BANNER)).toBeVisible();
+  await expect(shown(page, OFFLINE_BANNER)).toBeVisible();
   await expectDrawn(page, tour, position);
   expect(await seriousFindings(page)).toEqual([]);
 
@@ -154,7 +154,7 @@ test.describe('Davos', () => {
     await page.screenshot({ path: testInfo.outputPath('tour.png') });
 
     await tap(page, 'Show on map');
-    await expect(page.getByText(OFFLINE_BANNER)).toBeVisible();
+    await expect(shown(page, OFFLINE_BANNER)).toBeVisible();
     await expectDrawn(page, tour, position);
     await page.screenshot({ path: testInfo.outputPath('map.png') });
   });

@@ -11,6 +11,7 @@ import { gap } from '@ui/tokens';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useBusy } from '../common/useBusy';
 import { Waiting } from '../common/Waiting';
 import { DownloadStatus } from '../download/DownloadStatus';
 import { OfflineFacts } from './OfflineFacts';

@@ -56,7 +56,7 @@ function steepestAround(line: MeasuredLine, alongM: number, reachM: number, grou
     const { lat, lon } = pointAlong(line, alongM - reachM + offsetM);
     return ground.steepness(lat, lon)?.slopeDeg ?? null;
   });
-  const slopesDeg = allKnown(readings);
+  const slopesDeg = ifAllKnown(readings);
   return slopesDeg && Math.round(Math.max(...slopesDeg));
 }
 

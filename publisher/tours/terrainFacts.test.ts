@@ -13,7 +13,7 @@ const rise = (slopeDeg) => Math.tan(slopeDeg * RADIANS);
 
 /** Ground from a formula in metres east and north, with a fine model wherever `isFine` says. */
 function groundFrom(heightM, isFine = (_east, _north) => true) {
-  const metresOf = (lat, lon) => [...metresFrom(ORIGIN, { lat, lon })];
+  const metresOf = (lat, lon) => metresFrom(ORIGIN, { lat, lon });
   return {
     altitudeM: (lat, lon) => heightM(...metresOf(lat, lon)),
     steepness(lat, lon) {

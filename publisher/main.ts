@@ -1,12 +1,6 @@
 import { parseArgs } from 'node:util';
-import { checkCommand } from './commands/check';
-import { initCommand } from './commands/init';
-import { proofCommand } from './commands/proof';
-import { pruneCommand } from './commands/prune';
-import { publishCommand } from './commands/publish';
-import { rollbackCommand } from './commands/rollback';
 import { runGuide } from './program';
-import { openTerminal } from './terminal';
+import { processTerminal } from './terminal';
 
 const args = process.argv.slice(2);
 
@@ -14,23 +8,8 @@ const args = process.argv.slice(2);
 const { values } = parseArgs({ args, options: { lang: { type: 'string' } }, strict: false });
 const locale = String(values.lang ?? new Intl.DateTimeFormat().resolvedOptions().locale);
 
-const terminal = openTerminal({
-  language: locale.startsWith('de') ? 'de' : 'en',
-  // npm runs scripts in the project's root, and notes where the user really stood.
-  folder: process.env.INIT_CWD ?? process.cwd(),
-  stdout: process.stdout,
-  stderr: process.stderr,
-});
+const terminal = processTerminal(locale.startsWith('de') ? 'de' : 'en');
 
-const commands = [
-  initCommand,
-  checkCommand,
-  proofCommand,
-  publishCommand,
-  rollbackCommand,
-  pruneCommand,
-];
-
-void runGuide(commands, args, terminal).then(() => {
+void runGuide(args, terminal).then(() => {
   process.exitCode = terminal.exitCode;
 });

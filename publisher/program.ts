@@ -1,10 +1,23 @@
 import { Command, CommanderError, Option } from 'commander';
 import { LANGUAGES } from '@core/content/language';
+import { checkCommand } from './commands/check';
+import { initCommand } from './commands/init';
+import { proofCommand } from './commands/proof';
+import { pruneCommand } from './commands/prune';
+import { publishCommand } from './commands/publish';
+import { rollbackCommand } from './commands/rollback';
 import { GuideError, type Words } from './problem';
 import { systemFault } from './systemFault';
 import type { Terminal } from './terminal';
 
-type CommandMaker = (terminal: Terminal) => Command;
+const COMMANDS = [
+  initCommand,
+  checkCommand,
+  proofCommand,
+  publishCommand,
+  rollbackCommand,
+  pruneCommand,
+];
 
 const ABOUT: Words = {
   de: 'Prüft einen Skitourenführer und veröffentlicht ihn für die App Firnspur.',
@@ -36,9 +49,9 @@ const GERMAN_MISUSE: Record<string, (name: string) => string> = {
 };
 
 /** Runs one command line. A fault that the user can mend is explained; any other is thrown. */
-export async function runGuide(commands: CommandMaker[], args: string[], terminal: Terminal) {
+export async function runGuide(args: string[], terminal: Terminal) {
   const program = rootCommand(terminal);
-  for (const make of commands) program.addCommand(make(terminal).copyInheritedSettings(program));
+  for (const make of COMMANDS) program.addCommand(make(terminal).copyInheritedSettings(program));
   try {
     await program.parseAsync(args, { from: 'user' });
   } catch (error) {

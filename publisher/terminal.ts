@@ -53,3 +53,12 @@ export function openTerminal({ language, folder, stdout, stderr }: Surroundings)
     pathOf: (typed) => path.resolve(folder, typed),
   };
 }
+
+export const processTerminal = (language: Language): Terminal =>
+  openTerminal({
+    language,
+    // npm runs scripts in the project's root, and notes where the user really stood.
+    folder: process.env.INIT_CWD ?? process.cwd(),
+    stdout: process.stdout,
+    stderr: process.stderr,
+  });

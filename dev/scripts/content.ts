@@ -4,16 +4,11 @@ import { readdir, readFile, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { GuideError } from '../../publisher/problem';
 import { publishGuidebook } from '../../publisher/release/publishGuidebook';
-import { openTerminal } from '../../publisher/terminal';
+import { processTerminal } from '../../publisher/terminal';
 import { writeSampleEdition } from '../sample/writeSampleEdition';
 import { cachePath, PROJECT_ROOT } from './projectPaths';
 
-export const terminal = openTerminal({
-  language: 'en',
-  folder: process.env.INIT_CWD ?? process.cwd(),
-  stdout: process.stdout,
-  stderr: process.stderr,
-});
+export const terminal = processTerminal('en');
 
 async function generatorHash(): Promise<string> {
   const folder = path.join(PROJECT_ROOT, 'dev', 'sample');

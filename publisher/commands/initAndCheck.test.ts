@@ -1,22 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { testPhoto, writeGuidebookFolder } from '@testing/publisher/guidebookFolder';
+import { guide } from '@testing/publisher/guideCommand';
 import { scratchFolders } from '@testing/scratchFolders';
-import { runGuide } from '../program';
-import { openTerminal } from '../terminal';
-import { checkCommand } from './check';
-import { initCommand } from './init';
 
 const newFolder = scratchFolders();
-
-async function guide(folder, commandLine, language = 'en') {
-  const printed = { stdout: '', stderr: '' };
-  const streamFor = (name) => ({ write: (text) => (printed[name] += text) });
-  const [stdout, stderr] = Object.keys(printed).map(streamFor);
-  const terminal = openTerminal({ language, folder, stdout, stderr });
-  await runGuide([initCommand, checkCommand], commandLine.split(' '), terminal);
-  return { ...printed, exitCode: terminal.exitCode };
-}
 
 test.each([
   ['en', 'Ready to publish. Tours: 1 (1 free), parkings: 1, notices: 0, warnings: 0.\n'],
@@ -26,8 +14,8 @@ test.each([
   ],
 ])('init in %s writes a guidebook that check finds nothing in', async (language, stdout) => {
   const folder = newFolder();
-  expect(await guide(folder, 'init book', language)).toMatchObject({ exitCode: 0 });
-  expect(await guide(folder, 'check book', language)).toMatchObject({ stdout, exitCode: 0 });
+  expect(await guide(folder, 'init book', { language })).toMatchObject({ exitCode: 0 });
+  expect(await guide(folder, 'check book', { language })).toMatchObject({ stdout, exitCode: 0 });
 });
 
 test("init leaves a guide's existing files alone", async () => {

@@ -1,6 +1,6 @@
 import { DIFFICULTIES } from '@core/content/tour';
 import { ASPECTS } from '@core/geo/aspect';
-import { beforeAll, expect, test } from '@jest/globals';
+import { retracesAscent } from '@core/geo/retrace';
 import { scratchFolders } from '@testing/scratchFolders';
 import { readGuidebook } from '../../publisher/guidebook/readGuidebook';
 import { noProgress } from '../../publisher/progress';
@@ -49,9 +49,7 @@ test('starts free and locked tours at the home car park', () => {
 });
 
 test('gives free and locked tours a descent of their own', () => {
-  const circuits = book.tours.filter(
-    ({ ascentLine, descentLine }) => String([...ascentLine].reverse()) !== String(descentLine),
-  );
+  const circuits = book.tours.filter((tour) => !retracesAscent(tour));
   expect(valuesOf(circuits, 'isFree')).toEqual(new Set([true, false]));
 });
 

@@ -65,8 +65,8 @@ export function noticesADetour(tour: Tour): boolean {
 
   let tracking = trackingFrom(ways, middle, 0);
   for (const takenAt of [2000, 4000, 6000]) {
-    const point = movedBy(spot, 10 * bellCurve(random), 10 * bellCurve(random));
-    tracking = trackFix(ways, tracking, { ...point, takenAt, accuracyM: 10 });
+    const point = movedBy(spot, NOISE_M * bellCurve(random), NOISE_M * bellCurve(random));
+    tracking = trackFix(ways, tracking, { ...point, takenAt, accuracyM: NOISE_M });
   }
   return (strayedByM(tracking) ?? 0) > 100;
 }

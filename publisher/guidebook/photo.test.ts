@@ -1,7 +1,7 @@
-import { createHash } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
+import { noiseBytes } from '@testing/builders';
 import { testPhoto } from '@testing/publisher/guidebookFolder';
 import { scratchFolders } from '@testing/scratchFolders';
 import { inspectPhoto, preparePhoto } from './photo';
@@ -42,8 +42,7 @@ test('a phone photo comes out upright, smaller and with no metadata', async () =
 
 test('even pure noise fits 250 KB, and gives the same bytes each time', async () => {
   const raw = { width: 1000, height: 1000, channels: 1 };
-  const noise = createHash('shake128', { outputLength: 1e6 }).digest();
-  const png = await sharp(noise, { raw })
+  const png = await sharp(noiseBytes('photo', 1e6), { raw })
     .toColourspace('b-w')
     .png({ compressionLevel: 0 })
     .toBuffer();

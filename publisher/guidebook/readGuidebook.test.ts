@@ -2,12 +2,11 @@ import { symlinkSync, truncateSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { regionSchema } from '@core/content/region';
 import { TEST_ASCENT, testGpx, testPhoto } from '@testing/publisher/guidebookFolder';
-import { guidebookReader } from '@testing/publisher/guidebookReader';
+import { guidebookReader, like } from '@testing/publisher/guidebookReader';
 import { scratchFolders } from '@testing/scratchFolders';
 
 const read = guidebookReader();
 const newFolder = scratchFolders();
-const like = (...patterns) => patterns.map((pattern) => expect.stringMatching(pattern));
 const GPX = testGpx(TEST_ASCENT);
 
 test('reports all errors at once, each in its place, and keeps the sound tours', async () => {

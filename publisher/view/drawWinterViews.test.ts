@@ -1,6 +1,5 @@
 import { movedBy } from '@core/geo/sphere';
 import { sumOf } from '@core/numbers';
-import { beforeAll, expect, test } from '@jest/globals';
 import { writeElevationFile } from '@testing/publisher/elevationFile';
 import { realDataPath, testWithRealData } from '@testing/realData';
 import { scratchFolders } from '@testing/scratchFolders';

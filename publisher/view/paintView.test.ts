@@ -1,5 +1,4 @@
-import { movedBy } from '@core/geo/sphere';
-import { describe, expect, test } from '@jest/globals';
+import { metresFrom, movedBy } from '@core/geo/sphere';
 import { chooseViewpoint } from './chooseViewpoint';
 import { drawCoverMask } from './coverMask';
 import { RAY_SPACING_PX, spreadFan } from './fan';
@@ -13,7 +12,6 @@ import { surfaceOf } from './surface';
 import { Viewpoint } from './viewpoint';
 
 const top = { lat: 47, lon: 11 };
-const oneMetre = movedBy(top, 1, 1);
 const lineOf = (corners) => corners.map((at) => Object.values(movedBy(top, ...at)));
 const cone = (eastM, northM) => 3000 - 0.45 * Math.sqrt(eastM ** 2 + northM ** 2);
 const FROM_SOUTH = [
@@ -23,7 +21,7 @@ const FROM_SOUTH = [
 
 const subjectOn = (heightM, ascent = FROM_SOUTH, descent = [...ascent].reverse()) =>
   subjectOf({ ascentLine: lineOf(ascent), descentLine: lineOf(descent) }, (lat, lon) =>
-    heightM((lon - top.lon) / (oneMetre.lon - top.lon), (lat - top.lat) / (oneMetre.lat - top.lat)),
+    heightM(...metresFrom(top, { lat, lon })),
   );
 
 const lookingNorth = ({ ascent }) =>

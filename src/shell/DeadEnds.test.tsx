@@ -1,14 +1,11 @@
-import { renderApp, settled } from '@testing/phone/renderApp';
+import { press, renderApp } from '@testing/phone/renderApp';
 import { servicesWithContent } from '@testing/phone/servicesWithContent';
-import { fireEvent, screen } from 'expo-router/testing-library';
-
-const press = (name) => settled(() => fireEvent.press(screen.getByRole('button', { name })));
+import { screen } from 'expo-router/testing-library';
 
 function Broken() {
   throw new Error('The native view failed.');
 }
 
-beforeEach(() => jest.useRealTimers());
 afterEach(() => jest.restoreAllMocks());
 
 test.each([

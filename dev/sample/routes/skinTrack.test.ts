@@ -1,4 +1,3 @@
-import { expect, test } from '@jest/globals';
 import { Raster } from '../land/raster';
 import { gapM, subdivided } from '../plane';
 import { laySkinTrack } from './skinTrack';

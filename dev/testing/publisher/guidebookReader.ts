@@ -1,3 +1,4 @@
+import { expect } from '@jest/globals';
 import { readGuidebook } from '../../../publisher/guidebook/readGuidebook';
 import { problemLine } from '../../../publisher/problem';
 import { writeGuidebookFolder, type FolderContents } from './guidebookFolder';
@@ -14,3 +15,7 @@ export function guidebookReader() {
     return { ...guidebook, problems: problems.map((problem) => problemLine(problem, 'en')) };
   };
 }
+
+/** Equals a list of printed problems that match the patterns, one each. */
+export const like = (...patterns: RegExp[]) =>
+  patterns.map((pattern) => expect.stringMatching(pattern));

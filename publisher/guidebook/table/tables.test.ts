@@ -3,13 +3,12 @@ import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import writeWorkbook from 'write-excel-file/universal';
 import { tourRow } from '@testing/publisher/guidebookFolder';
-import { guidebookReader } from '@testing/publisher/guidebookReader';
+import { guidebookReader, like } from '@testing/publisher/guidebookReader';
 import { LIMITS } from '../limits';
 
 const read = guidebookReader();
 const TOURS = [tourRow({ id: 'a', name: '"Kar"; Joch, Grat' }), tourRow({ id: 'b', free: 'yes' })];
 const GRID = [Object.keys(TOURS[0]), ...TOURS.map(Object.values)];
-const like = (...patterns) => patterns.map((pattern) => expect.stringMatching(pattern));
 
 const readTours = (csv) => read({ tours: TOURS, files: { 'tours.csv': csv } });
 const readParkings = (...lines) => read({ files: { 'parkings.csv': lines.join('\n') } });

@@ -1,13 +1,13 @@
+import alea from 'alea';
 import fc from 'fast-check';
 import { pointOf } from '@core/geo/coordinates';
 import { measured, pointAlong } from '@core/geo/measuredLine';
 import { greatCircleM, movedBy } from '@core/geo/sphere';
 import { TEST_ASCENT, TEST_PARKING, testGpx } from '@testing/publisher/guidebookFolder';
-import { guidebookReader } from '@testing/publisher/guidebookReader';
+import { guidebookReader, like } from '@testing/publisher/guidebookReader';
 import { LIMITS } from '../limits';
 
 const read = guidebookReader();
-const like = (...patterns) => patterns.map((pattern) => expect.stringMatching(pattern));
 
 async function readGpx(gpx, cells = {}, descent = null) {
   const { tours, problems } = await read({
@@ -31,8 +31,8 @@ const farthestOffM = (line) =>
 
 /** Repeatable noise between -1 and 1. */
 function noiseFrom(seed) {
-  let state = seed;
-  return () => (state = (state * 48_271) % 2_147_483_647) / 2 ** 30 - 1;
+  const random = alea(seed);
+  return () => 2 * random() - 1;
 }
 
 /** What a watch records along a line: 3 m a fix going up, and 25 m going down. */

@@ -8,7 +8,7 @@ import { NativeModules } from 'react-native';
 import { replyTo } from '../../../dev/weather/weatherForTests';
 
 /** Each second lets one more step of reading, fetching and retrying reach the screen. */
-async function settle(change) {
+async function fullySettled(change) {
   await settled(change);
   for (let step = 0; step < 2; step++) await settled();
 }
@@ -26,11 +26,9 @@ async function openConditions({ at, link = '/conditions', answer, ...content } =
   });
   if (at) services.clock.set(at);
   await renderApp(services, link);
-  await settle();
+  await fullySettled();
   return { ...services, weather };
 }
-
-afterEach(() => jest.useRealTimers());
 
 describe('the weather', () => {
   test.each(['Europe/Vienna', 'America/New_York', 'Pacific/Auckland'])(
@@ -48,12 +46,12 @@ describe('the weather', () => {
     const { online, clock } = await openConditions({ at: '2027-02-04T13:20:00Z' });
     expect(screen.getByText('Now')).toBeOnTheScreen();
 
-    await settle(() => [online.set(false), clock.advance(2 * DAY_MS)]);
+    await fullySettled(() => [online.set(false), clock.advance(2 * DAY_MS)]);
     expect(screen.getByText('Fetched at 14:20 on 4 Feb · 2 days ago')).toBeOnTheScreen();
     expect(screen.getAllByRole('columnheader')[0]).toHaveTextContent(/^Today6 Feb/);
     expect(screen.queryByText(/^(Now|At \d.*|5 Feb|Snowfall, last 3 days)$/)).toBeNull();
 
-    await settle(() => clock.advance(7 * DAY_MS));
+    await fullySettled(() => clock.advance(7 * DAY_MS));
     expect(screen.getByText('This forecast is out of date')).toBeOnTheScreen();
     expect(screen.queryByRole('cell')).toBeNull();
   });
@@ -66,14 +64,14 @@ describe('the weather', () => {
   ])('stays, with "Couldn\'t update", when its renewal meets %s', async (_, answer, tries) => {
     const { clock, weather, requests } = await openConditions();
     weather.answer = () => answer;
-    await settle(() => clock.advance(2 * HOUR_MS));
+    await fullySettled(() => clock.advance(2 * HOUR_MS));
     await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
     expect(screen.getByText("Couldn't update")).toBeOnTheScreen();
     expect(screen.getByText('Fetched at 09:00 · 2 hours ago')).toBeOnTheScreen();
     expect(requests).toHaveLength(1 + tries);
 
     weather.answer = undefined;
-    await settle(() => fireEvent.press(screen.getByText('Try again')));
+    await fullySettled(() => fireEvent.press(screen.getByText('Try again')));
     expect(screen.getByText('Fetched at 11:00 · just now')).toBeOnTheScreen();
     expect(screen.queryByText("Couldn't update")).toBeNull();
   });
@@ -82,8 +80,8 @@ describe('the weather', () => {
     const { online, weather } = await openConditions({ answer: () => ({ status: 400 }) });
     expect(screen.getByText('Weather unavailable – try again')).toBeOnTheScreen();
     weather.answer = undefined;
-    await settle(() => online.set(false));
-    await settle(() => online.set(true));
+    await fullySettled(() => online.set(false));
+    await fullySettled(() => online.set(true));
     expect(screen.getByText('Now')).toBeOnTheScreen();
   });
 
@@ -111,7 +109,7 @@ describe('the weather', () => {
 describe('the bulletin', () => {
   const webView = () => screen.root.findAll(({ type }) => type === 'RNCWebView')[0];
   const report = (event, nativeEvent) =>
-    settle(() =>
+    fullySettled(() =>
       webView().props[event]({ nativeEvent, persist() {}, isDefaultPrevented: () => false }),
     );
 
@@ -134,10 +132,10 @@ describe('the bulletin', () => {
     for (const signal of [foreground, online]) {
       await report('onLoadingFinish', {});
       expect(screen.queryByText('Loading the bulletin…')).toBeNull();
-      await settle(() => signal.set(false));
+      await fullySettled(() => signal.set(false));
       expect(webView()).toBeUndefined();
       expect(screen.queryByText('Needs connection') !== null).toBe(signal === online);
-      await settle(() => signal.set(true));
+      await fullySettled(() => signal.set(true));
       expect(screen.getByText('Loading the bulletin…')).toBeOnTheScreen();
     }
   });

@@ -1,17 +1,14 @@
 import { MINUTE_MS } from '@core/time/calendar';
 import { openApp } from '@state/openApp';
 import { aFix } from '@testing/builders';
-import { renderApp, settled } from '@testing/phone/renderApp';
+import { press, renderApp, settled } from '@testing/phone/renderApp';
 import { servicesWithContent } from '@testing/phone/servicesWithContent';
 import { TEST_NOW } from '@testing/phone/testDevice';
 import { testServices } from '@testing/phone/testServices';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 const landmarks = [{ name: 'Firnkogel', kind: 'summit', altitudeM: 2650, lat: 47, lon: 11 }];
 const onAndroid = { altitude: { metres: 2048, above: 'ellipsoid' } };
-const press = (name) => settled(() => fireEvent.press(screen.getByRole('button', { name })));
-
-beforeEach(() => jest.useRealTimers());
 
 test('with no content installed it dials 112 and gives coordinates, but no uncorrected altitude', async () => {
   const services = testServices();

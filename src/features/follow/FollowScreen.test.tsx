@@ -1,13 +1,11 @@
 import { DAY_MS, HOUR_MS } from '@core/time/calendar';
 import { preferencesOf } from '@state/preferences';
 import { aFix, aTour } from '@testing/builders';
-import { renderApp, settled } from '@testing/phone/renderApp';
+import { press, renderApp, settled } from '@testing/phone/renderApp';
 import { servicesWithContent } from '@testing/phone/servicesWithContent';
 import { TEST_NOW } from '@testing/phone/testDevice';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
-const press = (name, role = 'button') =>
-  settled(() => fireEvent.press(screen.getByRole(role, { name })));
 const following = (services) => preferencesOf(services).store.getState().following;
 
 async function followHalfway(overrides) {
@@ -17,8 +15,6 @@ async function followHalfway(overrides) {
   await settled(() => services.locator.emit(aFix({ lat: 47.015, lon: 11.002, altitude })));
   return services;
 }
-
-beforeEach(() => jest.useRealTimers());
 
 test('shows the corrected altitude, what is left, the arrival and the daylight', async () => {
   await followHalfway();

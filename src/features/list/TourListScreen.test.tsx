@@ -1,7 +1,7 @@
 import { DAY_MS } from '@core/time/calendar';
 import { syncControlOf } from '@state/sync/syncControl';
 import { aFix, aNotice, aRegion, aTour } from '@testing/builders';
-import { renderApp, settled } from '@testing/phone/renderApp';
+import { press, renderApp, settled } from '@testing/phone/renderApp';
 import { servicesWithContent } from '@testing/phone/servicesWithContent';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { View } from 'react-native';
@@ -19,30 +19,28 @@ const shownNames = () =>
     .map(({ props }) => props.children)
     .sort();
 const row = (name) => within(screen.getByRole('button', { name }));
-const press = (role, name) => settled(() => fireEvent.press(screen.getByRole(role, { name })));
 
 // Under jest no view has a size, and the list draws rows only into a space that it has measured.
 beforeAll(() => View.prototype.measureLayout.mockImplementation((_, tell) => tell(0, 0, 390, 80)));
-afterEach(() => jest.useRealTimers());
 
 test('search, chips and filters narrow the list, and one tap resets them', async () => {
   await renderApp(await servicesWithContent({ tours, region: aRegion({ sample: true }) }));
   expect(screen.getByText('3 tours · Firn Valley')).toBeVisible();
   expect(screen.getByText('Sample edition – not for navigation')).toBeVisible();
 
-  await press('checkbox', 'In season, 2');
+  await press('In season, 2', 'checkbox');
   expect(shownNames()).toEqual(['Brunn', 'Zirm']);
-  await press('button', 'Filters');
+  await press('Filters');
   fireEvent(screen.getByLabelText('Least ascent'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
-  await press('button', 'Show 1 tour');
+  await press('Show 1 tour');
   expect(shownNames()).toEqual(['Brunn']);
   expect(screen.getByText('1 of 3 tours')).toBeVisible();
 
   fireEvent.changeText(screen.getByLabelText('Tour or summit'), 'zirm');
   expect(screen.getByText('No tours match')).toBeVisible();
-  await press('button', 'Show all tours');
+  await press('Show all tours');
   expect(shownNames()).toHaveLength(3);
 });
 
@@ -50,14 +48,14 @@ test('distances are called straight-line, and neither a fix nor a star redraws a
   const services = await servicesWithContent({ tours });
   services.locator.emit(aFix());
   await renderApp(services);
-  await press('button', /^Sort by/);
-  await press('radio', 'Distance');
+  await press(/^Sort by/);
+  await press('Distance', 'radio');
   expect(row('Zirm').getByText('1.1 km in a straight line')).toBeVisible();
 
   const drawn = () => tours.map(({ name }) => screen.getByText(name).props.style);
   const before = drawn();
   await settled(() => services.locator.emit(aFix({ lat: 47.1 })));
-  await press('switch', 'Favourite: Alm');
+  await press('Favourite: Alm', 'switch');
   expect(screen.getByRole('switch', { name: 'Favourite: Alm' })).toBeChecked();
   drawn().forEach((style, at) => expect(style).toBe(before[at]));
 });
@@ -69,7 +67,7 @@ test('a position that never comes holds up no row, and leaves the distance sort 
   expect(oneFix).toHaveBeenCalled();
   expect(shownNames()).toHaveLength(3);
 
-  await press('button', /^Sort by/);
+  await press(/^Sort by/);
   expect(screen.getByRole('radio', { name: 'Distance' })).toBeDisabled();
 });
 
@@ -79,7 +77,7 @@ test('the distance sort stays disabled while the position call hangs, and the li
   await renderApp(services);
   expect(oneFix).toHaveBeenCalledTimes(1);
   expect(shownNames()).toHaveLength(3);
-  await press('button', /^Sort by/);
+  await press(/^Sort by/);
   expect(screen.getByRole('radio', { name: 'Distance' })).toBeDisabled();
   expect(screen.getByText('Needs your position')).toBeOnTheScreen();
 
@@ -107,27 +105,27 @@ test('a favourite that the guide has changed is marked until it is opened', asyn
   const services = await servicesWithContent({ tours });
   await services.publish({ tours: tours.map((tour) => ({ ...tour, revision: 'second' })) });
   await renderApp(services);
-  await press('switch', 'Favourite: Zirm');
+  await press('Favourite: Zirm', 'switch');
   await settled(() => syncControlOf(services).request());
   expect(screen.getAllByText(/Changed since/)).toEqual([row('Zirm').getByText(/Changed since/)]);
 
-  await press('button', 'Zirm');
+  await press('Zirm');
   await screen.findByText('Description of zirm.');
-  await press('button', 'Back');
+  await press('Back');
   expect(row('Zirm').queryByText(/Changed since/)).toBeNull();
 });
 
 test('a favourite can be removed without swiping, and undo keeps its date', async () => {
   const services = await servicesWithContent({ tours });
   await renderApp(services);
-  await press('switch', 'Favourite: Brunn');
+  await press('Favourite: Brunn', 'switch');
   services.clock.advance(3 * DAY_MS);
-  await press('tab', 'Favourites');
+  await press('Favourites', 'tab');
   const added = screen.getByText(/^Added/).props.children;
 
-  await press('button', 'Remove from favourites: Brunn');
+  await press('Remove from favourites: Brunn');
   expect(screen.getByText('No favourites yet – tap the star on a tour')).toBeVisible();
-  await press('button', 'Undo');
+  await press('Undo');
   expect(screen.getByText(added)).toBeVisible();
 });
 
@@ -135,7 +133,7 @@ test('a star that cannot be saved is taken back, with a message', async () => {
   const services = await servicesWithContent({ tours });
   await renderApp(services);
   services.power.failAfterWrites(0, 'diskFull');
-  await press('switch', 'Favourite: Zirm');
+  await press('Favourite: Zirm', 'switch');
   expect(screen.getByRole('switch', { name: 'Favourite: Zirm' })).not.toBeChecked();
   expect(screen.getByText(/^Couldn't save that/)).toBeOnTheScreen();
 });

@@ -39,7 +39,8 @@ async function after(action, ms = 50) {
   await act(async () => void action());
   await act(() => jest.advanceTimersByTimeAsync(ms));
 }
-const press = (role, name) => after(() => fireEvent.press(screen.getByRole(role, { name })));
+const press = (name, role = 'button') =>
+  after(() => fireEvent.press(screen.getByRole(role, { name })));
 const tapPin = (label) =>
   after(() => shown().onTap(shown().scene.pins.find((pin) => pin.label === label).point));
 
@@ -77,19 +78,19 @@ async function openMap(
 describe('tours', () => {
   test('a cluster zooms in until it cannot split, then lists its tours; the card opens one', async () => {
     await openMap();
-    for (let step = 0; step < 4; step++) await press('button', 'Zoom out');
+    for (let step = 0; step < 4; step++) await press('Zoom out');
     expect(pinLabels()).toEqual(['3 tours']);
     await tapPin('3 tours');
     await tapPin('2 tours');
     expect(screen.getByText('2 tours start here')).toBeOnTheScreen();
 
-    await press('button', /^Nachbar/);
+    await press(/^Nachbar/);
     await after(() => {}, 1000);
     expect(shown().scene.strokes.map(({ id }) => id)).toEqual(
       expect.arrayContaining(['ascent', 'descent']),
     );
     expect(pinLabels()).toContain('Parking: Talschluss');
-    await press('button', /^Nachbar/);
+    await press(/^Nachbar/);
     expect(screen).toHavePathname('/tour/nachbar');
   });
 
@@ -104,7 +105,7 @@ describe('tours', () => {
   test('the same link frames its tour again after the user has moved away', async () => {
     await openMap('/map?tour=firnkogel');
     const framed = shown().camera.current();
-    await press('button', 'Zoom in');
+    await press('Zoom in');
     await after(() => router.navigate('/'));
     await after(() => router.navigate('/map'));
     expect(shown().camera.current().zoom).toBe(framed.zoom + 1);
@@ -114,7 +115,7 @@ describe('tours', () => {
 
   test('a new version of the book leaves the camera where the user put it', async () => {
     const { online, publish } = await openMap();
-    await press('button', 'Zoom in');
+    await press('Zoom in');
     const camera = shown().camera.current();
     await publish({ tours: [...tours, aTour({ id: 'neu' })] });
     await after(() => online.set(false));
@@ -131,8 +132,8 @@ describe('tours', () => {
 
 test('the layer toggle changes the base map of either view', async () => {
   await openMap('/map', { google: true });
-  await press('button', 'Map layers');
-  await press('radio', 'Standard');
+  await press('Map layers');
+  await press('Standard', 'radio');
   expect(shown()).toMatchObject({ name: 'google', scene: { base: { layer: 'standard' } } });
   await after(() =>
     fireEvent(screen.getByLabelText('Always use the offline map'), 'valueChange', true),
@@ -144,7 +145,7 @@ test('with no content the map goes to the position and offers the download', asy
   const { locator } = await openMap('/map', { empty: true });
   await after(() => locator.emit(aFix()));
   expect(screenOffset(shown().camera.current(), aFix()).x).toBeCloseTo(0);
-  await press('button', /^No offline map on this phone/);
+  await press(/^No offline map on this phone/);
   await after(() => {}, 15_000);
   expect(screen.getByRole('button', { name: /^Couldn't download the map/ })).toBeOnTheScreen();
 });
@@ -159,14 +160,14 @@ describe('slope shading', () => {
     expect(pinLabels()).toContain('Marked place');
     expect(screen.getByRole('img', { name: /^Slope angles/ })).toBeOnTheScreen();
 
-    for (let step = 0; step < 4; step++) await press('button', 'Zoom out');
+    for (let step = 0; step < 4; step++) await press('Zoom out');
     expect(screen.getByText('Zoom in to see slopes')).toBeOnTheScreen();
     expect(screen.queryByRole('img', { name: /^Slope angles/ })).toBeNull();
   });
 
   test('offers no classes where there is no data', async () => {
     await openMap('/map?tour=firnkogel');
-    await press('switch', 'Slope shading');
+    await press('Slope shading', 'switch');
     expect(screen.getByText('No slope data')).toBeOnTheScreen();
     expect(screen.queryByRole('img', { name: /^Slope angles/ })).toBeNull();
   });
@@ -215,8 +216,8 @@ describe('the position', () => {
       access: { status: 'approximate' },
     });
     await after(() => locator.emit(aFix({ accuracyM: 2000 })));
-    await press('button', 'Centre on my position');
-    await press('button', /^Precise location is off/);
+    await press('Centre on my position');
+    await press(/^Precise location is off/);
     expect(dotFills().at(-1)).toBe(SCENE_INK.roughPosition);
     expect(links.opened).toEqual(['app-settings:']);
     expect(await locator.access()).toMatchObject({ status: 'approximate' });

@@ -14,7 +14,7 @@ const tours = [
 
 const shows = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 
-async function press(text) {
+async function pressText(text) {
   await settled(() => fireEvent.press(screen.getByText(text)));
   await settled();
 }
@@ -27,11 +27,9 @@ async function openSettings(content = {}) {
 
 async function openPaywall(content) {
   const services = await openSettings(content);
-  await press('Unlock with Pro');
+  await pressText('Unlock with Pro');
   return services;
 }
-
-afterEach(() => jest.useRealTimers());
 
 test('the offer has real counts, and a double tap buys the chosen plan once', async () => {
   const { store } = await openPaywall();
@@ -40,7 +38,7 @@ test('the offer has real counts, and a double tap buys the chosen plan once', as
   const bought = [];
   store.subscribe(({ subscription }) => bought.push(subscription.productId));
 
-  await press('Yearly');
+  await pressText('Yearly');
   const button = screen.getByText(/^Subscribe for €.24,99 a year$/);
   await settled(() => [fireEvent.press(button), fireEvent.press(button)]);
   expect(bought).toEqual(['pro.yearly']);
@@ -52,7 +50,7 @@ test('cancelling is silent, failure and silence are told, and a late approval un
   const failed = "The store didn't confirm the purchase";
   function buyWhile(answer) {
     store.setState({ answer });
-    return press(/^Subscribe for/);
+    return pressText(/^Subscribe for/);
   }
 
   await buyWhile('fail');
@@ -73,29 +71,29 @@ test('cancelling is silent, failure and silence are told, and a late approval un
 test('a store that refuses gives an error and a way to try again', async () => {
   const { store } = await openSettings();
   store.setState({ answer: 'fail' });
-  await press('Unlock with Pro');
+  await pressText('Unlock with Pro');
   shows('The store is unavailable');
-  await press('Restore purchases');
+  await pressText('Restore purchases');
   shows("Couldn't reach the store");
 
   store.setState({ answer: 'succeed', storefront: 'GB' });
-  await press('Try again');
+  await pressText('Try again');
   shows('£4.49');
-  await press('Restore purchases');
+  await pressText('Restore purchases');
   shows('No active subscription found');
 });
 
 test("the legal links are the publisher's", async () => {
   const { links } = await openPaywall();
-  await press('Terms of use');
-  await press('Privacy policy');
+  await pressText('Terms of use');
+  await pressText('Privacy policy');
   expect(links.opened).toEqual(['https://guide.test/terms', 'https://guide.test/privacy']);
 });
 
 test("without an imprint they are the store's terms and the app's privacy page", async () => {
   const { links } = await openPaywall({ region: aRegion({ sample: true, publisher: null }) });
-  await press('Terms of use');
-  await press('Privacy policy');
+  await pressText('Terms of use');
+  await pressText('Privacy policy');
   expect(links.opened).toEqual([expect.stringContaining('https://www.apple.com/legal/')]);
   shows('We collect nothing about you');
   shows('bulletin.test');

@@ -3,7 +3,7 @@ import { favouritesOf } from '@state/favourites';
 import { preferencesOf } from '@state/preferences';
 import { syncControlOf } from '@state/sync/syncControl';
 import { aNotice, aRegion, aTour } from '@testing/builders';
-import { renderApp, settled } from '@testing/phone/renderApp';
+import { press, renderApp, settled } from '@testing/phone/renderApp';
 import { launched } from '@testing/phone/runningApp';
 import { servicesWithContent } from '@testing/phone/servicesWithContent';
 import { TEST_NOW } from '@testing/phone/testDevice';
@@ -11,10 +11,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { weatherReply } from '../../../dev/weather/weatherReply';
 
 const LINK = '/tour/firnkogel';
-const press = (name) => settled(() => fireEvent.press(screen.getByRole('button', { name })));
 const seen = async (text) => expect(await screen.findByText(text)).toBeVisible();
-
-afterEach(() => jest.useRealTimers());
 
 describe('a tour that cannot be read', () => {
   const tours = [aTour({ isFree: false })];

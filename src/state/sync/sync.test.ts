@@ -1,3 +1,4 @@
+import { sumOf } from '@core/numbers';
 import { MINUTE_MS } from '@core/time/calendar';
 import { anEdition, aNotice, aTour } from '@testing/builders';
 import { openGuideHost } from '@testing/sync/guideHost';
@@ -53,10 +54,10 @@ const flipInPhotos = async (request) => {
   const reply = await request.ask();
   return reply.body.length < PHOTO_BYTES ? reply : wireFaults.flipBit(0.3)(request);
 };
-const bytesSent = () => line.sent.reduce((sum, { bytes }) => sum + bytes, 0);
+const bytesSent = () => sumOf(line.sent.map(({ bytes }) => bytes));
 const photosOnDisk = () => [...phone.disk.files.keys()].filter((path) => path.endsWith('.jpg'));
 const moveDate = (ms) => phone.clock.set(phone.clock.now() + ms);
-const settled = () => new Promise(setImmediate);
+const nextTurn = () => new Promise(setImmediate);
 
 describe('a first launch', () => {
   test('shows progress, and lists the tours before the map has arrived', async () => {
@@ -230,7 +231,7 @@ describe('on a weak signal', () => {
     expect(appOn(phone).downloaded).toEqual(ids);
     expect(phone.requests).toEqual([]);
 
-    await settled();
+    await nextTurn();
     const { photoAddress } = await appOn(phone).read('a');
     expect(appOn(phone).fileAt(photoAddress)).toHaveLength(PHOTO_BYTES);
     expect(phone.requests.map(({ url }) => url)).toEqual(['https://guide.test/manifest']);
@@ -249,7 +250,7 @@ describe('on a weak signal', () => {
         const response = await line.fetch(url, init);
         const { read } = response.body.getReader();
         const readLate = () =>
-          settled()
+          nextTurn()
             .then(() => jest.advanceTimersByTime(pauseMs))
             .then(read);
         return { ...response, body: { getReader: () => ({ read: readLate }) } };

@@ -9,7 +9,6 @@ import { pinUnder, startPin } from './pins';
 import { positionMarks } from './positionMarks';
 import { STEEPNESS_CLASSES } from '../slopeClasses';
 import { routeStrokes } from './strokes';
-import { googleWillDo, visitAfter } from '../viewChoice';
 
 const fix = { lat: 46.8, lon: 9.83, takenAt: 0, accuracyM: 100, altitude: null };
 const marksOf = (changes) =>
@@ -95,28 +94,5 @@ describe.each([0, 135])('a tap on a map turned by %i°', (bearingDeg) => {
     ['far from both', 60, 0, undefined],
   ])('%s', (_, x, y, label) => {
     expect(pinUnder(pins, camera, at(x, y))?.label).toBe(label);
-  });
-});
-
-describe("Google's view", () => {
-  const wishes = { slopeShading: false, preferOfflineMap: false, onTheMove: false };
-  const away = { inFront: false, signalFailed: true };
-
-  test('is given up for the whole visit when the signal flickers, and tried at the next', () => {
-    let visit = away;
-    const shown = [
-      [true, true],
-      [true, false],
-      [true, true],
-      [false, true],
-      [true, true],
-    ].map(([inFront, online]) =>
-      googleWillDo((visit = visitAfter(visit, inFront, online)), wishes),
-    );
-    expect(shown).toEqual([true, false, false, false, true]);
-  });
-
-  test.each(Object.keys(wishes))('gives way to %s', (wish) => {
-    expect(googleWillDo(visitAfter(away, true, true), { ...wishes, [wish]: true })).toBe(false);
   });
 });

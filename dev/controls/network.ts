@@ -41,7 +41,7 @@ export function simulatedFetch(real: Fetch, devWeatherUrl: string, liveWeatherUr
     const signal = AbortSignal.any([init.signal, connection.signal]);
     if (network === 'off') throw new Error('fetch failed: no network');
     if (network === 'slow') await new Promise((resolve) => setTimeout(resolve, SLOW_REQUEST_MS));
-    if (network === 'hanging') {
+    if (network === 'hanging' && !signal.aborted) {
       await new Promise((resolve) => signal.addEventListener('abort', resolve));
     }
 

@@ -3,7 +3,7 @@ import { serverPortBeside } from '../host/ports';
 import { publishInto, sampleGuidebook, terminal } from './content';
 import { startExpo } from './expo';
 import { cachePath } from './projectPaths';
-import { reviseSample } from './reviseSample';
+import { revisedSample } from './revisedSample';
 
 const forPhone = process.argv.includes('--phone');
 const appPort = Number(process.env.PORT ?? 8081);
@@ -22,15 +22,13 @@ function startBundler(): void {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit());
 }
 
-const publish = async () => publishInto(contentDir, ownGuidebook || (await sampleGuidebook()));
-
 async function start(): Promise<void> {
   let publishing = true;
   const server = await buildDevServer(contentDir);
   server.get('/dev/publishing', () => publishing);
   server.post('/dev/publish', async () => {
-    if (!ownGuidebook) await reviseSample(await sampleGuidebook());
-    return `${await publish()} The app looks for it when it starts or reconnects.`;
+    const outcome = await publishInto(contentDir, ownGuidebook || (await revisedSample()));
+    return `${outcome} The app looks for it when it starts or reconnects.`;
   });
   await server.listen({
     host: forPhone ? '0.0.0.0' : 'localhost',
@@ -38,7 +36,7 @@ async function start(): Promise<void> {
   });
   startBundler();
 
-  terminal.print(await publish());
+  terminal.print(await publishInto(contentDir, ownGuidebook || (await sampleGuidebook())));
   publishing = false;
   terminal.print(
     forPhone

@@ -11,15 +11,18 @@ const OWN_MODULE = /(?:^import (?!type )[^']*|require\.resolve\(\s*)'(@core\/|(?
 
 const knownCode = new Map<string, Promise<string>>();
 
-/** Of a module and all that it uses, so that an updated tool never serves an older one's work. */
-export function codeFingerprint(publisherModule: string): Promise<string> {
-  if (!knownCode.has(publisherModule)) knownCode.set(publisherModule, hashOfCode(publisherModule));
-  return knownCode.get(publisherModule)!;
+/**
+ * Of a module and all that it uses, so that an updated tool never serves an older one's work.
+ * A relative path starts at `publisher/`.
+ */
+export function codeFingerprint(modulePath: string): Promise<string> {
+  if (!knownCode.has(modulePath)) knownCode.set(modulePath, hashOfCode(modulePath));
+  return knownCode.get(modulePath)!;
 }
 
-async function hashOfCode(publisherModule: string): Promise<string> {
+async function hashOfCode(modulePath: string): Promise<string> {
   const hash = createHash('sha256');
-  const modules = new Set([path.join(PUBLISHER, publisherModule)]);
+  const modules = new Set([path.resolve(PUBLISHER, modulePath)]);
   for (const name of modules) {
     const source = await readFile(path.extname(name) ? name : `${name}.ts`, 'utf8');
     hash.update(source);

@@ -18,6 +18,14 @@ export function httpsSetting(env: Environment, name: string, fallback?: string):
   return address.replace(/\/+$/, '');
 }
 
+export function buildNumberIn(env: Environment): number {
+  const text = env.BUILD_NUMBER?.trim() || '1';
+  if (!/^[1-9]\d*$/.test(text)) {
+    throw new Error(`BUILD_NUMBER must be a whole number from 1, but is "${text}".`);
+  }
+  return Number(text);
+}
+
 export const buildExtra = (env: Environment, serverUrl: string): BuildExtra => ({
   serverUrl,
   weatherUrl: httpsSetting(env, 'WEATHER_URL', OPEN_METEO),

@@ -10,6 +10,12 @@ test('a release without the server address, or with an unencrypted one, fails an
   );
 });
 
+test('an empty build number counts as 1, and one that the stores would refuse fails', () => {
+  expect(releaseConfig({ BUILD_NUMBER: '' }).android.versionCode).toBe(1);
+  expect(releaseConfig({ BUILD_NUMBER: '12' }).ios.buildNumber).toBe('12');
+  expect(() => releaseConfig({ BUILD_NUMBER: '1.0.2' })).toThrow('must be a whole number');
+});
+
 test('the app learns which platform has a Google key, but not the key', () => {
   const { extra } = releaseConfig({ SERVER_URL, GOOGLE_MAPS_KEY_IOS: 'secret' });
   expect(extra).toMatchObject({

@@ -1,6 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 import { themeColours } from '../src/ui/tokens';
-import { buildExtra, httpsSetting, NO_SERVER } from './environment';
+import { buildExtra, buildNumberIn, httpsSetting, NO_SERVER } from './environment';
 import { privacyManifest } from './privacyManifest';
 import { withBackupRules } from './withBackupRules';
 
@@ -26,7 +26,7 @@ export function releaseConfig(env: NodeJS.ProcessEnv): ExpoConfig {
   // Expo bundles every release in production mode. A development build needs no address.
   const placeholder = env.NODE_ENV === 'production' ? undefined : NO_SERVER;
   const extra = buildExtra(env, httpsSetting(env, 'SERVER_URL', placeholder));
-  const buildNumber = Number(env.BUILD_NUMBER ?? 1);
+  const buildNumber = buildNumberIn(env);
   const { light, dark } = themeColours;
 
   return withBackupRules({

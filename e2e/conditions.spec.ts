@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@core/time/calendar';
 import { seriousFindings } from './support/axe';
+import { clockFrom } from './support/clock';
 import { openTab, shown, tap } from './support/onScreen';
 import { publishShortEdition } from './support/shortEdition';
 import { expect, test } from './support/test';
@@ -7,9 +8,7 @@ import { expect, test } from './support/test';
 test.beforeEach(({ server }) => publishShortEdition(server));
 
 /** Saturday morning in the Alps, while New York still has Friday. */
-const clockAt = (laterMs = 0) => ({
-  clockOffsetMs: Date.parse('2027-02-06T02:00:00Z') + laterMs - Date.now(),
-});
+const EARLY_SATURDAY = Date.parse('2027-02-06T02:00:00Z');
 
 const weatherQueries = (server) =>
   server.requests
@@ -17,7 +16,10 @@ const weatherQueries = (server) =>
     .map(({ url }) => new URL(url, server.url).searchParams);
 
 test('acceptance check 7: cached weather offline', async ({ phone, server }) => {
-  let page = await phone.install({ timeZone: 'America/New_York', controls: clockAt() });
+  let page = await phone.install({
+    timeZone: 'America/New_York',
+    controls: clockFrom(EARLY_SATURDAY),
+  });
   await openTab(page, 'Conditions');
   await expect(shown(page, /^Now$/)).toBeVisible();
   await expect(page.getByRole('columnheader')).toHaveText([
@@ -28,7 +30,7 @@ test('acceptance check 7: cached weather offline', async ({ phone, server }) => 
   ]);
   const values = await page.getByRole('cell').allTextContents();
 
-  page = await phone.restart({ online: false, controls: clockAt(2 * HOUR_MS) });
+  page = await phone.restart({ online: false, controls: clockFrom(EARLY_SATURDAY + 2 * HOUR_MS) });
   await openTab(page, 'Conditions');
   await expect(shown(page, "Couldn't update")).toBeVisible();
   await expect(shown(page, /Fetched at 03:0\d · 2\shours\sago/)).toBeVisible();

@@ -1,4 +1,5 @@
 import { seriousFindings } from './support/axe';
+import { clockFrom } from './support/clock';
 import { openTab, shown, tap } from './support/onScreen';
 import { expect, test } from './support/test';
 
@@ -24,8 +25,8 @@ async function swipeLeft(page, distance) {
 
 test('acceptance check 5: favourite survives a restart', async ({ phone }) => {
   // Half past midnight in Vienna, when it is still the day before in UTC.
-  const clockOffsetMs = Date.parse('2027-02-06T00:30+01:00') - Date.now();
-  let page = await phone.install({ timeZone: 'Europe/Vienna', controls: { clockOffsetMs } });
+  const controls = clockFrom(Date.parse('2027-02-06T00:30+01:00'));
+  let page = await phone.install({ timeZone: 'Europe/Vienna', controls });
   await expect(page.getByRole('checkbox', { name: 'Favourites, 0' })).toBeVisible();
   const name = await starATour(page);
   // Writes take turns, so the star has been saved once the forecast has.

@@ -7,7 +7,8 @@ import { expect, test } from './support/test';
 
 /** What Chromium adds to every request by itself. */
 const BROWSER_HEADER = /^(accept.*|connection|host|origin|pragma|referer|user-agent|sec-.*)$/;
-const OUR_HEADERS = ['range', 'cache-control', 'if-none-match'];
+/** The last is the dev entry's, and tells the weather host the simulated time. */
+const OUR_HEADERS = ['range', 'cache-control', 'if-none-match', 'x-simulated-now'];
 const WEATHER_PARAMETERS =
   'latitude longitude elevation current daily hourly past_days forecast_days timezone timeformat'.split(
     ' ',

@@ -1,6 +1,8 @@
 import { sumOf } from '@core/numbers';
 import { DAY_MS, HOUR_MS } from '@core/time/calendar';
+import { TEST_NOW } from '@testing/phone/testDevice';
 import { seriousFindings } from './support/axe';
+import { clockFrom } from './support/clock';
 import { openTab, shown, tap } from './support/onScreen';
 import { rangesAsked } from './support/rangesAsked';
 import { subscribedStore } from './support/subscriber';
@@ -44,7 +46,7 @@ test('acceptance check 10: restore on reinstall', async ({ phone, server }) => {
 
 test('acceptance check 12: entitlement expires offline', async ({ phone, server }) => {
   const tour = proTour(server);
-  const pastExpiry = (ms) => phone.setControls({ clockOffsetMs: 30 * DAY_MS + ms });
+  const pastExpiry = (ms) => phone.setControls(clockFrom(TEST_NOW + 30 * DAY_MS + ms));
   let page = await phone.install({ store: subscribedStore() });
   await phone.setOnline(false);
 

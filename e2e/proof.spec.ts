@@ -3,6 +3,7 @@ import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { expect, test } from '@playwright/test';
 import { testPhoto, writeGuidebookFolder } from '@testing/publisher/guidebookFolder';
+import { PROJECT_ROOT } from '../dev/scripts/projectPaths';
 import { chromiumPath } from './support/chromium';
 
 test.use({ launchOptions: { executablePath: chromiumPath() } });
@@ -24,7 +25,9 @@ test('the proof prints one tour to a page, short or long', async ({ page }, { ou
   const tours = [1, 3, 5, 7, 9, 11, 13, 15].map(tourOf);
   await writeGuidebookFolder(book, { tours, files: { 'photos/top.jpg': await testPhoto() } });
   const guide = ['--import', 'tsx', 'publisher/main.ts'];
-  execFileSync(process.execPath, [...guide, 'proof', book, '--out', out, '--lang', 'en']);
+  execFileSync(process.execPath, [...guide, 'proof', book, '--out', out, '--lang', 'en'], {
+    cwd: PROJECT_ROOT,
+  });
 
   await page.goto(pathToFileURL(path.join(out, 'index.html')).href);
   await page.getByRole('link', { name: 'Whole book, for printing' }).click();

@@ -1,5 +1,6 @@
 import { measured, pointAlong } from '@core/geo/measuredLine';
 import { retracesAscent } from '@core/geo/retrace';
+import { openTab, tap } from './support/onScreen';
 import { expect, test } from './support/test';
 
 test('a whole day: star, ready check, flight mode, up, restart, down, emergency card', async ({
@@ -18,7 +19,7 @@ test('a whole day: star, ready check, flight mode, up, restart, down, emergency 
     const page = await phone.install({ controls: { position: tour.startPoint } });
     await page.getByRole('searchbox').fill(tour.name);
     await page.getByRole('switch', { name: new RegExp(`: ${tour.name}$`) }).click();
-    await page.getByRole('tab', { name: 'Favourites' }).click();
+    await openTab(page, 'Favourites');
     await expect(page.getByText('This phone is set for no signal')).toBeVisible();
   });
 
@@ -27,7 +28,7 @@ test('a whole day: star, ready check, flight mode, up, restart, down, emergency 
   await test.step('to the summit, in flight mode', async () => {
     const page = await phone.restart({ online: false }, '/favourites');
     await page.getByText(tour.name, { exact: true }).click();
-    await page.getByRole('button', { name: 'Follow tour' }).click();
+    await tap(page, 'Follow tour');
     await expect(toGo('To the summit')).toContainText(`${(track.lengthM / 1000).toFixed(1)} km`);
 
     await standAt(track.lengthM - 1200, 1900);
@@ -47,10 +48,10 @@ test('a whole day: star, ready check, flight mode, up, restart, down, emergency 
 
   await test.step('the emergency card', async () => {
     const { page } = phone;
-    await page.getByRole('button', { name: 'Emergency card' }).click();
+    await tap(page, 'Emergency card');
     await expect(page.getByText(`${pointAlong(track, 1100).lat.toFixed(5)}° N`)).toBeVisible();
     await expect(page.getByText(/^(Near |[\d.]+\sk?m [a-z-]+ of )/)).toBeVisible();
-    await page.getByRole('button', { name: 'Call 112' }).click();
+    await tap(page, 'Call 112');
     await expect(page.getByRole('dialog')).toContainText('tel:112');
   });
 

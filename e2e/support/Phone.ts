@@ -1,5 +1,6 @@
 import type { Language } from '@core/content/language';
 import { chromium, type BrowserContext, type Page, type Request } from '@playwright/test';
+import { TEST_NOW } from '@testing/phone/testDevice';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -8,6 +9,7 @@ import type { ConsoleHandle } from '../../dev/browser/consoleHandle';
 import { CONTROLS_KEY, STORE_KEY } from '../../dev/controls/storageKeys';
 import { APP_ORIGIN, installAppFiles } from './appFiles';
 import { chromiumPath } from './chromium';
+import { clockFrom } from './clock';
 
 declare const firnspur: ConsoleHandle;
 
@@ -48,7 +50,8 @@ export class Phone {
     dark: false,
     timeZone: 'Europe/Vienna',
     online: true,
-    controls: {},
+    // Weather, daylight and notices follow the clock, so no test may see the real one.
+    controls: clockFrom(TEST_NOW),
     store: {},
   };
 

@@ -13,7 +13,7 @@ export function chromiumPath(): string {
   const onPath = (process.env.PATH ?? '')
     .split(path.delimiter)
     .flatMap((folder) => NAMES.map((name) => path.join(folder, name)));
-  const found = process.env.CHROMIUM ?? [...onPath, ...USUAL_PLACES].find(existsSync);
+  const found = process.env.CHROMIUM || [...onPath, ...USUAL_PLACES].find(existsSync);
   if (!found) throw new Error('Chromium was not found. Put it on PATH, or name it in CHROMIUM.');
   return found;
 }

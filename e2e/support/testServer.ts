@@ -1,9 +1,5 @@
-import { entryNames } from '@core/content/archive';
-import { archivePath, contentPaths } from '@core/content/contentFolder';
-import type { CatalogueManifest } from '@core/content/manifest';
-import type { Tour } from '@core/content/tour';
-import { strFromU8, unzipSync, type Unzipped } from 'fflate';
-import { cpSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { servedEdition, servedManifest } from '@testing/publisher/publishedFiles';
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import type { IncomingHttpHeaders } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -11,34 +7,6 @@ import { buildDevServer, type ReceiptCheck } from '../../dev/host/devServer';
 import type { Edition } from '../../publisher/release/edition';
 import { publishEdition } from '../../publisher/release/publishEdition';
 import { Relay } from './Relay';
-
-function readManifest(contentDir: string): CatalogueManifest {
-  return JSON.parse(readFileSync(path.join(contentDir, contentPaths.manifest), 'utf8'));
-}
-
-/** The edition that a content folder serves, read back from its archives. */
-export function readEdition(contentDir: string): Edition {
-  const { region, notices, tourIds, ...manifest } = readManifest(contentDir);
-  const unzip = (url: string) => unzipSync(readFileSync(path.join(contentDir, archivePath(url)!)));
-  const files: Unzipped = { ...unzip(manifest.freeContentUrl), ...unzip(manifest.proContentUrl) };
-  const json = (name: string) => JSON.parse(strFromU8(files[name]!));
-  const map = manifest.mapContentUrl === null ? null : unzip(manifest.mapContentUrl);
-  return {
-    region,
-    notices,
-    landmarks: json(entryNames.places),
-    tours: tourIds.map((id) => {
-      const tour: Tour = json(entryNames.tour(id));
-      const photo = tour.photo ? files[tour.photo.entry] : undefined;
-      return { tour, photo, summitRings: json(entryNames.card(id)).sketch.contours };
-    }),
-    map:
-      map &&
-      Object.entries(map)
-        .filter(([name]) => name !== entryNames.index)
-        .map(([name, bytes]) => ({ name, bytes })),
-  };
-}
 
 /** The real server on a copy of a content folder, behind a relay that can be cut. */
 export async function startTestServer(publishedDir: string) {
@@ -60,10 +28,10 @@ export async function startTestServer(publishedDir: string) {
     relay,
     /** Every request that reached the server or the weather host. */
     requests,
-    manifest: () => readManifest(contentDir),
-    tours: () => readEdition(contentDir).tours.map(({ tour }) => tour),
+    manifest: () => servedManifest(contentDir),
+    tours: () => servedEdition(contentDir).tours.map(({ tour }) => tour),
     publish: (revise: (edition: Edition) => Edition) =>
-      publishEdition(revise(readEdition(contentDir)), { out: contentDir, allowRemovals: true }),
+      publishEdition(revise(servedEdition(contentDir)), { out: contentDir, allowRemovals: true }),
     setReceipts: async (mode: ReceiptCheck) =>
       void (await server.inject({ method: 'POST', url: `/dev/receipts/${mode}` })),
     async close() {

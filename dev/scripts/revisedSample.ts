@@ -22,7 +22,7 @@ export async function revisedSample(): Promise<string> {
   for (const free of ['yes', 'no']) {
     const row = rows.find((candidate) => candidate.free === free)!;
     for (const [column, remark] of Object.entries(REMARKS)) {
-      row[column] = `${row[column]!.split(remark)[0]!.trim()}\n\n${remark} ${time} UTC.`;
+      row[column] += `\n\n${remark} ${time} UTC.`;
     }
   }
   await writeFile(file, stringify(rows, { header: true }));

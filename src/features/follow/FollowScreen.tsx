@@ -3,7 +3,7 @@ import { useClock } from '@state/device';
 import { useSetPreferences } from '@state/preferences';
 import { useProAccess } from '@state/pro/proHooks';
 import { useServices } from '@state/services';
-import { useTour, type TourView } from '@state/content/tour';
+import { useTour } from '@state/content/tour';
 import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useGoBack } from '../common/useGoBack';

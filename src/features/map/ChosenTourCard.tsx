@@ -3,7 +3,6 @@ import type { TourView } from '@state/content/tour';
 import { IconAction } from '@ui/IconAction';
 import { PillButton } from '@ui/PillButton';
 import { Text } from '@ui/Text';
-import { gap } from '@ui/tokens';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

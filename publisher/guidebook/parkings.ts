@@ -5,8 +5,8 @@ import { oneLineFrom } from './cells/text';
 import { PARKINGS_LAYOUT, type RowOf } from './layouts';
 import { requireInRegion } from './regionBounds';
 import { isWhole } from './reporter';
-import { Register } from './table/register';
 import { readTable, type TableSource } from './table/readTable';
+import { Register } from './table/register';
 
 const THE_PARKING = { de: 'Der Parkplatz', en: 'The parking' };
 

@@ -2,8 +2,8 @@ import { existsSync } from 'node:fs';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { contentPaths } from '@core/content/contentFolder';
-import { GuideError } from '../problem';
 import { namesIn } from '../files';
+import { GuideError } from '../problem';
 import { PROOF_FILES } from './pages';
 import { proofStylesheet } from './stylesheet';
 

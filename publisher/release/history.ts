@@ -3,8 +3,8 @@ import { contentPaths } from '@core/content/contentFolder';
 import type { CatalogueManifest } from '@core/content/manifest';
 import { parseCatalogueManifest } from '@core/content/readers';
 import type { SyncError } from '@core/sync/failure';
-import { GuideError } from '../problem';
 import { namesIn, readIfPresent, replaceFile } from '../files';
+import { GuideError } from '../problem';
 
 export interface Version extends CatalogueManifest {
   /** Of a rollback: the version that first had this content. The app has no use for it. */

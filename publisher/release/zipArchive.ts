@@ -6,9 +6,9 @@ import type { ArchiveSeal } from '@core/content/manifest';
 import { parseIndex } from '@core/content/readers';
 import { unpackEntry } from '@core/content/unpackEntry';
 import { sumOf } from '@core/numbers';
+import { sha256, sha256OfPieces } from '../sha256';
 import { jsonFile } from './archiveFiles';
 import { loadedBytes, type ArchiveFile, type ByteSource } from './edition';
-import { sha256, sha256OfPieces } from '../sha256';
 import { localHeader, localHeaderBytes, zipDirectory, type ZipMember } from './zipRecords';
 
 /** It is read and written entry by entry, so that it never lies in memory whole. */

@@ -1,4 +1,4 @@
-import type { IndexEntry } from '@core/content/archive';
+import { ZIP_HEADER_BYTES, type IndexEntry } from '@core/content/archive';
 
 /**
  * The records around the data in a zip file. fflate writes a zip either whole in memory or with
@@ -13,7 +13,6 @@ const ZIP_VERSION = 20;
 const METHODS = { stored: 0, deflated: 8 };
 /** Noon on 1 January 2000. A real date would make every run's bytes differ. */
 const FIXED_DATE = 0x28216000;
-const LOCAL_HEADER_BYTES = 30;
 const MOST_COUNTED = 0xffff;
 
 type Field = [bytes: number, value: number];
@@ -42,7 +41,7 @@ const memberFields = ({ name, deflated, crc32, length, size }: ZipMember): Field
 ];
 
 export const localHeaderBytes = (name: string): number =>
-  LOCAL_HEADER_BYTES + Buffer.byteLength(name);
+  ZIP_HEADER_BYTES + Buffer.byteLength(name);
 
 export const localHeader = (member: ZipMember): Buffer =>
   record([[4, SIGNATURES.localHeader], ...memberFields(member)], member.name);

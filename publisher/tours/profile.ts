@@ -2,7 +2,7 @@ import type { Leg, LegProfile, TourProfile } from '@core/content/terrain';
 import { pointOf, type GeoPoint } from '@core/geo/coordinates';
 import { measured, pointAlong, type MeasuredLine } from '@core/geo/measuredLine';
 import { greatCircleM } from '@core/geo/sphere';
-import { ifAllKnown } from '@core/numbers';
+import { ifAllKnown, interpolated } from '@core/numbers';
 import type { Ground } from '../terrain/ground';
 import { stationsAlong } from './stations';
 import { SAME_HEIGHT_M, type TourShape } from './tourShape';
@@ -65,7 +65,7 @@ function resampled(atVertices: number[], { alongM }: MeasuredLine, stationsM: nu
   return stationsM.map((stationM) => {
     while (next < alongM.length - 1 && alongM[next]! < stationM) next++;
     const share = (stationM - alongM[next - 1]!) / (alongM[next]! - alongM[next - 1]! || 1);
-    return atVertices[next - 1]! + (atVertices[next]! - atVertices[next - 1]!) * share;
+    return interpolated(atVertices[next - 1]!, atVertices[next]!, share);
   });
 }
 

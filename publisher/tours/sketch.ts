@@ -4,8 +4,8 @@ import { retracesAscent } from '@core/geo/retrace';
 import type { Ground } from '../terrain/ground';
 import { dotsIn, frameAround, type Frame } from './frame';
 import { contourLines, heightFieldOf, heightIn, softened } from './heightField';
-import type { TourShape } from './tourShape';
 import { curvedPath, straightPath } from './svgPaths';
+import type { TourShape } from './tourShape';
 
 const MARGIN = 18;
 const CELL = 4;

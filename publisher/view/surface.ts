@@ -1,6 +1,6 @@
 import { METRES_PER_LATITUDE, metresPerLongitude } from '@core/geo/sphere';
-import type { CoverMask } from './coverMask';
 import { easedStep } from '../easing';
+import type { CoverMask } from './coverMask';
 import { RAY_SPACING_PX, smeared, type Fan } from './fan';
 import { sunshineOn, type SunDirection } from './sunlight';
 

@@ -5,19 +5,19 @@ import { aTour } from '@testing/builders';
 import { syncEnded } from '@testing/phone/runningApp';
 import { servicesWithContent } from '@testing/phone/servicesWithContent';
 import { useLandmarks, useListedTours } from './content/catalogue';
+import { useMapFiles, useTourFiles } from './content/fileChecks';
+import { useSketch } from './content/sketches';
+import { useTour } from './content/tour';
 import {
   useFavouriteActions,
   useFavouriteChanged,
   useFavouriteIds,
   useIsFavourite,
 } from './favourites';
-import { useMapFiles, useTourFiles } from './content/fileChecks';
 import { useProActions } from './pro/proHooks';
 import { queryClientOf } from './queries';
 import { ServicesContext } from './services';
-import { useSketch } from './content/sketches';
 import { useSyncActions } from './sync/syncHooks';
-import { useTour } from './content/tour';
 
 const freeTour = aTour({ id: 'free' });
 const proTour = aTour({ id: 'paid', isFree: false });

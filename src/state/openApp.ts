@@ -1,8 +1,8 @@
 import { contentOf } from './content/contentStore';
 import { favouritesOf } from './favourites';
 import { preferencesOf } from './preferences';
-import { oncePerApp } from './services';
 import { subscriptionOf } from './pro/subscription';
+import { oncePerApp } from './services';
 import { syncTriggersOf } from './sync/syncTriggers';
 
 /**

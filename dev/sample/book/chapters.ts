@@ -1,3 +1,4 @@
+import { plainSpelling } from '../../../publisher/guidebook/spelling';
 import type { Settlement } from '../places/places';
 import { closestTo, SIDE_M } from '../plane';
 import type { SampleRoute } from '../routes/routes';
@@ -22,13 +23,7 @@ export interface SampleBook {
   home: Settlement;
 }
 
-const SPELLED_OUT: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ß: 'ss' };
-
-export const idFromName = (name: string): string =>
-  name
-    .toLowerCase()
-    .replace(/[äöüß]/g, (letter) => SPELLED_OUT[letter]!)
-    .replace(/[^a-z]+/g, '-');
+export const idFromName = (name: string): string => plainSpelling(name).replace(/[^a-z]+/g, '-');
 
 export function compileBook(routes: SampleRoute[], country: Country): SampleBook {
   const chapters = routes.map((route) => {

@@ -1,8 +1,8 @@
 import { expect } from '@jest/globals';
 import { readGuidebook } from '../../../publisher/guidebook/readGuidebook';
 import { problemLine } from '../../../publisher/problem';
-import { writeGuidebookFolder, type FolderContents } from './guidebookFolder';
 import { scratchFolders } from '../scratchFolders';
+import { writeGuidebookFolder, type FolderContents } from './guidebookFolder';
 
 /** Gives a test file a way to write a guidebook and read it back, with its problems as printed. */
 export function guidebookReader() {

@@ -1,6 +1,6 @@
 import { CsvError, parse } from 'csv-parse/sync';
-import type { Reporter } from '../reporter';
 import { LIMITS } from '../limits';
+import type { Reporter } from '../reporter';
 import { requireGridSize, textCell, type CellGrid } from './grid';
 
 const DELIMITERS = [',', ';', '\t', '|'];

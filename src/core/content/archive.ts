@@ -16,6 +16,9 @@ export const entryNameSchema = z
 
 const entrySizeSchema = z.int().check(z.gte(0), z.lte(ENTRY_LIMIT_BYTES));
 
+/** The fixed part of the header that precedes each entry's name and data in a zip file. */
+export const ZIP_HEADER_BYTES = 30;
+
 /** Where an entry's data lies in a zip file, and what it must unpack to. */
 export const zipSpanSchema = z.object({
   /** Offset and length of the data itself, past the zip's header for it. */

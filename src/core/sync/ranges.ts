@@ -1,9 +1,6 @@
-import type { IndexEntry, ZipSpan } from '../content/archive';
+import { ZIP_HEADER_BYTES, type IndexEntry, type ZipSpan } from '../content/archive';
 
 const REQUEST_BYTES = 512 * 1024;
-
-/** The fixed part of the header that precedes each entry's name and data in a zip file. */
-const ZIP_HEADER_BYTES = 30;
 
 export const endOf = (span: ZipSpan): number => span.start + span.length;
 

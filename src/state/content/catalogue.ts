@@ -6,11 +6,11 @@ import { readLandmarksIn } from '@data/content/archiveFiles';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { CONTENT_KEY, contentOf } from './contentStore';
 import { depotOf } from '../database';
 import { everySecond } from '../device';
-import { useServices } from '../services';
 import { subscriptionOf } from '../pro/subscription';
+import { useServices } from '../services';
+import { CONTENT_KEY, contentOf } from './contentStore';
 
 const useContentStore = () => contentOf(useServices()).store;
 

@@ -7,9 +7,9 @@ import { readHeldTours } from '@data/content/tourRows';
 import { readRecord } from '@data/database/records';
 import { createStore } from 'zustand';
 import { depotOf } from '../database';
+import { subscriptionOf } from '../pro/subscription';
 import { queryClientOf } from '../queries';
 import { oncePerApp } from '../services';
-import { subscriptionOf } from '../pro/subscription';
 
 /** Starts the key of every query that reads installed content. */
 export const CONTENT_KEY = 'content';

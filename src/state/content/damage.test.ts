@@ -4,8 +4,8 @@ import { appOn, launched, relaunchedOffline, syncEnded } from '@testing/phone/ru
 import { servicesWithContent } from '@testing/phone/servicesWithContent';
 import { testServices } from '@testing/phone/testServices';
 import { databaseOf } from '../database';
-import { checkMapFiles, checkTourFiles } from './fileChecks';
 import { openApp } from '../openApp';
+import { checkMapFiles, checkTourFiles } from './fileChecks';
 
 const ids = ['a', 'b', 'p'];
 const toursOf = (revision) => ids.map((id) => aTour({ id, revision, isFree: id !== 'p' }));

@@ -5,10 +5,10 @@ import { MINUTE_MS } from '@core/time/calendar';
 import { damagedFilesOfTour, isMapIntact, type TourFile } from '@data/content/verifyFiles';
 import { skipToken, useQueries, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
-import { CONTENT_KEY, contentOf } from './contentStore';
 import { depotOf } from '../database';
 import { useServices } from '../services';
 import { useOfflineState } from '../sync/syncHooks';
+import { CONTENT_KEY, contentOf } from './contentStore';
 
 interface TourFiles {
   tourId: string;

@@ -3,9 +3,9 @@ import type { Sketch } from '@core/content/tour';
 import { readSketches } from '@data/content/tourRows';
 import { useEffect } from 'react';
 import { createStore, useStore } from 'zustand';
-import { useListedTour } from './catalogue';
 import { databaseOf } from '../database';
 import { oncePerApp, useServices } from '../services';
+import { useListedTour } from './catalogue';
 
 const keyOf = (source: RecordSource, tourId: string) => `${source}/${tourId}`;
 

@@ -6,12 +6,12 @@ import { folderInUse } from '@core/sync/installedEdition';
 import { readCardRow, readTourRow } from '@data/content/tourRows';
 import { queryOptions, skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useListedTour } from './catalogue';
-import { CONTENT_KEY, contentOf } from './contentStore';
 import { databaseOf } from '../database';
 import { useProAccess } from '../pro/proHooks';
 import { queryClientOf } from '../queries';
 import { useServices } from '../services';
+import { useListedTour } from './catalogue';
+import { CONTENT_KEY, contentOf } from './contentStore';
 
 type OpenTour = { status: 'open'; tour: Tour; photoAddress: string | null; updatedAt: string };
 /** Readable, but not on the phone. */

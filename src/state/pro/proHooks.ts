@@ -6,8 +6,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useLocksFollowClock } from '../content/catalogue';
 import { oncePerApp, useServices } from '../services';
-import { subscriptionOf } from './subscription';
 import { syncControlOf } from '../sync/syncControl';
+import { subscriptionOf } from './subscription';
 
 const PRODUCTS_LIMIT_MS = 10_000;
 /** The store's own sheet may be asking for a password or a card. */

@@ -12,8 +12,8 @@ import type { SyncJob } from '@data/sync/syncJob';
 import { contentOf } from '../content/contentStore';
 import { databaseOf, depotOf } from '../database';
 import { favouritesOf } from '../favourites';
-import { queryClientOf } from '../queries';
 import { subscriptionOf } from '../pro/subscription';
+import { queryClientOf } from '../queries';
 
 interface RunOptions extends Pick<SyncJob, 'onProgress' | 'onInstalling'> {
   signal: AbortSignal;

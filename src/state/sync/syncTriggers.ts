@@ -1,8 +1,8 @@
 import { isPassing } from '@core/sync/failure';
 import { MINUTE_MS } from '@core/time/calendar';
 import { contentOf } from '../content/contentStore';
-import { oncePerApp } from '../services';
 import { subscriptionOf } from '../pro/subscription';
+import { oncePerApp } from '../services';
 import { syncControlOf } from './syncControl';
 
 const FOREGROUND_PAUSE_MS = 15 * MINUTE_MS;

@@ -3,8 +3,8 @@ import { spotAt } from '@core/weather/spot';
 import { testServices } from '@testing/phone/testServices';
 import { replyTo, TEST_ZONE } from '../../../dev/weather/weatherForTests';
 import { databaseOf } from '../database';
-import { cachedForecastQuery, forecastUpdaterOf } from './forecastCache';
 import { queryClientOf } from '../queries';
+import { cachedForecastQuery, forecastUpdaterOf } from './forecastCache';
 
 const summit = spotAt({ lat: 47.031, lon: 11.012 }, 2650);
 const foresummit = spotAt({ lat: 47.034, lon: 11.008 }, 2250);

@@ -6,8 +6,8 @@ import { useQueries, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useRegion } from '../content/catalogue';
 import { useClock, useForeground, useOnline } from '../device';
-import { cachedForecastQuery, forecastUpdaterOf } from './forecastCache';
 import { useServices } from '../services';
+import { cachedForecastQuery, forecastUpdaterOf } from './forecastCache';
 
 export interface SpotForecast {
   /** Null without one; undefined while the phone's copy is being read. */

@@ -1,8 +1,8 @@
 import type { Bounds, GeoPoint } from '../../geo/coordinates';
+import { fromMercator, toMercator, worldSideDp, type PlanePoint } from '../../geo/mercator';
 import { metresPerLongitude, RADIANS } from '../../geo/sphere';
 import { clamped } from '../../numbers';
 import { TOPO_ZOOMS } from '../topo/zooms';
-import { fromMercator, toMercator, worldSideDp, type PlanePoint } from '../../geo/mercator';
 
 export interface SceneCamera {
   centre: GeoPoint;

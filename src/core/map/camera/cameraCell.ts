@@ -1,6 +1,6 @@
 import type { Bounds } from '../../geo/coordinates';
-import type { SceneCamera } from './camera';
 import { fromMercator, toMercator, worldSideDp } from '../../geo/mercator';
+import type { SceneCamera } from './camera';
 
 const CELL_DP = 256;
 

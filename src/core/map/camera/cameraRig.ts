@@ -1,6 +1,6 @@
 import { isInside, type Bounds, type GeoPoint } from '../../geo/coordinates';
-import { centredOn, pivoted, type Aim, type SceneCamera, type Viewport } from './camera';
 import { TOPO_ZOOMS } from '../topo/zooms';
+import { centredOn, pivoted, type Aim, type SceneCamera, type Viewport } from './camera';
 
 /** The middle of the Alps, seen only while there is neither content nor a position. */
 const UNAIMED: SceneCamera = {

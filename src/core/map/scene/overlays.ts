@@ -5,9 +5,9 @@ import type {
 import type { FeatureCollection } from 'geojson';
 import { lonLat, type Line } from '../../geo/coordinates';
 import type { SceneCamera } from '../camera/camera';
+import { TOPO_LABELS_LAYER } from '../topo/topoStyle';
 import type { PositionMarks } from './positionMarks';
 import type { Stroke } from './strokes';
-import { TOPO_LABELS_LAYER } from '../topo/topoStyle';
 
 /** A part of the scene as a MapLibre source and its layers, the same on a phone and in a browser. */
 export interface Overlay {

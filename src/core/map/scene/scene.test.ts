@@ -3,11 +3,11 @@ import { contrast } from '@testing/contrast';
 import { pointOf } from '../../geo/coordinates';
 import { azimuthDeg, greatCircleM } from '../../geo/sphere';
 import { pointAtOffset } from '../camera/camera';
+import { STEEPNESS_CLASSES } from '../slopeClasses';
 import { SCENE_INK } from './ink';
 import { positionOverlay, routeOverlay } from './overlays';
 import { pinUnder, startPin } from './pins';
 import { positionMarks } from './positionMarks';
-import { STEEPNESS_CLASSES } from '../slopeClasses';
 import { routeStrokes } from './strokes';
 
 const fix = { lat: 46.8, lon: 9.83, takenAt: 0, accuracyM: 100, altitude: null };

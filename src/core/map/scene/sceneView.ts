@@ -1,9 +1,9 @@
 import type { GeoPoint } from '../../geo/coordinates';
 import type { CameraRig } from '../camera/cameraRig';
+import type { topoStyle } from '../topo/topoStyle';
 import type { Pin } from './pins';
 import type { PositionMarks } from './positionMarks';
 import type { Stroke } from './strokes';
-import type { topoStyle } from '../topo/topoStyle';
 
 /** All that a map shows. Each part keeps its identity until it changes, and only then is redrawn. */
 export interface Scene {

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { isInside } from '../../geo/coordinates';
 import { movedBy } from '../../geo/sphere';
 import { pointAtOffset, screenOffset } from '../camera/camera';
-import { groupStarts, MARKER_SPACING_DP, startsOf } from './startGroups';
 import { cellOf, surroundingsOf } from '../camera/cameraCell';
+import { groupStarts, MARKER_SPACING_DP, startsOf } from './startGroups';
 
 const VILLAGE = { lat: 46.8, lon: 9.83 };
 const WORLD = { west: -180, south: -85, east: 180, north: 85 };

@@ -1,7 +1,7 @@
 import type { Bounds, GeoPoint } from '../../geo/coordinates';
+import { toMercator, worldSideDp } from '../../geo/mercator';
 import { clamped } from '../../numbers';
 import { TOPO_ZOOMS } from '../topo/zooms';
-import { toMercator, worldSideDp } from '../../geo/mercator';
 
 /** No two markers come closer than this. */
 export const MARKER_SPACING_DP = 44;

@@ -23,7 +23,7 @@ export const consoleHandle = (starting: Promise<AppServices>) => ({
   },
 
   /** Resolves once all that the user may read is installed and no sync is running. */
-  async downloaded(): Promise<void> {
+  async downloaded(patienceMs = PATIENCE_MS): Promise<void> {
     const services = await starting;
     const sync = syncControlOf(services).store;
     function isDone(): boolean {
@@ -31,7 +31,7 @@ export const consoleHandle = (starting: Promise<AppServices>) => ({
       const { complete } = offlineStateOf({ ...content, mapOpens: content.mapArchive !== null });
       return complete && sync.getState().phase === 'idle';
     }
-    const giveUpAt = performance.now() + PATIENCE_MS;
+    const giveUpAt = performance.now() + patienceMs;
     while (!isDone()) {
       if (performance.now() > giveUpAt) {
         throw new Error(`The download is stuck: ${JSON.stringify(sync.getState())}`);

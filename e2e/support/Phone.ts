@@ -80,16 +80,16 @@ export class Phone {
   }
 
   /** Launches as a user who is past the first launch, has allowed location and has the download. */
-  async install(changes: Partial<PhoneSettings> = {}): Promise<Page> {
+  async install(changes: Partial<PhoneSettings> = {}, patienceMs?: number): Promise<Page> {
     await this.launch({ ...changes, controls: { locationAccess: 'precise', ...changes.controls } });
     await this.page.evaluate(() => firnspur.skipWelcome());
-    await this.downloaded();
+    await this.downloaded(patienceMs);
     return this.page;
   }
 
   /** Waits until all that the user may read is on the phone and no sync is running. */
-  async downloaded(): Promise<void> {
-    await this.page.evaluate(() => firnspur.downloaded());
+  async downloaded(patienceMs?: number): Promise<void> {
+    await this.page.evaluate((ms) => firnspur.downloaded(ms), patienceMs);
   }
 
   /** Ends the browser and starts it again on the same profile. Earlier pages are gone. */

@@ -8,7 +8,7 @@ import { themeColours } from '@ui/tokens';
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
-import { publishInto, sampleGuidebook, terminal } from '../dev/scripts/content';
+import { ownGuidebook, publishInto, sampleGuidebook } from '../dev/scripts/content';
 import { exportForBrowser } from '../dev/scripts/expo';
 import { cachePath, PROJECT_ROOT } from '../dev/scripts/projectPaths';
 import { afterPayment } from '../dev/store/storeSwitches';
@@ -78,9 +78,8 @@ async function drawReadmePicture(files: string[]): Promise<void> {
 }
 
 async function takeScreenshots(): Promise<void> {
-  const { GUIDEBOOK } = process.env;
   const content = cachePath('screenshots');
-  await publishInto(content, GUIDEBOOK ? terminal.pathOf(GUIDEBOOK) : await sampleGuidebook());
+  await publishInto(content, ownGuidebook || (await sampleGuidebook()));
   await exportForBrowser(WEB_BUILD);
 
   const server = await startTestServer(content);

@@ -9,6 +9,9 @@ import { cachePath } from './projectPaths';
 
 export const terminal = processTerminal('en');
 
+/** The folder that GUIDEBOOK names in place of the sample edition, if any. */
+export const ownGuidebook = process.env.GUIDEBOOK && terminal.pathOf(process.env.GUIDEBOOK);
+
 /** The sample edition's guidebook folder. It is generated anew only when its generator changes. */
 export async function sampleGuidebook(): Promise<string> {
   const generator = await codeFingerprint(require.resolve('../sample/writeSampleEdition'));

@@ -1,13 +1,12 @@
 import { buildDevServer } from '../host/devServer';
 import { serverPortBeside } from '../host/ports';
-import { publishInto, sampleGuidebook, terminal } from './content';
+import { ownGuidebook, publishInto, sampleGuidebook, terminal } from './content';
 import { startExpo } from './expo';
 import { cachePath } from './projectPaths';
 import { revisedSample } from './revisedSample';
 
 const forPhone = process.argv.includes('--phone');
 const appPort = Number(process.env.PORT ?? 8081);
-const ownGuidebook = process.env.GUIDEBOOK && terminal.pathOf(process.env.GUIDEBOOK);
 
 // One folder for every guidebook, so that a change of guidebook is a higher version to the app.
 const contentDir = cachePath('content');

@@ -26,6 +26,9 @@ const BUTTONS_DP = 76;
 const CHIPS_DP = 44;
 const PIN_DP = 44;
 const SLOPE_KEY_DP = 34;
+/** The scale and the credits, a slope key on two lines, and the gaps around them. */
+const SMALL_PRINT_DP = 124;
+const PANEL_SHARE = 0.5;
 
 interface Props extends SceneContent {
   /** Each new one moves the camera. Without it, the camera frames the tour. */
@@ -49,8 +52,11 @@ export function LiveMap({ aim, panel, onBack, ...content }: Props) {
   const [stripSize, onStripLayout] = useSize();
   const stripDp = stripSize?.height ?? 0;
   const panelDp = panel && panelSize ? panelSize.height : 0;
-  // Always less the slope key, or the slope button could vanish under the finger that pressed it.
-  const roomDp = (size?.height ?? Infinity) - stripDp - panelDp - CHIPS_DP - SLOPE_KEY_DP;
+  // No button may move under a finger: the slope key always counts, and so does all that a panel
+  // can grow to on the move.
+  const heightDp = size?.height ?? Infinity;
+  const abovePanelDp = onTheMove ? heightDp * (1 - PANEL_SHARE) : heightDp - panelDp;
+  const roomDp = abovePanelDp - stripDp - SMALL_PRINT_DP;
 
   const covered = {
     top: Math.max(stripDp, safe.top + USUAL_BANNERS_DP) + PIN_DP,
@@ -109,7 +115,7 @@ const useStyles = themedStyles((colours) => ({
     pointerEvents: 'box-none',
   },
   panel: {
-    maxHeight: '50%',
+    maxHeight: `${PANEL_SHARE * 100}%`,
     overflow: 'hidden',
     borderTopLeftRadius: corner.panel,
     borderTopRightRadius: corner.panel,

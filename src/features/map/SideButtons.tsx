@@ -10,8 +10,16 @@ import { RecentreButton, SlopeButton, ZoomButtons } from './RailButtons';
 import { useFromRig } from './useCameraRig';
 
 const FULL_RAIL = 5;
-/** Below this the zoom buttons would lie on the slope key, and pinching has to do. */
+/** Below this a column of buttons would reach the scale, so they lie in rows. */
+const LEAST_FOR_COLUMNS = 3;
+/** Below this there is one row only, and pinching has to do. */
 const LEAST_FOR_ZOOM = 2;
+
+/** The most height that the buttons take on each side of the Map tab. */
+export const BUTTON_DEPTHS = {
+  leftDp: 2 * (touch.least + gap.s),
+  rightDp: FULL_RAIL * (touch.least + gap.s),
+};
 
 interface Props {
   rig: CameraRig;
@@ -31,10 +39,11 @@ export function SideButtons({ rig, roomDp, onBack, onTheMove }: Props) {
   const [layersOpen, setLayersOpen] = useState(false);
   const turned = useFromRig(rig, () => Math.round(rig.current().bearingDeg) % 360 !== 0);
   const size = onTheMove ? 'gloved' : 'least';
-  const places = roomDp / (touch[size] + gap.s);
+  const places = (roomDp + gap.s) / (touch[size] + gap.s);
   const full = places >= FULL_RAIL && !onTheMove;
   const cramped = places < FULL_RAIL - 1;
   const layersLeft = cramped || onTheMove;
+  const group = [styles.group, places < LEAST_FOR_COLUMNS && styles.row];
 
   const layersButton = (
     <IconAction
@@ -48,7 +57,7 @@ export function SideButtons({ rig, roomDp, onBack, onTheMove }: Props) {
 
   return (
     <View style={styles.sides}>
-      <View style={styles.side}>
+      <View style={group}>
         {onBack && (
           <IconAction
             floating
@@ -62,11 +71,15 @@ export function SideButtons({ rig, roomDp, onBack, onTheMove }: Props) {
         {layersLeft && !(cramped && turned) && layersButton}
         {(full || turned) && <NorthButton rig={rig} size={size} />}
       </View>
-      <View style={styles.side}>
+      <View style={[styles.group, styles.right]}>
         <RecentreButton rig={rig} size={size} />
         {!layersLeft && layersButton}
         {full && <SlopeButton />}
-        {places >= LEAST_FOR_ZOOM && <ZoomButtons rig={rig} size={size} />}
+        {places >= LEAST_FOR_ZOOM && (
+          <View style={group}>
+            <ZoomButtons rig={rig} size={size} />
+          </View>
+        )}
       </View>
       <LayersSheet open={layersOpen} onClose={() => setLayersOpen(false)} />
     </View>
@@ -77,9 +90,10 @@ const styles = StyleSheet.create({
   sides: {
     flex: 1,
     flexDirection: 'row',
-    justifyContent: 'space-between',
     zIndex: 1,
     pointerEvents: 'box-none',
   },
-  side: { gap: gap.s, pointerEvents: 'box-none' },
+  group: { gap: gap.s, pointerEvents: 'box-none' },
+  row: { flexDirection: 'row' },
+  right: { position: 'absolute', right: 0, alignItems: 'flex-end' },
 });

@@ -5,6 +5,7 @@ import { Section } from '@ui/Section';
 import { useState } from 'react';
 import { Choice, Control } from './Choice';
 import { useControls } from './controls';
+import { stepOut } from './stepOut';
 import { useWalk } from './walk';
 
 const STARTS_OFFERED = 3;
@@ -26,6 +27,7 @@ function StartChooser() {
         onChange={(start) => {
           useWalk.setState({ tour: null, metresASecond: 0 });
           useControls.setState({ positionSource: 'simulated', position: start, altitudeM: null });
+          stepOut();
         }}
       />
     </>

@@ -1,15 +1,24 @@
 import { useServices } from '@state/services';
+import { syncControlOf } from '@state/sync/syncControl';
 import { PillButton } from '@ui/PillButton';
 import { Section } from '@ui/Section';
 import { Text } from '@ui/Text';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { ReceiptCheck } from '../host/devServer';
 import { Choice, Control } from './Choice';
 
 export function ServerControls() {
-  const { serverUrl } = useServices().setup;
+  const services = useServices();
+  const { serverUrl } = services.setup;
   const [receipts, setReceipts] = useState<ReceiptCheck>('check');
   const [answer, setAnswer] = useState('');
+
+  useEffect(() => {
+    fetch(`${serverUrl}/dev/receipts`)
+      .then((reply) => reply.json())
+      .then((server: { receipts: ReceiptCheck }) => setReceipts(server.receipts))
+      .catch((error) => setAnswer(String(error)));
+  }, [serverUrl]);
 
   async function order(path: string) {
     setAnswer('Working…');
@@ -44,7 +53,7 @@ export function ServerControls() {
         label="Publish a new version"
         variant="outlined"
         size="least"
-        onPress={() => order('publish')}
+        onPress={() => order('publish').then(() => syncControlOf(services).request())}
       />
       <Text kind="caption" aria-live="polite">
         {answer}

@@ -37,7 +37,7 @@ const simulated: Locator = {
       useControls.setState({ locationAccess: 'precise' });
     return access();
   },
-  lastFix: async () => lastFix,
+  lastFix: async () => takeFix() ?? lastFix,
   oneFix: async () => takeFix() ?? new Promise<Fix>(() => {}),
   watch: (onFix) =>
     repeat(() => {

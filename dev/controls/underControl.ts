@@ -5,6 +5,7 @@ import { simulatedClock } from './clock';
 import { controls, useControls } from './controls';
 import { switchableLocator } from './locator';
 import { overruled, simulatedFetch } from './network';
+import { withStepsOut } from './stepOut';
 
 /** A device's services, with the fake store and the panel's switches. */
 export async function underControl(
@@ -21,6 +22,7 @@ export async function underControl(
     clock: simulatedClock,
     fetch: simulatedFetch(device.fetch, weatherUrl, device.setup.weatherUrl),
     online: overruled(device.online, (online) => online && controls().network !== 'off'),
+    foreground: withStepsOut(device.foreground),
     textScale: overruled(device.textScale, (scale) => controls().textScale ?? scale),
     locator: switchableLocator(device.locator),
     files: {

@@ -21,9 +21,10 @@ export async function buildDevServer(contentDir: string) {
     maxAge: 3600,
   });
   await server.register(weatherHost);
+  server.get('/dev/receipts', () => ({ receipts }));
   server.post<{ Params: { mode: ReceiptCheck } }>('/dev/receipts/:mode', ({ params }) => {
     receipts = params.mode;
-    return 'Applies to the next request for Pro content.';
+    return 'Applies to the next download of Pro tours: after a purchase, or of a new version.';
   });
   return server;
 }

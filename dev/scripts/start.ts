@@ -26,8 +26,9 @@ async function start(): Promise<void> {
   const server = await buildDevServer(contentDir);
   server.get('/dev/publishing', () => publishing);
   server.post('/dev/publish', async () => {
-    const outcome = await publishInto(contentDir, ownGuidebook || (await revisedSample()));
-    return `${outcome} The app looks for it when it starts or reconnects.`;
+    if (ownGuidebook) return publishInto(contentDir, ownGuidebook);
+    const { folder, names } = await revisedSample();
+    return `${await publishInto(contentDir, folder)} Revised: ${names.join(' and ')}.`;
   });
   await server.listen({
     host: forPhone ? '0.0.0.0' : 'localhost',

@@ -1,4 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@core/time/calendar';
+import { useQueryClient } from '@tanstack/react-query';
 import { PillButton } from '@ui/PillButton';
 import { Section } from '@ui/Section';
 import { useState } from 'react';
@@ -61,6 +62,7 @@ function SubscriptionControls() {
 export function StoreControls() {
   const { answer, storefront, pendingProductId } = useStoreSwitches();
   const set = useStoreSwitches.setState;
+  const queries = useQueryClient();
   return (
     <Section title="App store">
       <Choice<StoreSwitches['answer']>
@@ -92,7 +94,10 @@ export function StoreControls() {
           ['Britain', 'GB'],
         ]}
         value={storefront}
-        onChange={(next) => set({ storefront: next })}
+        onChange={(next) => {
+          set({ storefront: next });
+          void queries.invalidateQueries({ queryKey: ['products'] });
+        }}
       />
     </Section>
   );

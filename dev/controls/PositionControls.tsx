@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { Choice, Control } from './Choice';
 import { useControls } from './controls';
 import { stepOut } from './stepOut';
-import { useWalk } from './walk';
+import { endWalk } from './walk';
 
 const STARTS_OFFERED = 3;
 
@@ -25,7 +25,7 @@ function StartChooser() {
           .map(({ card }) => [card.name, card.startPoint])}
         value={position}
         onChange={(start) => {
-          useWalk.setState({ tour: null, metresASecond: 0 });
+          endWalk();
           useControls.setState({ positionSource: 'simulated', position: start, altitudeM: null });
           stepOut();
         }}

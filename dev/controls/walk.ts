@@ -26,6 +26,8 @@ export const useWalk = create<Walk>(() => ({
   detourM: 0,
 }));
 
+export const endWalk = () => useWalk.setState({ tour: null, metresASecond: 0 });
+
 /** Moves the simulated position on by one second. */
 function step(): void {
   const { tour, metresASecond, noiseM, detourM, ...walk } = useWalk.getState();
@@ -50,3 +52,8 @@ function step(): void {
 }
 
 setInterval(step, 1000);
+
+// A walk that went on would take the source back at its next step.
+useControls.subscribe(({ positionSource }, last) => {
+  if (positionSource === 'device' && last.positionSource !== 'device') endWalk();
+});

@@ -5,6 +5,7 @@ import { modalFrame, modalSurface } from './modalFrame';
 import { PillButton } from './PillButton';
 import { Text } from './Text';
 import { corner, gap } from './tokens';
+import { useCloseOnLeaving } from './useCloseOnLeaving';
 
 interface Props {
   open: boolean;
@@ -21,6 +22,7 @@ interface Props {
 export function Question(props: Props) {
   const { open, title, detail, confirmLabel, cancelLabel, destructive, onConfirm, onCancel } =
     props;
+  useCloseOnLeaving(open, onCancel);
   return (
     <Portal>
       <Modal

@@ -7,6 +7,7 @@ import { themedStyles } from './look';
 import { modalFrame, modalSurface } from './modalFrame';
 import { Text } from './Text';
 import { COLUMN_WIDTH, corner, gap, touch } from './tokens';
+import { useCloseOnLeaving } from './useCloseOnLeaving';
 
 interface Props {
   open: boolean;
@@ -22,6 +23,7 @@ interface Props {
 export function Sheet({ open, title, closeLabel, onClose, footer, children }: Props) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  useCloseOnLeaving(open, onClose);
   return (
     <Portal>
       <Modal

@@ -141,6 +141,14 @@ test('the layer toggle changes the base map of either view', async () => {
   expect(shown()).toMatchObject({ name: 'offline', scene: { base: { layer: 'standard' } } });
 });
 
+test('a sheet closes when a link leaves its screen', async () => {
+  await openMap();
+  await press('Map layers');
+  expect(screen.getByText('Standard')).toBeOnTheScreen();
+  await after(() => router.navigate('/'), 1000);
+  expect(screen.queryByText('Standard')).toBeNull();
+});
+
 test('with no content the map goes to the position and offers the download', async () => {
   const { locator } = await openMap('/map', { empty: true });
   await after(() => locator.emit(aFix()));

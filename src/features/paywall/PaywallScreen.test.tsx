@@ -68,6 +68,15 @@ test('cancelling is silent, failure and silence are told, and a late approval un
   shows('Pro – active');
 });
 
+test('a purchase with no network blames the connection, and speaks of no charge', async () => {
+  const { store, online } = await openPaywall();
+  store.setState({ answer: 'fail' });
+  await settled(() => online.set(false));
+  await pressText(/^Subscribe for/);
+  shows("Couldn't reach the store");
+  expect(screen.queryByText(/If you were charged/)).toBeNull();
+});
+
 test('a store that refuses gives an error and a way to try again', async () => {
   const { store } = await openSettings();
   store.setState({ answer: 'fail' });

@@ -1,3 +1,4 @@
+import { useOnline } from '@state/device';
 import { useProActions } from '@state/pro/proHooks';
 import { useState } from 'react';
 
@@ -16,6 +17,7 @@ export type StoreNews = 'pending' | 'failed' | 'restored' | 'nothing' | 'unreach
 
 export function useCheckout() {
   const actions = useProActions();
+  const online = useOnline();
   const [running, setRunning] = useState<StoreErrand | null>(null);
   const [news, setNews] = useState<StoreNews | null>(null);
 
@@ -26,11 +28,16 @@ export function useCheckout() {
     setRunning(null);
   }
 
+  async function purchase(productId: string) {
+    const outcome = await actions.purchase(productId);
+    // With no network nobody was charged, and nobody should fear so.
+    return outcome === 'failed' && !online ? 'unreachable' : AFTER_PURCHASE[outcome];
+  }
+
   return {
     running,
     news,
-    buy: (productId: string) =>
-      run('purchase', async () => AFTER_PURCHASE[await actions.purchase(productId)]),
+    buy: (productId: string) => run('purchase', () => purchase(productId)),
     restore: () => run('restore', async () => AFTER_RESTORE[await actions.restore()]),
   };
 }

@@ -10,4 +10,8 @@ export function keepDoubleClicksOnOneControl(): void {
     else if (control !== first) click.stopPropagation();
   }
   document.addEventListener('click', check, { capture: true });
+  // It would also select a word of the button's label.
+  document.addEventListener('mousedown', (press) => {
+    if (press.detail > 1 && (press.target as Element).closest('button')) press.preventDefault();
+  });
 }

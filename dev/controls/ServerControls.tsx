@@ -1,3 +1,5 @@
+import { databaseOf } from '@state/database';
+import { queryClientOf } from '@state/queries';
 import { useServices } from '@state/services';
 import { syncControlOf } from '@state/sync/syncControl';
 import { PillButton } from '@ui/PillButton';
@@ -5,7 +7,32 @@ import { Section } from '@ui/Section';
 import { Text } from '@ui/Text';
 import { useEffect, useState } from 'react';
 import type { ReceiptCheck } from '../host/devServer';
-import { Choice, Control } from './Choice';
+import { Choice } from './Choice';
+import { useControls } from './controls';
+
+function WeatherChoice() {
+  const services = useServices();
+  const isLive = useControls((state) => state.liveWeather);
+
+  /** The saved forecasts go, or they would be shown for another hour. */
+  async function choose(liveWeather: boolean) {
+    useControls.setState({ liveWeather });
+    await databaseOf(services).transaction((sql) => sql.run('DELETE FROM forecasts'));
+    await queryClientOf(services).resetQueries({ queryKey: ['forecast'] });
+  }
+
+  return (
+    <Choice
+      label="Forecasts"
+      options={[
+        ['Invented', false],
+        ['Live service', true],
+      ]}
+      value={isLive}
+      onChange={choose}
+    />
+  );
+}
 
 export function ServerControls() {
   const services = useServices();
@@ -41,14 +68,7 @@ export function ServerControls() {
           void order(`receipts/${next}`);
         }}
       />
-      <Control
-        name="liveWeather"
-        label="Forecasts"
-        options={[
-          ['Invented', false],
-          ['Live service', true],
-        ]}
-      />
+      <WeatherChoice />
       <PillButton
         label="Publish a new version"
         variant="outlined"

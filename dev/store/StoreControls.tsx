@@ -20,6 +20,8 @@ function SubscriptionControls() {
   const [chosen, setChosen] = useState<{ leftMs: number; expiresAt: string } | null>(null);
 
   function subscribe(state: TestSubscription['state'] | null, leftMs: number) {
+    // The app takes a bare "none" for a signed-out account, and keeps the time that was paid for.
+    if (state === null && subscription) subscribe('expired', -DAY_MS);
     const expiresAt = new Date(simulatedClock.now() + leftMs).toISOString();
     const productId = subscription?.productId ?? TEST_PLANS[0].id;
     setChosen({ leftMs, expiresAt });

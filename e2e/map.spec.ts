@@ -1,7 +1,9 @@
 import { measured, pointAlong } from '@core/geo/measuredLine';
+import { sumOf } from '@core/numbers';
 import { seriousFindings } from './support/axe';
 import { expectDrawn, expectTerrain } from './support/mapPixels';
 import { openTab, shown, tap } from './support/onScreen';
+import { publishShortEdition } from './support/shortEdition';
 import { expect, test } from './support/test';
 
 const OFFLINE_BANNER = 'Offline – base map may be missing';
@@ -19,23 +21,29 @@ async function openFromList(page, tour) {
     .click();
 }
 
+/** The start markers that are in sight and under no control. */
+const markerHeads = (page) =>
+  page.getByRole('button', { name: /^(\d+ tours$|Start of)/ }).evaluateAll((markers) =>
+    markers.flatMap((marker) => {
+      const { left, top, width } = marker.getBoundingClientRect();
+      const count = Number(marker.textContent) || 1;
+      const head = { x: left + width / 2, y: top + width / 2, count };
+      return marker.contains(document.elementFromPoint(head.x, head.y)) ? [head] : [];
+    }),
+  );
+
+const toursInSight = async (page) => sumOf((await markerHeads(page)).map(({ count }) => count));
+
 /** Taps the largest cluster in sight, again and again, until one lists its tours. */
 async function descendClusters(page) {
-  const clusters = page.getByRole('button', { name: /^\d+ tours$/ });
   const sharedStart = page.getByRole('dialog', { name: /tours start here/ });
   await expect(async () => {
-    const heads = await clusters.evaluateAll((markers) =>
-      markers.flatMap((marker) => {
-        const { left, top, width } = marker.getBoundingClientRect();
-        const head = { x: left + width / 2, y: top + width / 2, count: Number(marker.textContent) };
-        return marker.contains(document.elementFromPoint(head.x, head.y)) ? [head] : [];
-      }),
-    );
+    const heads = await markerHeads(page);
     const [largest] = heads.sort((a, b) => b.count - a.count);
     if (largest) await page.mouse.click(largest.x, largest.y);
     await expect(sharedStart).toBeVisible({ timeout: 1000 });
   }).toPass({ intervals: [0], timeout: 90_000 });
-  await sharedStart.getByRole('button', { name: 'Close' }).click();
+  await sharedStart.getByRole('button', { name: 'Close', exact: true }).click();
 }
 
 async function dragEastwards(page) {
@@ -54,6 +62,7 @@ async function roamRegion(phone, tours) {
   await openTab(page, 'Map');
   await expect(page.getByRole('img', { name: /^Scale: \d+\skm/ })).toBeVisible();
   await expectTerrain(page);
+  await expect.poll(() => toursInSight(page)).toBe(tours.length);
   await descendClusters(page);
 
   const tops = tours.map(({ ascentLine }) => ascentLine.at(-1));
@@ -107,10 +116,10 @@ test('acceptance check 9: location denied', async ({ phone, server }) => {
   await tap(page, 'No access to your location Open settings');
   await expect(page.getByRole('dialog', { name: 'System settings' })).toBeVisible();
 
-  const allowed = await phone.restart(
-    { controls: { locationAccess: 'precise' } },
-    `/map?tour=${tour.id}`,
-  );
+  await phone.setControls({ locationAccess: 'precise' });
+  await expect(page.getByRole('img', { name: 'Your position' })).toBeVisible();
+
+  const allowed = await phone.restart({}, `/map?tour=${tour.id}`);
   await expectDrawn(allowed, tour, position);
 });
 
@@ -124,6 +133,34 @@ test('the whole sample region pans and zooms with no request made', async ({ pho
   await expect(page.getByRole('img', { name: /^Slope angles/ })).toBeVisible();
   expect(await seriousFindings(page)).toEqual([]);
   expect(phone.requests.map((request) => request.url())).toEqual([]);
+});
+
+test('on the move on a small phone, no button covers the scale or the credits', async ({
+  phone,
+  server,
+}) => {
+  await publishShortEdition(server);
+  const tour = server.tours().find(({ isFree }) => isFree);
+  const controls = { position: halfwayUp(tour), textScale: 3.1 };
+  const page = await phone.install({ width: 320, height: 568, controls });
+  await phone.open(`/follow/${tour.id}`);
+  await tap(page, 'Map layers');
+  await shown(page, 'Slope shading').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+
+  const buttons = page.getByRole('button', { name: /^(Back$|SOS|Map layers|Centre on|Zoom)/ });
+  const credits = page.getByRole('button', { name: 'Map data' });
+  async function clearanceDp() {
+    const bottoms = await buttons.evaluateAll((all) =>
+      all.map((button) => button.getBoundingClientRect().bottom),
+    );
+    return (await credits.boundingBox()).y - Math.max(...bottoms);
+  }
+  await expect(buttons).toHaveCount(6);
+  await expect.poll(clearanceDp).toBeGreaterThanOrEqual(0);
+  await phone.setOnline(false);
+  await expect(shown(page, OFFLINE_BANNER)).toBeVisible();
+  await expect.poll(clearanceDp).toBeGreaterThanOrEqual(0);
 });
 
 test.describe('Davos', () => {

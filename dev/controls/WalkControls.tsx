@@ -19,12 +19,13 @@ export function WalkControls() {
 
   const { tour } = view;
   const climbM = measured(tour.ascentLine).lengthM;
+  const isWalked = tour.id === walk.tour?.id;
   const setting = (name: 'walkedM' | 'metresASecond' | 'noiseM' | 'detourM') => ({
     value: walk[name],
     onChange: (value: number) =>
       useWalk.setState({
         tour,
-        walkedM: tour.id === walk.tour?.id ? walk.walkedM : 0,
+        walkedM: isWalked ? walk.walkedM : 0,
         [name]: value,
       }),
   });
@@ -38,6 +39,7 @@ export function WalkControls() {
           ['Summit', climbM],
         ]}
         {...setting('walkedM')}
+        value={isWalked ? walk.walkedM : NaN}
       />
       <Choice
         label="Speed"

@@ -84,3 +84,10 @@ test('a reinstall needs a restore, while a first install and a restart do not', 
   items = new Map([['store', items.get('store')]]);
   expect([await awaitsRestore(), await awaitsRestore()]).toEqual([true, true]);
 });
+
+test('a request that hangs is dropped once the store answers again', async () => {
+  const switches = openStoreSwitches({ answer: 'hang' });
+  const restoring = storeAnswering({ switches, clock: { now: () => 0 } }).restore();
+  switches.setState({ answer: 'succeed' });
+  await expect(restoring).rejects.toThrow('dropped');
+});

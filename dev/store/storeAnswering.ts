@@ -31,11 +31,21 @@ function entitlementIn(switches: StoreSwitches, now: number): StoreEntitlement {
 export function storeAnswering({ switches, clock, reachable }: Surroundings): Billing {
   const entitlement = () => entitlementIn(switches.getState(), clock.now());
 
+  /** Fails in the end, or the app would wait out its limit before it asked the store again. */
+  const hangUntilSwitched = () =>
+    new Promise((_, reject) => {
+      const stop = switches.subscribe(({ answer }) => {
+        if (answer === 'hang') return;
+        stop();
+        reject(new Error('The store dropped the request.'));
+      });
+    });
+
   async function connect(): Promise<StoreSwitches> {
     if (reachable && !(await reachable())) throw new Error('The store cannot be reached.');
     const { answer } = switches.getState();
     if (answer === 'fail') throw new Error('The store refused the request.');
-    if (answer === 'hang') await new Promise(() => {});
+    if (answer === 'hang') await hangUntilSwitched();
     if (answer === 'slow') await new Promise((resolve) => setTimeout(resolve, SLOW_ANSWER_MS));
     return switches.getState();
   }

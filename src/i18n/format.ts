@@ -1,4 +1,5 @@
 import { chooseText, type BookText, type Language } from '@core/content/language';
+import { remembered } from '@core/remembered';
 import { DAY_MS, HOUR_MS, MINUTE_MS, type Day } from '@core/time/calendar';
 import { hoursAndMinutes } from '@core/time/duration';
 import type { i18n } from 'i18next';
@@ -19,18 +20,9 @@ const DATE_STYLES = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 type DateStyle = keyof typeof DATE_STYLES;
 
-/** Hermes builds an Intl formatter in native code, which is too slow to repeat for each row. */
-function remembered<Args extends unknown[], Made>(make: (...args: Args) => Made) {
-  const made = new Map<string, Made>();
-  return (...args: Args): Made => {
-    const key = args.join();
-    if (!made.has(key)) made.set(key, make(...args));
-    return made.get(key)!;
-  };
-}
-
 export function formatsFor(translator: i18n) {
   const language = translator.language as Language;
+  // Hermes builds an Intl formatter in native code, which is too slow to repeat for each row.
   const numberFormat = remembered(
     (digits: number) =>
       new Intl.NumberFormat(LOCALES[language], {

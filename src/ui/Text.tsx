@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { useColours, useTextStyle } from './look';
+import { useTextStyle } from './look';
 import type { ColourRole, TextKind } from './tokens';
 
 interface Props extends TextProps {
@@ -9,7 +9,6 @@ interface Props extends TextProps {
 }
 
 export function Text({ kind = 'body', colour, centred, style, ...rest }: Props) {
-  const colours = useColours();
   const quiet = kind === 'caption' || kind === 'label';
   return (
     <NativeText
@@ -17,8 +16,7 @@ export function Text({ kind = 'body', colour, centred, style, ...rest }: Props) 
       android_hyphenationFrequency="normal"
       style={[
         styles.text,
-        useTextStyle(kind),
-        { color: colours[colour ?? (quiet ? 'caption' : 'text')] },
+        useTextStyle(kind, colour ?? (quiet ? 'caption' : 'text')),
         kind === 'label' && styles.capitals,
         centred && styles.centred,
         style,

@@ -117,6 +117,7 @@ test('no screen or sheet has a serious axe finding or a small target, light or d
 
   await test.step('an open tour', async () => {
     await phone.open(`/tour/${free.id}`);
+    await page.getByRole('heading', { name: 'Ready to go?' }).scrollIntoViewIfNeeded();
     await inspect(page, 'Tour files verified');
     await inspectScreen(page, 'Show on map', 'SOS');
     await inspectScreen(page, 'Follow tour', 'To the summit');

@@ -59,6 +59,7 @@ test('acceptance check 3: offline access to a free tour', async ({ phone, server
     await expect(shown(page, `km · ${top} m`)).toBeVisible();
   });
 
+  await shown(page, 'Ready to go?').scrollIntoViewIfNeeded();
   await expect(shown(page, 'Tour files verified')).toBeVisible();
   expect(await seriousFindings(page)).toEqual([]);
   expect(phone.requests.map((request) => request.url())).toEqual([]);

@@ -13,6 +13,14 @@ import { weatherReply } from '../../../dev/weather/weatherReply';
 const LINK = '/tour/firnkogel';
 const seen = async (text) => expect(await screen.findByText(text)).toBeVisible();
 
+async function scrollTo(name) {
+  const heading = await screen.findByRole('heading', { name });
+  fireEvent(heading, 'layout', { nativeEvent: { layout: { width: 360, y: 2500 } } });
+  fireEvent.scroll(heading, {
+    nativeEvent: { contentOffset: { y: 2000 }, layoutMeasurement: { height: 800 } },
+  });
+}
+
 describe('a tour that cannot be read', () => {
   const tours = [aTour({ isFree: false })];
 
@@ -41,6 +49,7 @@ describe('a tour that cannot be read', () => {
     const services = await servicesWithContent({ tours, pro: true });
     services.online.set(false);
     await renderApp(services, LINK);
+    await scrollTo('Ready to go?');
     await seen(/^Pro holds offline until \d+ Mar 2027/);
 
     await settled(() => services.clock.advance(34 * DAY_MS));
@@ -198,6 +207,8 @@ describe('ready to go', () => {
     await seen('Firnkogel, Zirm');
     await press('Zirm');
     await seen('Descent of zirm.');
+    expect(screen.queryByText('Picture is missing or damaged')).toBeNull();
+    await scrollTo('Ready to go?');
     await seen('Picture is missing or damaged');
 
     await settled(() => services.online.set(true));

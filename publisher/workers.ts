@@ -16,6 +16,8 @@ interface Job<Shared, Task> {
   /** Copied once to each thread, except for SharedArrayBuffers. */
   shared: Shared;
   tasks: Task[];
+  /** More than one lets a thread work on while sharp encodes. Tasks then share no buffer. */
+  tasksAtOnce?: number;
   onProgress?: (done: number, total: number) => void;
 }
 
@@ -23,7 +25,7 @@ interface Job<Shared, Task> {
 export async function runInWorkers<Shared, Task, Result>(
   job: Job<Shared, Task>,
 ): Promise<Result[]> {
-  const { file, shared, tasks, onProgress } = job;
+  const { file, shared, tasks, tasksAtOnce = 1, onProgress } = job;
   if (tasks.length === 0) return [];
   const threads = Math.min(availableParallelism(), MOST_THREADS, tasks.length);
   const pool = new Piscina<Task, Result>({
@@ -33,6 +35,7 @@ export async function runInWorkers<Shared, Task, Result>(
     execArgv: [],
     minThreads: threads,
     maxThreads: threads,
+    concurrentTasksPerWorker: tasksAtOnce,
   });
   let done = 0;
   onProgress?.(done, tasks.length);

@@ -88,6 +88,7 @@ export async function drawGroundTiles(
     file: require.resolve('./tileWorker'),
     shared: surfacesFor(tasks, models, bounds),
     tasks,
+    tasksAtOnce: 2,
     onProgress,
   });
   return new Map(

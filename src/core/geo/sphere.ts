@@ -35,3 +35,9 @@ export const metresFrom = (origin: GeoPoint, point: GeoPoint): [eastM: number, n
 /** The width is that of the southern edge. */
 export const sidesM = ({ west, south, east, north }: Bounds): [widthM: number, heightM: number] =>
   metresFrom({ lat: south, lon: west }, { lat: north, lon: east });
+
+export function widenedBy(marginM: number, { west, south, east, north }: Bounds): Bounds {
+  const low = movedBy({ lat: south, lon: west }, -marginM, -marginM);
+  const high = movedBy({ lat: north, lon: east }, marginM, marginM);
+  return { west: low.lon, south: low.lat, east: high.lon, north: high.lat };
+}

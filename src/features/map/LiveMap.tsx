@@ -1,3 +1,4 @@
+import { widenedBy } from '@core/geo/sphere';
 import type { Aim } from '@core/map/camera/camera';
 import { usePreference } from '@state/preferences';
 import { column } from '@ui/column';
@@ -18,7 +19,7 @@ import { SlopeKey } from './SlopeKey';
 import { useCameraRig } from './useCameraRig';
 import { useMapView } from './useMapView';
 import { useRegionBounds } from './useRegionBounds';
-import { framingTour } from './useTourMarks';
+import { boundsOfTour, framingTour } from './useTourMarks';
 
 /** The camera always allows for these, so that the map stays still when one comes or goes. */
 const USUAL_BANNERS_DP = 3 * BANNER_DP;
@@ -29,6 +30,8 @@ const SLOPE_KEY_DP = 34;
 /** The scale and the credits, a slope key on two lines, and the gaps around them. */
 const SMALL_PRINT_DP = 124;
 const PANEL_SHARE = 0.5;
+
+const NEAR_TOUR_M = 1000;
 
 interface Props extends SceneContent {
   /** Each new one moves the camera. Without it, the camera frames the tour. */
@@ -67,10 +70,11 @@ export function LiveMap({ aim, panel, onBack, ...content }: Props) {
   const wholeTour = useMemo(() => tour && framingTour(tour), [tour]);
   const rig = useCameraRig(size, covered, aim === undefined ? wholeTour : aim);
 
-  // Someone who starts a tour at home sees the tour, not the blank map around the sofa.
+  // Someone who starts a tour far from it sees the tour, not the map around their sofa.
   useEffect(() => {
-    if (onTheMove || !regionBounds) rig.follow(regionBounds);
-  }, [rig, onTheMove, regionBounds, wholeTour]);
+    const within = tour ? widenedBy(NEAR_TOUR_M, boundsOfTour(tour)) : regionBounds;
+    if (onTheMove || !regionBounds) rig.follow(within);
+  }, [rig, onTheMove, regionBounds, tour]);
 
   return (
     <View onLayout={onLayout} style={styles.screen}>

@@ -251,9 +251,13 @@ describe('the position', () => {
     expect(watchers).toEqual([1, 0, 1, 1, 0]);
   });
 
-  test('on the move the offline view follows it, with a cone', async () => {
+  test('on the move the offline view follows it once it is near the tour, with a cone', async () => {
     const { locator } = await openMap('/moving', { google: true });
-    const fix = aFix({ lat: 47.02, lon: 11.03 });
+    const wholeTour = shown().camera.current();
+    await after(() => locator.emit(aFix({ lat: 47.1, lon: 11.15 })));
+    expect(shown().camera.current()).toBe(wholeTour);
+
+    const fix = aFix({ lat: 47.02, lon: 11.02 });
     await after(() => (locator.emit(fix), locator.emitHeading(90)));
     expect(shown().name).toBe('offline');
     expect(screenOffset(shown().camera.current(), fix).x).toBeCloseTo(0);

@@ -1,13 +1,15 @@
 import type { Tour } from '@core/content/tour';
-import { boundsOf, pointOf, type GeoPoint } from '@core/geo/coordinates';
+import { boundsOf, pointOf, type Bounds, type GeoPoint } from '@core/geo/coordinates';
 import { framing, type Aim } from '@core/map/camera/camera';
 import { parkingPin, spotPin, summitPin } from '@core/map/scene/pins';
 import { routeStrokes } from '@core/map/scene/strokes';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-export const framingTour = ({ ascentLine, descentLine, parking }: Tour): Aim =>
-  framing(boundsOf([...ascentLine, ...descentLine, [parking.lat, parking.lon]]));
+export const boundsOfTour = ({ ascentLine, descentLine, parking }: Tour): Bounds =>
+  boundsOf([...ascentLine, ...descentLine, [parking.lat, parking.lon]]);
+
+export const framingTour = (tour: Tour): Aim => framing(boundsOfTour(tour));
 
 /** The lines and pins of a readable tour, and the ring around a place on it. */
 export function useTourMarks(tour: Tour | null, spot: GeoPoint | null, slope: boolean) {

@@ -1,25 +1,30 @@
 import { dialLink, numbersToDial } from '@core/emergency/numbers';
 import { useFormat } from '@i18n/useFormat';
 import { useRegion } from '@state/content/catalogue';
+import { useServices } from '@state/services';
 import { Icon } from '@ui/Icon';
 import { themedStyles } from '@ui/look';
 import { Text } from '@ui/Text';
+import { useToast } from '@ui/ToastHost';
 import { corner, gap, touch } from '@ui/tokens';
 import { Touchable } from '@ui/Touchable';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useOpenLink } from '../common/useOpenLink';
 
 export function DialButtons() {
   const { t } = useTranslation('emergency');
   const format = useFormat();
   const styles = useStyles();
-  const openLink = useOpenLink();
+  const { links } = useServices();
+  const toast = useToast();
+  // iOS also rejects when the user cancels its prompt, so the message names no cause.
+  const dial = (number: string) =>
+    links.open(dialLink(number)).catch(() => toast({ text: t('notDialled') }));
   return (
     <View style={styles.buttons}>
       <Text kind="smallBold">{t('notAlerted')}</Text>
       {numbersToDial(useRegion()).map(({ number, label }) => (
-        <Touchable key={number} onPress={() => openLink(dialLink(number))} style={styles.button}>
+        <Touchable key={number} onPress={() => dial(number)} style={styles.button}>
           <Icon name="phone" size={28} colour="onDanger" />
           <View style={styles.words}>
             <Text kind="value" colour="onDanger">

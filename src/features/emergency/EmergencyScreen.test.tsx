@@ -56,3 +56,10 @@ test('the card runs its own watch, and only while it is in front', async () => {
   await press('Back');
   expect(services.locator.watchers).toBe(0);
 });
+
+test('says so when no call was started', async () => {
+  const links = { open: () => Promise.reject(new Error('Cancelled')) };
+  await renderApp(await servicesWithContent({}, { links }), '/emergency');
+  await press(/Call 112/);
+  expect(screen.getByText('No call was started.')).toBeOnTheScreen();
+});

@@ -7,6 +7,7 @@ export const emergency = bilingual(
   {
     notAlerted: 'The app alerts nobody. You must call.',
     call: 'Call {{number}}',
+    notDialled: 'No call was started.',
     european: 'European emergency number, on any network',
     position: 'Your position · WGS84',
     lastPosition: 'Last known position · WGS84',
@@ -57,6 +58,7 @@ export const emergency = bilingual(
   {
     notAlerted: 'Die App alarmiert niemanden. Ruf\u00a0selbst\u00a0an.',
     call: '{{number}} anrufen',
+    notDialled: 'Es wurde kein Anruf gestartet.',
     european: 'Euronotruf, in jedem Netz',
     position: 'Dein Standort · WGS84',
     lastPosition: 'Letzter Standort · WGS84',

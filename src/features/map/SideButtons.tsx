@@ -15,12 +15,6 @@ const LEAST_FOR_COLUMNS = 3;
 /** Below this there is one row only, and pinching has to do. */
 const LEAST_FOR_ZOOM = 2;
 
-/** The most height that the buttons take on each side of the Map tab. */
-export const BUTTON_DEPTHS = {
-  leftDp: 2 * (touch.least + gap.s),
-  rightDp: FULL_RAIL * (touch.least + gap.s),
-};
-
 interface Props {
   rig: CameraRig;
   /** The height that the buttons may take. */

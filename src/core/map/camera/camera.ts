@@ -48,7 +48,7 @@ export function pointAtOffset(camera: SceneCamera, offsetDp: PlanePoint): GeoPoi
 }
 
 /** Moves the camera so that what was in its middle is drawn at an offset. */
-export const shifted = (camera: SceneCamera, x: number, y: number): SceneCamera => ({
+const shifted = (camera: SceneCamera, x: number, y: number): SceneCamera => ({
   ...camera,
   centre: pointAtOffset(camera, { x: -x, y: -y }),
 });
